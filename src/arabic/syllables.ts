@@ -1,0 +1,45 @@
+import { DAMMA, FATHA, KASRA, SHADDA, SUKUN } from './marks';
+import { HEAVY_LAM, isLong, isVowel } from './phones';
+import type { Phone, Sound } from './phones';
+import { soundsOf } from './sounds';
+
+export interface Syllable {
+  /** Offsets in the NFC text: whole letters with their marks. A doubled letter belongs to both its syllables. */
+  span: readonly [number, number];
+  /** The one vowelled spelling of this sound, so that equal sounds share a clip. */
+  spoken: string;
+}
+
+const SPELLING: Record<string, { mark: string; long: string; openingHamza: string; closingHamza: string }> = {
+  a: { mark: FATHA, long: 'ا', openingHamza: 'أ', closingHamza: 'أ' },
+  i: { mark: KASRA, long: 'ي', openingHamza: 'إ', closingHamza: 'ئ' },
+  u: { mark: DAMMA, long: 'و', openingHamza: 'أ', closingHamza: 'ؤ' },
+};
+
+function spell([onset, vowel, ...coda]: Sound[]): string {
+  const { mark, long, openingHamza, closingHamza } = SPELLING[vowel[0]];
+  // The first half of a doubled و or ي sounds as the long vowel: قُوَّة is قُو and وَهْ.
+  if (!isLong(vowel) && coda.length === 1 && coda[0] === long) return spell([onset, vowel.repeat(2)]);
+  const letter = onset === 'ء' ? openingHamza : onset;
+  const open = onset === 'ء' && vowel === 'aa' ? 'آ' : letter + mark + (isLong(vowel) ? long : '');
+  if (coda.length === 0) return open;
+  if (coda[0] === coda[1]) return open + coda[0] + SHADDA;
+  if (isLong(vowel)) return open + coda.join(SUKUN);
+  return open + (coda[0] === 'ء' ? closingHamza : coda[0]) + SUKUN + coda.slice(1).join('');
+}
+
+function syllable(phones: Phone[]): Syllable {
+  return {
+    span: [phones[0].start, Math.max(...phones.map(({ end }) => end))],
+    spoken: spell(phones.map(({ sound }) => (sound === HEAVY_LAM ? 'ل' : sound))),
+  };
+}
+
+/** Every syllable opens with one consonant, so one may run across words: فِي الْبَيْت starts with فِلْ. */
+export function syllablesOf(text: string): Syllable[] {
+  return soundsOf(text).flatMap(({ words }) => {
+    const phones = words.flat();
+    const onsets = phones.flatMap((_, index) => (isVowel(phones[index + 1]?.sound) ? [index] : []));
+    return onsets.map((from, order) => syllable(phones.slice(from, onsets[order + 1])));
+  });
+}
