@@ -1,0 +1,29 @@
+// Checks all content, with no model: npm run check -- [--no-speech] [FILTER...]
+import { parseArgs } from 'node:util';
+import { loadContent } from './load';
+import { composePictures } from './pictures';
+import { report } from './report';
+import { spokenTexts } from './spoken';
+import { recordingProblems, unusedArt } from './unused';
+import { cardsOf, vocabularyProblems } from './vocabulary';
+
+async function main(): Promise<void> {
+  const { values, positionals: filters } = parseArgs({ allowPositionals: true, options: { 'no-speech': { type: 'boolean' } } });
+  const problems: string[] = [];
+  const content = loadContent(problems);
+  const pictures = composePictures(content, problems);
+  problems.push(
+    ...vocabularyProblems(content.topics, (image) => pictures.get(image)?.svg),
+    ...unusedArt([...pictures.values()]),
+    ...recordingProblems(content),
+  );
+  if (!values['no-speech']) problems.push(...(await (await import('./speech')).speechProblems(spokenTexts(content))));
+
+  const words = cardsOf(content.topics).filter(({ item }) => !item.letter).length;
+  report(
+    problems.filter((problem) => !filters.length || filters.some((filter) => problem.includes(filter))),
+    `No problems in ${words} words, ${content.lessons.length} lessons and ${content.exercises.length} exercises.`,
+  );
+}
+
+void main();

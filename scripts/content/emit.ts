@@ -1,0 +1,54 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import type { TopicSummary } from '../../src/contracts/topic';
+import { inProject } from '../paths';
+import { pictureFile } from '../pictures/render';
+import type { Content } from './load';
+import { clipFiles, soundFiles } from './media';
+import { contentFiles } from './read';
+
+const OUT = 'src/content/generated';
+
+/** An unchanged file keeps its date, so that the bundler keeps its cache. */
+function write(name: string, text: string): void {
+  const file = inProject(OUT, name);
+  fs.mkdirSync(path.dirname(file), { recursive: true });
+  if (!fs.existsSync(file) || fs.readFileSync(file, 'utf8') !== text) fs.writeFileSync(file, text);
+}
+
+/** Functions rather than values, so that nothing is loaded until it is asked for. */
+function lazyTable(name: string, type: string, entries: [key: string, file: string][]): string {
+  const rows = entries.map(([key, file]) => `${JSON.stringify(key)}:()=>require('../../../${file}'),`);
+  return `export const ${name}: Record<string, (() => ${type}) | undefined> = {\n${rows.join('\n')}\n};\n`;
+}
+
+function licences(): { name: string; text: string }[] {
+  return [...contentFiles('licences', '.txt'), 'assets/sounds/CREDITS.md'].map((file) => ({
+    name: file.startsWith('licences') ? path.parse(file).name : 'Animal recordings',
+    text: fs.readFileSync(inProject(file), 'utf8'),
+  }));
+}
+
+/** Writes what the app imports. The first screen loads only shell.ts. */
+export function emit({ labels, pictures, topics, ...rest }: Content, images: string[]): void {
+  const inShell = new Set(Object.values(pictures).flatMap(Object.values));
+  const files = (names: string[]): [string, string][] => names.map((image) => [image, pictureFile(image)]);
+  const summaries = topics.map(({ items, ...topic }): TopicSummary => ({ ...topic, itemIds: items.map(({ id }) => id) }));
+
+  write(
+    'shell.ts',
+    `export const labels = ${JSON.stringify(labels, null, 1)};\n` +
+      `export const pictures = ${JSON.stringify(pictures, null, 1)};\n` +
+      lazyTable('shellImages', 'number', files(images.filter((image) => inShell.has(image)))),
+  );
+  write(
+    'media.ts',
+    lazyTable('images', 'number', files(images.filter((image) => !inShell.has(image)))) +
+      lazyTable('clips', 'number', [...clipFiles(), ...soundFiles()]),
+  );
+  write('items.ts', lazyTable('itemsByTopic', 'unknown', topics.map(({ id }) => [id, `${OUT}/topics/${id}.json`])));
+  for (const { id, items } of topics) write(`topics/${id}.json`, JSON.stringify(items.map(({ en, ...item }) => item)));
+  for (const [kind, value] of Object.entries({ ...rest, topics: summaries, licences: licences() })) {
+    write(`${kind}.json`, JSON.stringify(value));
+  }
+}

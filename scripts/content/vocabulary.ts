@@ -1,0 +1,48 @@
+import type { Item, Topic } from '../../src/contracts/topic';
+
+interface Card {
+  topic: Topic;
+  item: Item;
+  where: string;
+}
+
+export function cardsOf(topics: Topic[]): Card[] {
+  return topics.flatMap((topic) =>
+    topic.items.map((item) => ({ topic, item, where: `content/topics/${topic.id}.json: items > ${item.id}` })),
+  );
+}
+
+/** A word is the same word with or without its article or its final vowel. */
+export function wordKey(wordAr: string): string {
+  return wordAr
+    .replace(/^الْ/, '')
+    .replace(/^ال(.)([\u064E-\u0650])\u0651/, '$1$2')
+    .replace(/[\u064B-\u0650\u0652](\u0651?)$/, '$1');
+}
+
+function repeats(cards: Card[], what: string, keyOf: (item: Item) => string | undefined): string[] {
+  const first = new Map<string, Card>();
+  return cards.flatMap((card) => {
+    const key = keyOf(card.item);
+    if (key === undefined) return [];
+    const earlier = first.get(key);
+    if (!earlier) first.set(key, card);
+    return earlier ? `${card.where}: its ${what} is also that of ${earlier.where}` : [];
+  });
+}
+
+/** Repeats and broken links. `drawingOf` gives a picture's SVG, so that a copy under a new name is caught too. */
+export function vocabularyProblems(topics: Topic[], drawingOf: (image: string) => string | undefined): string[] {
+  const cards = cardsOf(topics);
+  const borrowsPicture = (item: Item): boolean => Boolean(item.letter ?? item.extraSound) || item.number !== undefined;
+  return [
+    ...repeats(cards, 'id', ({ id }) => id),
+    ...repeats(cards, 'word', ({ letter, wordAr }) => (letter ? letter.glyph : wordKey(wordAr))),
+    ...repeats(cards, 'picture', (item) => (borrowsPicture(item) ? undefined : drawingOf(item.image))),
+    ...cards.flatMap(({ topic, item, where }) =>
+      (item.alike ?? [])
+        .filter((id) => id === item.id || !topic.items.some((other) => other.id === id))
+        .map((id) => `${where} > alike: "${id}" is not another item of this topic`),
+    ),
+  ];
+}

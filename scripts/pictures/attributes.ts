@@ -1,0 +1,2 @@
+/** The attributes of a custom element in an art file. */
+export type Attributes = Record<string, string | undefined>;

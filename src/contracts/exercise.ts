@@ -1,0 +1,52 @@
+import type { Face } from './face';
+
+export interface Option extends Face {
+  id: string;
+}
+
+interface Asked {
+  promptAr: string;
+  /** What the question is about: shown above the options, and spoken after the prompt. */
+  subject?: Face;
+  /** Shuffled when asked, except the bins of `classify`. */
+  options: Option[];
+  /** The word whose record this question feeds. */
+  itemId?: string;
+}
+
+/**
+ * `drag-to-target` drags an option onto the subject.
+ * `classify` drags the subject into an option, which is a bin.
+ */
+export interface PickQuestion extends Asked {
+  type: 'choose-one' | 'odd-one-out' | 'drag-to-target' | 'classify';
+  answer: string;
+}
+
+/** `before`, the right option's label and `after` spell the word; the runner keeps the joins. */
+export interface GapQuestion extends Asked {
+  type: 'missing-letter';
+  before: string;
+  after: string;
+  answer: string;
+}
+
+/** `order-letters` reorders every option. `build-word` fills slots, and may have spare tiles. */
+export interface ArrangeQuestion extends Asked {
+  type: 'order-letters' | 'build-word';
+  /** Option ids in reading order. Any order that spells the same text is right too. */
+  answer: string[];
+  /** The tiles are separate words or letters of the alphabet, and are not joined up. */
+  spaced?: boolean;
+}
+
+export type Question = PickQuestion | GapQuestion | ArrangeQuestion;
+
+export interface Exercise {
+  id: string;
+  titleAr: string;
+  level: 1 | 2 | 3 | null;
+  /** Its row in a list: a picture or a large letter. */
+  cover: Face;
+  questions: Question[];
+}
