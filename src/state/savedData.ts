@@ -1,0 +1,78 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { RecordKind } from '../contracts/records';
+import type { KeyValueStore } from '../storage/keyValueStore';
+import { childSlots, deviceSlots, emptyDeviceRecords } from '../storage/recordKinds';
+import { claimStorage } from '../storage/soleTab';
+import { createLedger, type Ledger } from './ledger';
+import { showGroup, useSaved, type LoadStatus } from './store';
+
+let current: Ledger | undefined;
+
+export function ledger(): Ledger {
+  if (!current) throw new Error('Saved data was used before openSavedData()');
+  return current;
+}
+
+export function useLoadStatus(): LoadStatus {
+  return useSaved((state) => state.status);
+}
+
+/** Makes the copy of the profile list match the list, or stand in for a list that is damaged or gone. */
+function reconcileProfiles(): void {
+  const { profiles, profilesCopy, faults } = useSaved.getState();
+  const faulty = (kind: RecordKind): boolean => faults.some((fault) => fault.kind === kind);
+  if (faulty('profiles')) {
+    showGroup({ kind: 'profiles' }, profilesCopy);
+  } else if (profiles === emptyDeviceRecords.profiles && profilesCopy.length > 0) {
+    ledger().change({ kind: 'profiles' }, () => profilesCopy);
+  } else if (faulty('profilesCopy') || JSON.stringify(profiles) !== JSON.stringify(profilesCopy)) {
+    showGroup({ kind: 'profilesCopy' }, profiles);
+    ledger().overwrite({ kind: 'profilesCopy' });
+  }
+}
+
+/** Reads only what the first screen needs: the shared groups, and the progress of an only child. */
+export async function openSavedData(store: KeyValueStore = AsyncStorage): Promise<void> {
+  current?.close();
+  const opened = (current = createLedger(store));
+  const stillLoading = (): boolean => current === opened && useSaved.getState().status === 'loading';
+  useSaved.setState(useSaved.getInitialState());
+  claimStorage(() => {
+    opened.close();
+    useSaved.setState({ status: 'elsewhere' });
+  });
+
+  await opened.load(deviceSlots);
+  if (!stillLoading()) return;
+  reconcileProfiles();
+  const { profiles, settings } = useSaved.getState();
+  const onlyChild = profiles.length === 1 ? profiles[0] : undefined;
+  if (onlyChild) await opened.load(childSlots(onlyChild.id));
+  if (!stillLoading()) return;
+  useSaved.setState({ status: 'ready', settings: { ...settings, activeChildId: onlyChild?.id ?? null } });
+}
+
+/** For after the first screen: reads the other children, one to a task, and clears up after a cut-off deletion. */
+export async function loadTheRest(): Promise<void> {
+  const opened = ledger();
+  for (const { id } of useSaved.getState().profiles) {
+    await new Promise((resume) => setTimeout(resume));
+    await opened.load(childSlots(id));
+  }
+  await opened.sweep();
+}
+
+export async function rereadFaults(): Promise<void> {
+  await ledger().load(useSaved.getState().faults);
+  reconcileProfiles();
+}
+
+/** Only for a parent who has confirmed it. A group that merely failed to be read is left alone. */
+export function resetDamaged(): void {
+  const { faults } = useSaved.getState();
+  // The list is restored from its copy, so a copy that may yet be read must not be given up.
+  const copyUnread = faults.some(({ kind, cause }) => kind === 'profilesCopy' && cause === 'unreadable');
+  faults
+    .filter(({ kind, cause }) => cause === 'damaged' && !(kind === 'profiles' && copyUnread))
+    .forEach((fault) => ledger().overwrite(fault));
+}

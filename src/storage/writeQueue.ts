@@ -1,0 +1,90 @@
+import type { RecordKind } from '../contracts/records';
+import { encode } from './format';
+import type { KeyValueStore } from './keyValueStore';
+
+const RETRY_MS = 5000;
+const REMOVED = Symbol('removed');
+
+/**
+ * Written first, and nothing follows while they fail. So progress is never stored for a child whom
+ * the list lacks, and never removed for one whom it still holds.
+ */
+const LIST_KEYS: readonly string[] = ['profiles', 'profilesCopy'] satisfies RecordKind[];
+
+export interface WriteQueue {
+  put(key: string, data: unknown): void;
+  remove(keys: readonly string[]): void;
+  /** Tries now, and says whether everything queued has reached the store. */
+  flush(): Promise<boolean>;
+  /** Starts no further write. */
+  close(): void;
+}
+
+/** Keeps the newest unsaved value of each key, and has one call to the store under way at a time. */
+export function createWriteQueue(store: KeyValueStore, onOutcome: (saved: boolean) => void): WriteQueue {
+  const unsaved = new Map<string, unknown>();
+  let draining: Promise<boolean> | null = null;
+  let retry: ReturnType<typeof setTimeout> | undefined;
+  let closed = false;
+
+  async function attempt(keys: string[], data: unknown, call: () => Promise<void>): Promise<boolean> {
+    if (closed) return false;
+    try {
+      await call();
+    } catch {
+      return false;
+    }
+    keys.filter((key) => unsaved.get(key) === data).forEach((key) => unsaved.delete(key));
+    return true;
+  }
+
+  async function writeBatch(batch: ReadonlyMap<string, unknown>): Promise<boolean> {
+    const write = (key: string): Promise<boolean> =>
+      attempt([key], batch.get(key), () => store.setItem(key, encode(batch.get(key))));
+
+    for (const key of LIST_KEYS) {
+      if (batch.has(key) && !(await write(key))) return false;
+    }
+    const others = [...batch.keys()].filter((key) => !LIST_KEYS.includes(key));
+    const removed = others.filter((key) => batch.get(key) === REMOVED);
+    // Removals go before the rest, since they may free the room that it needs.
+    let saved = removed.length === 0 || (await attempt(removed, REMOVED, () => store.multiRemove(removed)));
+    for (const key of others) {
+      if (batch.get(key) !== REMOVED && !(await write(key))) saved = false;
+    }
+    return saved;
+  }
+
+  async function drain(): Promise<boolean> {
+    clearTimeout(retry);
+    let saved = true;
+    while (saved && unsaved.size > 0) saved = await writeBatch(new Map(unsaved));
+    draining = null;
+    if (closed) return saved;
+    if (!saved) retry = setTimeout(flush, RETRY_MS);
+    onOutcome(saved);
+    return saved;
+  }
+
+  function flush(): Promise<boolean> {
+    // Starting a tick later puts all the changes of one action into one batch.
+    draining ??= Promise.resolve().then(drain);
+    return draining;
+  }
+
+  return {
+    put(key, data) {
+      unsaved.set(key, data);
+      void flush();
+    },
+    remove(keys) {
+      keys.forEach((key) => unsaved.set(key, REMOVED));
+      void flush();
+    },
+    flush,
+    close() {
+      closed = true;
+      clearTimeout(retry);
+    },
+  };
+}
