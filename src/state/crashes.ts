@@ -1,0 +1,12 @@
+import { createCrashReporter } from '../crash/crashReporter';
+import { ledger } from './savedData';
+import { changeSettings, getSettings } from './settings';
+import { useSaved } from './store';
+
+export const crashReporter = createCrashReporter({
+  // Until the profiles are loaded, there is no knowing which names to hide.
+  isOn: () => useSaved.getState().status === 'ready' && getSettings().crashReports,
+  turn: (crashReports) => changeSettings({ crashReports }),
+  edit: (change) => ledger().change({ kind: 'crashes' }, change),
+  childNames: () => useSaved.getState().profiles.map(({ name }) => name),
+});
