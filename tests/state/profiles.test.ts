@@ -1,0 +1,60 @@
+import { addProfile, chooseChild, deleteProfile, editProfile, resetProgress } from '../../src/state/profiles';
+import { finishLesson, getProgress, recordExercise, recordGame, recordSlide } from '../../src/state/progress';
+import { ledger, openSavedData } from '../../src/state/savedData';
+import { getSettings } from '../../src/state/settings';
+import { useSaved } from '../../src/state/store';
+import { createMemoryStore } from '../../src/storage/memoryStore';
+import { format1, sami } from '../support/format1';
+import { startWithChild } from '../support/savedData';
+
+describe('profiles', () => {
+  it('refuses a seventh child', async () => {
+    await startWithChild();
+    const problems = [...'bcdefg'].map((name) => addProfile({ name, avatar: 0 }));
+    expect(problems).toEqual([null, null, null, null, null, 'full']);
+  });
+
+  it("lets a child keep their own name, but not take a sibling's", async () => {
+    const { childId } = await startWithChild('Sami');
+    addProfile({ name: 'Lina', avatar: 0 });
+    expect(editProfile(childId, { name: 'lina', avatar: 1 })).toBe('taken');
+    expect(editProfile(childId, { name: ' SAMI ', avatar: 1 })).toBeNull();
+    expect(useSaved.getState().profiles[0]).toMatchObject({ id: childId, name: 'SAMI', avatar: 1 });
+  });
+
+  it("resets all of one child's progress and nothing else", async () => {
+    const store = createMemoryStore(format1);
+    await openSavedData(store);
+    resetProgress(sami.id);
+    await ledger().flush();
+    expect(store.values).toEqual(new Map(format1.filter(([key]) => !key.includes(sami.id))));
+  });
+
+  it('leaves no trace of a deleted child', async () => {
+    const store = createMemoryStore(format1);
+    await openSavedData(store);
+    await chooseChild(sami.id);
+    deleteProfile(sami.id);
+    await ledger().flush();
+    expect(getSettings().activeChildId).toBeNull();
+    expect([...store.values].flat().join()).not.toMatch(new RegExp(`${sami.id}|${sami.name}`));
+  });
+});
+
+describe('progress', () => {
+  beforeEach(() => startWithChild());
+
+  it('adds only gains over the best stars', () => {
+    expect(recordExercise('missing-letter', 7, 10)).toEqual({ stars: 2, gained: 2 });
+    expect(recordExercise('missing-letter', 4, 10)).toEqual({ stars: 1, gained: 0 });
+    expect(getProgress().exercises['missing-letter']).toEqual({ bestStars: 2, attempts: 2, lastScore: 0.4 });
+    expect(recordExercise('missing-letter', 9, 10)).toEqual({ stars: 3, gained: 1 });
+    expect([2, 3, 6, 5, 10].map((hits) => recordGame('ball', hits).gained)).toEqual([0, 1, 1, 0, 1]);
+  });
+
+  it('keeps a lesson done when it is opened again', () => {
+    finishLesson('sukun');
+    recordSlide('sukun', 2);
+    expect(getProgress().lessons.sukun).toEqual({ state: 'done', lastSlide: 2 });
+  });
+});
