@@ -1,0 +1,36 @@
+import type { Option } from '../../../src/contracts/exercise';
+import type { Face } from '../../../src/contracts/face';
+import { fail } from './faults';
+import { KINDS } from './kinds';
+import type { Lexicon } from './lexicon';
+import type { Prompts, Rules } from './schema';
+
+/** What every drill is compiled with. */
+export interface Context {
+  lexicon: Lexicon;
+  rules: Rules;
+  prompts: Prompts;
+}
+
+export function ruleOf({ rules }: Context, name: string): Rules[string] {
+  return rules[name] ?? fail(`there is no rule "${name}" in rules.json`);
+}
+
+/** The key: derived from the marks, from the word's topic, or from the one bin that lists the word. */
+export function binOf(context: Context, rule: string, text: string): string {
+  const { bins } = ruleOf(context, rule);
+  if (rule === 'topic') return context.lexicon.cardOf(text).topic.id;
+  const derived = KINDS[rule]?.(text);
+  const found = Object.keys(bins).filter((id) => id === derived || bins[id].wordsAr?.includes(text));
+  return found.length === 1 ? found[0] : fail(`the rule "${rule}" does not put ${text} in exactly one bin`);
+}
+
+export function asOptions(faces: Face[]): Option[] {
+  return faces.map((face, index) => ({ id: String(index + 1), ...face }));
+}
+
+/** Authors write the right answer first; the runner shuffles. */
+export function firstIsRight(faces: Face[]): { options: Option[]; answer: string } {
+  const options = asOptions(faces);
+  return { options, answer: options[0].id };
+}

@@ -1,0 +1,81 @@
+import { stripMarks } from '../../../src/arabic/marks';
+import type { Exercise, Question } from '../../../src/contracts/exercise';
+import type { Face } from '../../../src/contracts/face';
+import { fieldsOf } from '../fields';
+import type { Context } from './context';
+import { compileEach, fail } from './faults';
+import { coverOf } from './lessons';
+import { matchingQuestion } from './matching-drills';
+import { findQuestion, oddQuestion, sortQuestion } from './rule-drills';
+import type { ExerciseSource } from './schema';
+import { spellingQuestion } from './spelling-drills';
+
+/** Words that are never cut into tiles, misspelt or offered as a wrong choice. */
+const SACRED = /(?:^|[ .،؟!:])[وفبكل]?(?:ال|ل)?(?:لله|الله|إله|رب|رحمن|قرآن|مصحف|محمد|نبي|رسول|كعبة|صلاة|مسجد)ا?(?:$|[ .،؟!:])/;
+/** These flags carry sacred words. */
+const SACRED_FLAGS = ['flag/sa', 'flag/iq'];
+
+function shown({ label, image, number, count }: Face): string {
+  return JSON.stringify([label, image, number, count]);
+}
+
+function checked(question: Question): Question {
+  const { promptAr, ...played } = question;
+  const sacred = fieldsOf(played).find(({ value }) => SACRED.test(stripMarks(value)) || SACRED_FLAGS.includes(value));
+  if (sacred) fail(`${sacred.value} is sacred, and is not played with`);
+  if (question.options.length < 2) fail('it needs at least two options');
+
+  // A word may need the same tile twice, so only a lone answer must be unique.
+  const keys: string[] = [question.answer].flat();
+  const right = new Set(question.options.filter(({ id }) => keys.includes(id)).map(shown));
+  const wrong = question.options.filter(({ id }) => !keys.includes(id)).map(shown);
+  const repeatsRight = keys.length === 1 && wrong.some((face) => right.has(face));
+  if (repeatsRight || new Set(wrong).size < wrong.length) fail('two of its options look the same');
+  return question;
+}
+
+function questionsOf(
+  context: Context,
+  drill: ExerciseSource['drills'][number],
+  where: string,
+  problems: string[],
+): Question[] {
+  const each = <Entry extends string | string[]>(entries: Entry[], ask: (entry: Entry) => Question): Question[] =>
+    compileEach(
+      entries,
+      (entry) => `${where} > ${drill.drill} > ${[entry].flat().join(', ')}`,
+      problems,
+      (entry) => checked(ask(entry)),
+    );
+  if (drill.drill === 'sort') return each(drill.words, (word) => sortQuestion(context, drill, word));
+  if (drill.drill === 'find') return each(drill.rows, (row) => findQuestion(context, drill, row));
+  if (drill.drill === 'odd') return each(drill.rows, (row) => oddQuestion(context, drill, row));
+  if ('words' in drill) return each(drill.words, (word) => spellingQuestion(context, drill, word));
+  return each(drill.rows, (row) => matchingQuestion(context, drill, row));
+}
+
+/** With no cover of its own, an exercise shows one of its pictures or answers that its neighbours do not. */
+function defaultCover(questions: Question[], taken: Set<string>): Face {
+  const pictures = questions.flatMap(({ subject }) => (subject?.image ? { image: subject.image } : []));
+  const answers = questions.map(({ options, answer }) => ({ label: options.find(({ id }) => id === [answer].flat()[0])?.label }));
+  const cover = [...pictures, ...answers].find((face) => !taken.has(shown(face))) ?? fail('it needs a cover');
+  taken.add(shown(cover));
+  return cover;
+}
+
+/** Compiles the exercises that are listed together: one lesson's, or the general ones. */
+export function compileExercises(
+  context: Context,
+  sources: ExerciseSource[],
+  level: Exercise['level'],
+  file: string,
+  problems: string[],
+): Exercise[] {
+  const covers = new Set<string>();
+  const where = ({ id }: ExerciseSource): string => `${file}: ${id}`;
+  return compileEach(sources, where, problems, (source) => {
+    const questions = source.drills.flatMap((drill) => questionsOf(context, drill, where(source), problems));
+    const cover = source.cover ? coverOf(context.lexicon, source.cover) : defaultCover(questions, covers);
+    return { id: source.id, titleAr: source.titleAr, level, cover, questions };
+  });
+}

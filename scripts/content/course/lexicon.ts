@@ -1,0 +1,72 @@
+import { TATWEEL, stripMarks } from '../../../src/arabic/marks';
+import { soundsOf } from '../../../src/arabic/sounds';
+import type { Face } from '../../../src/contracts/face';
+import type { Topic } from '../../../src/contracts/topic';
+import { cardsOf, wordKey } from '../vocabulary';
+import { fail } from './faults';
+import type { Word } from './notation';
+import type { Glossary, Hear } from './schema';
+
+type Card = ReturnType<typeof cardsOf>[number];
+
+/** What the course borrows from the vocabulary, so that no word's picture or name is typed twice. */
+export interface Lexicon {
+  cardOf(text: string): Card;
+  /** What is spoken for a text: a word itself, or the name of a letter or sign. */
+  say(text: string, hear?: Hear): string;
+  pictureOf(word: Word): Pick<Face, 'image' | 'count'>;
+  /** The other vocabulary word that a wrong spelling of this word happens to spell. */
+  rivalOf(word: Word, misspelt: string): string | undefined;
+}
+
+/** A noun without its particle, article and case ending. A last fatha stays, since ذَهَبَ is not ذَهَب. */
+function headword(text: string): string {
+  const noun = text
+    .replace(/^(?:بِ|كَ|وَ|فَ|لِ)ا?(?=لْ|ل.\p{M}\u0651)/u, 'ا')
+    .replace(/\u064B(\u0651?)ا$/, '\u064C$1');
+  return /^ال|[\u064B-\u064D\u064F]\u0651?$/.test(noun) ? wordKey(noun) : noun;
+}
+
+function heard(text: string, hear: Hear): string {
+  // A word before punctuation is said in pause, so the first of the two has no ending and the second has.
+  if (hear === 'twice') return `${text}، ${text}`;
+  return hear === 'after-wa' ? `${text}، وَ${text.replace(/^ا\p{M}/u, 'ا')}.` : text;
+}
+
+export function createLexicon(topics: Topic[], glossary: Glossary): Lexicon {
+  const all = cardsOf(topics);
+  const letters = all.flatMap(({ item }) => (item.letter ? { ...item, ...item.letter } : []));
+  const cards = new Map(all.filter(({ item }) => !item.letter).map((card) => [card.item.wordAr, card]));
+  const names = new Map([
+    ...letters.map(({ glyph, wordAr }) => [glyph, wordAr] as const),
+    ...glossary.signs.map(({ sign, nameAr }) => [sign, nameAr] as const),
+  ]);
+  const pictures = new Map([
+    ...letters.map(({ exampleAr, image }) => [exampleAr, image] as const),
+    // A number card's picture is only the thing that it counts.
+    ...[...cards].flatMap(([wordAr, { item }]) => (item.number === undefined ? [[wordAr, item.image] as const] : [])),
+    ...glossary.pictures.map(({ wordAr, image }) => [wordAr, image] as const),
+  ]);
+  const bareWords = new Map([...cards.keys()].map((wordAr) => [stripMarks(wordAr), wordAr]));
+  const nameOf = (sign: string): string | undefined => names.get(sign) ?? names.get(sign.replaceAll(TATWEEL, ''));
+
+  return {
+    cardOf: (text) => cards.get(text) ?? fail(`${text} is not in the vocabulary`),
+    say(text, hear) {
+      const signs = text.split(' ').map(nameOf);
+      const spoken = signs.every(Boolean) ? signs.join('، ') : heard(text, hear);
+      soundsOf(spoken); // Throws, with the cause, unless the text is fully vowelled.
+      return spoken;
+    },
+    pictureOf({ text, picture, count }) {
+      if (!picture) return { image: pictures.get(text) ?? pictures.get(headword(text)) };
+      const image = picture.includes('/') ? picture : pictures.get(picture);
+      return { image: image ?? fail(`${picture} has no picture to borrow`), count };
+    },
+    rivalOf({ text, picture }, misspelt) {
+      const hasSameLetters = stripMarks(misspelt) === stripMarks(text);
+      const rival = hasSameLetters ? cards.get(misspelt)?.item.wordAr : bareWords.get(stripMarks(misspelt));
+      return rival === picture || rival === headword(text) ? undefined : rival;
+    },
+  };
+}

@@ -1,0 +1,97 @@
+import { TATWEEL, stripMarks } from '../../../src/arabic/marks';
+import type { PickQuestion } from '../../../src/contracts/exercise';
+import type { Face } from '../../../src/contracts/face';
+import { firstIsRight, type Context } from './context';
+import { fail } from './faults';
+import type { Lexicon } from './lexicon';
+import { parseWord, type Word } from './notation';
+import type { MatchingDrill } from './schema';
+
+/** A question's faces, the right one first. */
+type Asking = Pick<PickQuestion, 'subject' | 'itemId'> & { faces: Face[] };
+
+const silent = (label: string): Face => ({ label });
+
+function named(lexicon: Lexicon, label: string): Face {
+  return { label, sayAr: lexicon.say(label) };
+}
+
+function pictured(lexicon: Lexicon, word: Word): Face {
+  const picture = lexicon.pictureOf(word);
+  return picture.image ? { sayAr: lexicon.say(word.text), ...picture } : fail(`${word.text} has no picture`);
+}
+
+function numberOf(lexicon: Lexicon, { text }: Word): number {
+  return lexicon.cardOf(text).item.number ?? fail(`${text} is not a number`);
+}
+
+function shared(lexicon: Lexicon, row: Word[]): Asking {
+  const spellings = row.map(({ text }) => stripMarks(text));
+  const letters = [...new Set(spellings.join(''))];
+  const holders = (letter: string): number => spellings.filter((spelling) => spelling.includes(letter)).length;
+  const common = letters.filter((letter) => holders(letter) === row.length);
+  if (common.length !== 1) fail(`the words must share exactly one letter, and they share ${common.length}`);
+  const others = letters.filter((letter) => letter !== common[0] && !'اأة'.includes(letter));
+  const texts = row.map(({ text }) => text);
+  return {
+    subject: { label: texts.join('  '), sayAr: lexicon.say(texts.join('، ')) },
+    faces: [common[0], others[0], others[others.length - 1]].map((letter) => named(lexicon, letter)),
+  };
+}
+
+function twin(lexicon: Lexicon, row: Word[]): Asking {
+  const [letter, ...others] = row.map(({ text }) => text.replaceAll(TATWEEL, ''));
+  if (others.includes(letter)) fail('two of the forms belong to the same letter');
+  return { subject: named(lexicon, letter), faces: row.map(({ text }) => silent(text)) };
+}
+
+function picture(lexicon: Lexicon, row: Word[], isRiddle: boolean): Asking {
+  const [key, ...others] = row.map(({ text }) => lexicon.cardOf(text).item);
+  const alike = others.find((other) => key.alike?.includes(other.id) || other.alike?.includes(key.id));
+  if (alike) fail(`a child could fairly pick ${alike.wordAr} too`);
+  const faces = row.map((word) => pictured(lexicon, word));
+  return isRiddle ? { faces } : { subject: named(lexicon, key.wordAr), itemId: key.id, faces: faces.map(({ image }) => ({ image })) };
+}
+
+function asking(lexicon: Lexicon, { drill, promptAr }: MatchingDrill, row: Word[]): Asking {
+  const [first, ...rest] = row;
+  switch (drill) {
+    case 'match':
+      // Saying each word proves its vowels, though only the first is heard.
+      return {
+        subject: { sayAr: row.map(({ text }) => lexicon.say(text))[0], ...lexicon.pictureOf(first) },
+        faces: row.map(({ text }) => silent(text)),
+      };
+    case 'initial':
+      return {
+        subject: pictured(lexicon, first),
+        faces: [first.text[0], ...rest.map(({ text }) => text)].map((letter) => named(lexicon, letter)),
+      };
+    case 'count':
+      return {
+        subject: { image: pictured(lexicon, first).image, count: numberOf(lexicon, first) },
+        faces: row.map((word) => ({ number: numberOf(lexicon, word), sayAr: word.text })),
+      };
+    case 'digit':
+      return { subject: { sayAr: first.text }, faces: row.map((word) => ({ number: numberOf(lexicon, word) })) };
+    case 'pair':
+      return { subject: pictured(lexicon, first), faces: rest.map((word) => pictured(lexicon, word)) };
+    case 'picture':
+      return picture(lexicon, row, promptAr !== undefined);
+    case 'shared':
+      return shared(lexicon, row);
+    case 'twin':
+      return twin(lexicon, row);
+  }
+}
+
+export function matchingQuestion({ lexicon, prompts }: Context, drill: MatchingDrill, row: string[]): PickQuestion {
+  const { faces, ...about } = asking(lexicon, drill, row.map(parseWord));
+  const isCaption = drill.drill === 'match' && about.subject?.image !== undefined;
+  return {
+    type: isCaption || drill.drill === 'pair' ? 'drag-to-target' : 'choose-one',
+    promptAr: drill.promptAr ?? (isCaption ? prompts.captionAr : prompts[`${drill.drill}Ar`]),
+    ...about,
+    ...firstIsRight(faces),
+  };
+}

@@ -1,0 +1,54 @@
+import { stripMarks } from '../../../src/arabic/marks';
+import type { Option, Question } from '../../../src/contracts/exercise';
+import type { Face } from '../../../src/contracts/face';
+import { binOf, firstIsRight, ruleOf, type Context } from './context';
+import { fail } from './faults';
+import { parseWord } from './notation';
+import type { FindDrill, OddDrill, SortDrill } from './schema';
+
+function written({ lexicon }: Context, text: string): Face {
+  return { label: text, sayAr: lexicon.say(text) };
+}
+
+/** The bins are those that the drill's words fall into. */
+export function sortQuestion(context: Context, drill: SortDrill, entry: string): Question {
+  const { sortAr, bins } = ruleOf(context, drill.rule);
+  const used = drill.words.map((other) => binOf(context, drill.rule, parseWord(other).text));
+  const options = Object.entries(bins)
+    .filter(([id]) => used.includes(id))
+    .map(([id, { label, sayAr, image, number }]): Option => {
+      return { id, label: number === undefined ? (label ?? sayAr) : undefined, sayAr, image, number };
+    });
+  const word = parseWord(entry);
+  const label = { marked: word.text, bare: stripMarks(word.text), hidden: undefined }[drill.show ?? 'marked'];
+  return {
+    type: 'classify',
+    promptAr: sortAr ?? fail(`the rule "${drill.rule}" needs a sortAr`),
+    subject: { label, sayAr: context.lexicon.say(word.text, drill.hear), ...context.lexicon.pictureOf(word) },
+    options,
+    answer: binOf(context, drill.rule, word.text),
+  };
+}
+
+export function findQuestion(context: Context, { rule, bin }: FindDrill, row: string[]): Question {
+  const fitting = row.filter((text) => binOf(context, rule, text) === bin);
+  if (fitting.length !== 1 || fitting[0] !== row[0]) fail(`the first word, and no other, must be "${bin}"`);
+  return {
+    type: 'choose-one',
+    promptAr: ruleOf(context, rule).bins[bin].findAr ?? fail(`the bin "${bin}" needs a findAr`),
+    ...firstIsRight(row.map((text) => written(context, text))),
+  };
+}
+
+export function oddQuestion(context: Context, { rule }: OddDrill, row: string[]): Question {
+  const [odd, ...rest] = row.map((text) => binOf(context, rule, text));
+  if (rest.length < 2 || new Set(rest).size > 1 || rest[0] === odd) {
+    fail(`the first word must differ in "${rule}" from two or more that agree`);
+  }
+  const pictured = (text: string): Face => ({ sayAr: text, image: context.lexicon.cardOf(text).item.image });
+  return {
+    type: 'odd-one-out',
+    promptAr: ruleOf(context, rule).oddAr ?? fail(`the rule "${rule}" needs an oddAr`),
+    ...firstIsRight(row.map((text) => (rule === 'topic' ? pictured(text) : written(context, text)))),
+  };
+}
