@@ -1,0 +1,63 @@
+import type { JSX, ReactNode } from 'react';
+import styled from 'styled-components/native';
+import type { Face } from '../../contracts/face';
+import { usePage } from '../../hooks/usePage';
+import { colours, radii, space } from '../../theme';
+import { FaceView } from '../FaceView';
+import { Label } from '../Label';
+import { CARD } from '../layout';
+import { SpeakButton } from '../SpeakButton';
+import { Touchable } from '../Touchable';
+
+interface ListRowProps {
+  testID: string;
+  title: string;
+  cover: Face;
+  onOpen: () => void;
+  /** How far the child has come: it sits under the title. */
+  children: ReactNode;
+}
+
+/** A child who can't read finds a row by its cover, and can hear its title without opening it. */
+export function ListRow({ testID, title, cover, onOpen, children }: ListRowProps): JSX.Element {
+  const { roomy } = usePage();
+  return (
+    <Plate style={CARD}>
+      <Opener testID={testID} label={title} speaks="press" onPress={onOpen}>
+        <Cover>
+          <FaceView face={cover} width={roomy ? 96 : 64} />
+        </Cover>
+        <Words>
+          <Label start size={roomy ? 'title' : 'body'}>
+            {title}
+          </Label>
+          {children}
+        </Words>
+      </Opener>
+      <SpeakButton testID={`say-${testID}`} variant="quiet" clips={[title]} />
+    </Plate>
+  );
+}
+
+const Plate = styled.View`
+  flex-direction: row;
+  align-items: center;
+`;
+
+const Opener = styled(Touchable)`
+  flex: 1;
+  flex-direction: row;
+  gap: ${space.sm}px;
+  padding: ${space.sm}px;
+`;
+
+const Cover = styled.View`
+  padding: ${space.xs}px;
+  border-radius: ${radii.md}px;
+  background-color: ${colours.primaryPale};
+`;
+
+const Words = styled.View`
+  flex: 1;
+  align-items: flex-start;
+`;

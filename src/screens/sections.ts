@@ -1,0 +1,9 @@
+// The screens that load after the first one, each under its route's name.
+export { TopicsScreen as Topics } from './topics/TopicsScreen';
+export { WordCardsScreen as WordCards } from './topics/WordCardsScreen';
+export { ExerciseScreen as Exercise } from './exercises/ExerciseScreen';
+export { TopicQuizScreen as TopicQuiz } from './exercises/TopicQuizScreen';
+export { ExercisesScreen as Exercises } from './exercises/ExercisesScreen';
+export { FoundationScreen as Foundation } from './lessons/FoundationScreen';
+export { LessonsScreen as Lessons } from './lessons/LessonsScreen';
+export { LessonScreen as Lesson } from './lessons/LessonScreen';
