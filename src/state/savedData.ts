@@ -52,6 +52,11 @@ export async function openSavedData(store: KeyValueStore = AsyncStorage): Promis
   useSaved.setState({ status: 'ready', settings: { ...settings, activeChildId: onlyChild?.id ?? null } });
 }
 
+/** Android can mount the app again without restarting it, and reopening would drop what is not yet saved. */
+export function openSavedDataOnce(): void {
+  if (!current) void openSavedData();
+}
+
 /** For after the first screen: reads the other children, one to a task, and clears up after a cut-off deletion. */
 export async function loadTheRest(): Promise<void> {
   const opened = ledger();
@@ -62,9 +67,11 @@ export async function loadTheRest(): Promise<void> {
   await opened.sweep();
 }
 
-export async function rereadFaults(): Promise<void> {
+/** Reads again what could not be read, and writes again what could not be written. */
+export async function retrySaving(): Promise<void> {
   await ledger().load(useSaved.getState().faults);
   reconcileProfiles();
+  await ledger().flush();
 }
 
 /** Only for a parent who has confirmed it. A group that merely failed to be read is left alone. */

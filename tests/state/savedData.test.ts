@@ -1,7 +1,7 @@
 import { starTotal } from '../../src/rules/stars';
 import { chooseChild, deleteProfile, resetProgress } from '../../src/state/profiles';
 import { addMinutes, getProgress, markSeen } from '../../src/state/progress';
-import { ledger, openSavedData, rereadFaults, resetDamaged } from '../../src/state/savedData';
+import { ledger, openSavedData, retrySaving, resetDamaged } from '../../src/state/savedData';
 import { changeSettings, getSettings } from '../../src/state/settings';
 import { groupAt, useSaved } from '../../src/state/store';
 import { encode } from '../../src/storage/format';
@@ -98,7 +98,7 @@ describe.each(slots.filter(({ kind }) => kind !== 'profilesCopy'))('the $kind ke
     expect(state()).toMatchObject({ status: 'ready', faults: [{ ...slot, cause: 'unreadable' }] });
     resetDamaged();
     store.unreadableKeys.clear();
-    await rereadFaults();
+    await retrySaving();
     await ledger().flush();
     expect(state().faults).toEqual([]);
     expect(groupAt(slot)).toEqual(storedData(key));
@@ -141,7 +141,7 @@ describe('the profile list and its copy', () => {
     await ledger().flush();
     expect(store.values).toEqual(damaged);
     store.unreadableKeys.clear();
-    await rereadFaults();
+    await retrySaving();
     expect(state().profiles).toEqual([sami, lina]);
   });
 });
@@ -173,7 +173,7 @@ describe('when saving fails', () => {
     expect(state().saveFailed).toBe(true);
 
     store.unreadableKeys.clear();
-    await rereadFaults();
+    await retrySaving();
     await restart(store);
     expect(Object.keys(state().progress[sami.id]!.seen)).toEqual(['apple', 'banana', 'fig']);
   });

@@ -1,0 +1,3 @@
+import licences from './generated/licences.json';
+
+export const LICENCES: readonly { name: string; text: string }[] = licences;

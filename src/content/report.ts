@@ -1,0 +1,60 @@
+import type { Item } from '../contracts/topic';
+import type { Progress, Stars, WordRecord } from '../contracts/records';
+import { quizId } from '../rules/quiz';
+import { ringPercent } from '../rules/rings';
+import { isKnown } from '../rules/wordRecord';
+import { EXERCISES, LESSONS } from './course';
+import { itemsOf, TOPICS } from './topics';
+
+export const REPORT_PARTS = ['topics', 'lessons', 'exercises', 'known', 'toPractise'] as const;
+export type ReportPart = (typeof REPORT_PARTS)[number];
+
+export interface ReportRow {
+  id: string;
+  titleAr: string;
+  image?: string;
+  percent?: number;
+  stars?: Stars;
+}
+
+type WordTest = (record: WordRecord | undefined) => boolean;
+
+/** A known word that was missed last time is listed only for practice. */
+const WORD_TESTS: Record<'known' | 'toPractise', WordTest> = {
+  known: (record) => isKnown(record) && !record?.missed,
+  toPractise: (record) => record?.missed === true,
+};
+
+function wordRow({ id, wordAr, image }: Item): ReportRow {
+  return { id, titleAr: wordAr, image };
+}
+
+function exerciseRows({ exercises }: Progress): ReportRow[] {
+  const quizzes = TOPICS.map(({ id, titleAr, icon }) => ({ id: quizId(id), titleAr, image: icon }));
+  const others = EXERCISES.map(({ id, titleAr, cover }) => ({ id, titleAr, image: cover.image }));
+  return [...quizzes, ...others].filter(({ id }) => exercises[id]).map((row) => ({ ...row, stars: exercises[row.id]?.bestStars }));
+}
+
+/** A child's saved progress, joined to the content that it names. */
+export function reportRows(part: ReportPart, progress: Progress): ReportRow[] {
+  switch (part) {
+    case 'topics':
+      return TOPICS.map(({ id, titleAr, icon, itemIds }) => ({ id, titleAr, image: icon, percent: ringPercent(itemIds, progress.seen) }));
+    case 'lessons':
+      return LESSONS.filter(({ id }) => progress.lessons[id]?.state === 'done').map(({ id, titleAr, cover }) => ({ id, titleAr, image: cover.image }));
+    case 'exercises':
+      return exerciseRows(progress);
+    default: {
+      const listed = (id: string): boolean => WORD_TESTS[part](progress.words[id]);
+      const items = TOPICS.filter(({ itemIds }) => itemIds.some(listed)).flatMap(({ id }) => itemsOf(id));
+      return items.filter(({ id }) => listed(id)).map(wordRow);
+    }
+  }
+}
+
+/** The number beside a part's name: topics begun, or rows. It reads no topic's words. */
+export function reportCount(part: ReportPart, progress: Progress): number {
+  if (part === 'topics') return TOPICS.filter(({ itemIds }) => itemIds.some((id) => progress.seen[id])).length;
+  if (part === 'known' || part === 'toPractise') return Object.values(progress.words).filter(WORD_TESTS[part]).length;
+  return reportRows(part, progress).length;
+}

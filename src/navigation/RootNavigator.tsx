@@ -1,0 +1,64 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, type JSX } from 'react';
+import { useCalmMotion } from '../hooks/useCalmMotion';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { NewProfileScreen } from '../screens/profiles/NewProfileScreen';
+import { PickerScreen } from '../screens/profiles/PickerScreen';
+import { WelcomeScreen } from '../screens/profiles/WelcomeScreen';
+import { useGateOpen } from '../state/gate';
+import { useActiveChild, useProfiles } from '../state/profiles';
+import { colours } from '../theme';
+import { SectionScreen, preloadSections } from './SectionScreen';
+import type { Routes } from './types';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+const CHILD_ROUTES: (keyof Routes)[] = [
+  'Topics',
+  'WordCards',
+  'TopicQuiz',
+  'Foundation',
+  'Lessons',
+  'Lesson',
+  'Exercises',
+  'Exercise',
+  'Board',
+  'Games',
+  'Gate',
+];
+const PARENT_ROUTES: (keyof Routes)[] = ['ParentArea', 'Report', 'EditProfile', 'About'];
+
+function sections(names: (keyof Routes)[]): JSX.Element[] {
+  return names.map((name) => <Stack.Screen key={name} name={name} component={SectionScreen} />);
+}
+
+/** State picks the stack, so the parent's routes do not exist until the gate is passed. */
+export function RootNavigator(): JSX.Element {
+  const [hasProfiles, hasChild, gateOpen] = [useProfiles().length > 0, Boolean(useActiveChild()), useGateOpen()];
+  const calm = useCalmMotion();
+  useEffect(preloadSections, []);
+
+  const stack = (): JSX.Element | JSX.Element[] => {
+    if (gateOpen) return sections(PARENT_ROUTES);
+    if (hasChild) return [<Stack.Screen key="Home" name="Home" component={HomeScreen} />, ...sections(CHILD_ROUTES)];
+    return (
+      <Stack.Group navigationKey={hasProfiles ? 'picker' : 'welcome'}>
+        {hasProfiles ? (
+          <Stack.Screen name="Picker" component={PickerScreen} />
+        ) : (
+          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+        )}
+        <Stack.Screen name="NewProfile" component={NewProfileScreen} />
+      </Stack.Group>
+    );
+  };
+  // The back swipe is off, since it would fight the child's swipes, drags and tracing.
+  const screenOptions = {
+    headerShown: false,
+    gestureEnabled: false,
+    animation: calm ? 'none' : 'fade',
+    animationDuration: 150,
+    contentStyle: { backgroundColor: colours.ground },
+  } as const;
+  return <Stack.Navigator screenOptions={screenOptions}>{stack()}</Stack.Navigator>;
+}
