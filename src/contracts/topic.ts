@@ -21,7 +21,9 @@ export const itemSchema = v.strictObject({
   alsoAr: v.optional(textSchema),
   /** Items of this topic that a child could fairly pick for this word; the link holds both ways. */
   alike: v.optional(v.array(slugSchema)),
-  letter: v.optional(v.strictObject({ glyph: textSchema, soundAr: textSchema, exampleAr: textSchema })),
+  letter: v.optional(
+    v.strictObject({ glyph: textSchema, soundAr: textSchema, exampleAr: textSchema, noteAr: v.optional(textSchema) }),
+  ),
   number: v.optional(countSchema),
   /** A recording in assets/sounds, played before the word. */
   extraSound: v.optional(slugSchema),
@@ -40,7 +42,9 @@ export const topicSchema = v.strictObject({
   items: v.pipe(v.array(itemSchema), v.minLength(5, 'a topic needs at least five items')),
 });
 
-export type Item = v.InferOutput<typeof itemSchema>;
+export type Entry = v.InferOutput<typeof itemSchema>;
+/** An entry as the app gets it. */
+export type Item = Omit<Entry, 'en'>;
 export type Layer = v.InferOutput<typeof layerSchema>;
 export type Topic = v.InferOutput<typeof topicSchema>;
 export type TopicGroup = Topic['group'];

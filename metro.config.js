@@ -1,0 +1,11 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// A module runs when it is first used, which keeps unused libraries and screens out of start-up.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+config.resolver.blockList = [config.resolver.blockList, /[\\/]scripts[\\/]voice[\\/]/, /[\\/]\.cache[\\/]/].flat();
+
+module.exports = config;

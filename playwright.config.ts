@@ -1,0 +1,30 @@
+import { defineConfig } from '@playwright/test';
+import { CHROMIUM } from './scripts/chromium';
+
+const port = Number(process.env.E2E_PORT ?? 4173);
+
+export default defineConfig({
+  testDir: 'tests/e2e',
+  testMatch: '*.journey.ts',
+  outputDir: `test-results/${port}`,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  reporter: 'list',
+  use: {
+    baseURL: `http://127.0.0.1:${port}/`,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    isMobile: true,
+    actionTimeout: 20_000,
+    // Only the offline journey wants thousands of files cached.
+    serviceWorkers: 'block',
+    launchOptions: CHROMIUM,
+  },
+  webServer: {
+    command: `npx sirv "${process.env.E2E_DIR ?? 'dist/web'}" --host 127.0.0.1 --port ${port} --dev --quiet`,
+    port,
+  },
+});

@@ -1,0 +1,77 @@
+import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
+import { clipAsset, isMediaLoaded, loadMedia } from '../content/media';
+import { ignoreInterruptedPlays } from './interruptedPlays';
+import type { Ending, Speaker } from './speaker';
+
+const EFFECTS = 2;
+
+// Android goes silent after about 40 players, so three serve the whole app.
+let players: AudioPlayer[] | undefined;
+let voice = 0;
+let turn = 0;
+let listener: { remove: () => void } | undefined;
+
+/** Also called after the volume reader starts, since that sets its own audio category on iOS. */
+export function claimAudioSession(): Promise<void> {
+  return setAudioModeAsync({
+    playsInSilentMode: true,
+    shouldPlayInBackground: false,
+    interruptionMode: 'mixWithOthers',
+  });
+}
+
+function playerAt(index: number): AudioPlayer {
+  if (!players) {
+    ignoreInterruptedPlays();
+    void claimAudioSession();
+    players = Array.from({ length: 3 }, () => createAudioPlayer(null, { keepAudioSessionActive: true }));
+  }
+  return players[index];
+}
+
+function start(player: AudioPlayer, clip: string, rate: number): boolean {
+  const asset = clipAsset(clip);
+  if (asset === undefined) return false;
+  try {
+    player.pause();
+    player.replace(asset);
+    player.setPlaybackRate(rate, 'high');
+    player.play();
+    return true;
+  } catch {
+    // iOS refuses the audio session during a phone call.
+    return false;
+  }
+}
+
+function stop(): void {
+  turn++;
+  listener?.remove();
+  listener = undefined;
+  players?.[voice].pause();
+}
+
+function play(clip: string, rate: number, onEnd: (ending: Ending) => void): void {
+  stop();
+  const mine = turn;
+  const end = (ending: Ending): void => {
+    if (mine !== turn) return;
+    stop();
+    onEnd(ending);
+  };
+  if (!isMediaLoaded()) {
+    loadMedia().then(
+      () => mine === turn && play(clip, rate, onEnd),
+      () => end('failed'),
+    );
+    return;
+  }
+  // Two voices take turns, so that a late event from the last clip can't end this one.
+  voice = 1 - voice;
+  listener = playerAt(voice).addListener('playbackStatusUpdate', ({ error, didJustFinish }) => {
+    if (error || didJustFinish) end(error ? 'failed' : 'finished');
+  });
+  if (!start(playerAt(voice), clip, rate)) end('failed');
+}
+
+export const deviceSpeaker: Speaker = { play, stop, playEffect: (clip) => void start(playerAt(EFFECTS), clip, 1) };

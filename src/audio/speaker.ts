@@ -1,0 +1,10 @@
+export type Ending = 'finished' | 'failed';
+
+/** What the narrator needs from the device. */
+export interface Speaker {
+  /** Stops the last clip, whose `onEnd` is then never called. */
+  play: (clip: string, rate: number, onEnd: (ending: Ending) => void) => void;
+  stop: () => void;
+  /** Plays over the narration without stopping it. */
+  playEffect: (clip: string) => void;
+}

@@ -1,0 +1,43 @@
+import type { JSX, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
+import styled from 'styled-components/native';
+import { colours, radii, space } from '../theme';
+import { Direction } from './Direction';
+
+interface DialogProps {
+  label: string;
+  onClose: () => void;
+  testID?: string;
+  children: ReactNode;
+}
+
+/** Shown for as long as it is mounted. */
+export function Dialog({ label, onClose, testID, children }: DialogProps): JSX.Element {
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
+      <Veil behavior="padding">
+        <ScrollView contentContainerStyle={CENTRED} keyboardShouldPersistTaps="handled">
+          <Sheet dir="rtl" testID={testID}>
+            {children}
+          </Sheet>
+        </ScrollView>
+      </Veil>
+    </Modal>
+  );
+}
+
+const CENTRED = { flexGrow: 1, justifyContent: 'center', alignItems: 'center', padding: space.md } as const;
+
+const Veil = styled(KeyboardAvoidingView)`
+  flex: 1;
+  background-color: ${colours.veil};
+`;
+
+const Sheet = styled(Direction)`
+  width: 100%;
+  max-width: 440px;
+  gap: ${space.sm}px;
+  padding: ${space.lg}px;
+  border-radius: ${radii.lg}px;
+  background-color: ${colours.surface};
+`;

@@ -1,0 +1,65 @@
+import { useRef, useState, type JSX, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import type { Point } from '../hooks/useDropZones';
+
+interface DraggableProps {
+  /** Gets the centre of what was dropped, in the window. */
+  onDrop: (at: Point) => void;
+  /** The same move by tapping, for hands that can't drag yet. */
+  onTap: () => void;
+  disabled?: boolean;
+  /** Names the gesture, for tests. */
+  name: string;
+  /** Draws the thing, whose own press must call `onPress`. */
+  children: (onPress: () => void) => ReactNode;
+}
+
+const DRAG_FROM_PX = 8;
+const RETURN_MS = 180;
+
+/** Follows the finger, and goes home when let go. It needs a GestureHandlerRootView above it. */
+export function Draggable({ onDrop, onTap, disabled, name, children }: DraggableProps): JSX.Element {
+  const home = useRef<View>(null);
+  const [lifted, setLifted] = useState(false);
+  const x = useSharedValue(0);
+  const y = useSharedValue(0);
+  // A browser follows a mouse drag with a click, which is no tap.
+  const dragged = useSharedValue(false);
+
+  const drop = (dx: number, dy: number): void => {
+    home.current?.measureInWindow((left, top, width, height) =>
+      onDrop({ x: left + width / 2 + dx, y: top + height / 2 + dy }),
+    );
+  };
+  const pan = Gesture.Pan()
+    .withTestId(`drag-${name}`)
+    .enabled(!disabled)
+    .maxPointers(1)
+    .minDistance(DRAG_FROM_PX)
+    .onStart(() => {
+      dragged.set(true);
+      scheduleOnRN(setLifted, true);
+    })
+    .onUpdate(({ translationX, translationY }) => {
+      x.set(translationX);
+      y.set(translationY);
+    })
+    .onEnd(({ translationX, translationY }, completed) => {
+      if (completed) scheduleOnRN(drop, translationX, translationY);
+      scheduleOnRN(setLifted, false);
+      x.set(withTiming(0, { duration: RETURN_MS }));
+      y.set(withTiming(0, { duration: RETURN_MS }, () => dragged.set(false)));
+    });
+  const follow = useAnimatedStyle(() => ({ transform: [{ translateX: x.get() }, { translateY: y.get() }] }));
+
+  return (
+    <View ref={home} collapsable={false} style={{ zIndex: lifted ? 1 : 0 }}>
+      <GestureDetector gesture={pan}>
+        <Animated.View style={follow}>{children(() => dragged.get() || onTap())}</Animated.View>
+      </GestureDetector>
+    </View>
+  );
+}

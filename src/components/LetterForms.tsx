@@ -1,0 +1,35 @@
+import type { JSX } from 'react';
+import styled from 'styled-components/native';
+import { labels } from '../content/shell';
+import type { LetterForm, LetterForms as Forms } from '../contracts/lesson';
+import { colours, radii, space } from '../theme';
+import { FaceView } from './FaceView';
+import { Row } from './layout';
+import { Touchable } from './Touchable';
+
+export const FORM_ORDER: readonly LetterForm[] = ['isolated', 'initial', 'medial', 'final'];
+
+interface LetterFormsProps {
+  forms: Forms;
+  width: number;
+  height?: number;
+}
+
+/** A letter's four forms side by side. A tap says where in a word that form stands. */
+export function LetterForms({ forms, width, height = 76 }: LetterFormsProps): JSX.Element {
+  const cell = Math.floor((width - 3 * space.sm) / 4);
+  return (
+    <Row testID="letter-forms">
+      {FORM_ORDER.map((form) => (
+        <Box key={form} label={labels.cards[form]} speaks="press">
+          <FaceView face={{ label: forms[form] }} width={cell} height={height} />
+        </Box>
+      ))}
+    </Row>
+  );
+}
+
+const Box = styled(Touchable)`
+  border-radius: ${radii.md}px;
+  background-color: ${colours.primaryPale};
+`;

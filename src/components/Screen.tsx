@@ -1,0 +1,108 @@
+import { useNavigation } from '@react-navigation/native';
+import type { JSX, ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import styled from 'styled-components/native';
+import { hush } from '../audio/narrator';
+import { labels } from '../content/shell';
+import { HEADER_HEIGHT } from '../hooks/usePage';
+import { PAGE_WIDTH, TOUCH, colours, space } from '../theme';
+import { IconButton } from './IconButton';
+import { Label } from './Label';
+import { Touchable } from './Touchable';
+
+interface ScreenProps {
+  /** Spoken on a tap. */
+  title?: string;
+  /** Takes the place of the whole header. */
+  header?: ReactNode;
+  /** Sits at the end of the header. */
+  action?: ReactNode;
+  /** `list` leaves margins and scrolling to a list inside it; `fixed` never scrolls. */
+  body?: 'scroll' | 'fixed' | 'list';
+  onBack?: () => void;
+  testID?: string;
+  children: ReactNode;
+}
+
+/** The margins of a screen's content, for a list that does its own scrolling. */
+export const BODY = { flexGrow: 1, paddingHorizontal: space.md, paddingBottom: space.md, gap: space.md } as const;
+
+export function Screen({ title, header, action, body = 'scroll', onBack, testID, children }: ScreenProps): JSX.Element {
+  const navigation = useNavigation();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const back = (): void => {
+    hush();
+    if (onBack) onBack();
+    else navigation.goBack();
+  };
+  return (
+    <Ground
+      testID={testID}
+      style={{ paddingTop: top, paddingBottom: bottom, paddingHorizontal: Math.max(left, right) }}
+    >
+      <Page>
+        <Header>
+          {header ?? (
+            <>
+              <Side>
+                {(onBack || navigation.canGoBack()) && (
+                  <IconButton testID="back" icon="back" label={labels.app.back} onPress={back} />
+                )}
+              </Side>
+              <Middle>
+                {title && (
+                  <Touchable label={title} speaks="press">
+                    <Label size={title.length > 26 ? 'body' : 'title'}>{title}</Label>
+                  </Touchable>
+                )}
+              </Middle>
+              <Side>{action}</Side>
+            </>
+          )}
+        </Header>
+        {body === 'scroll' ? (
+          <ScrollView
+            contentContainerStyle={BODY}
+            keyboardShouldPersistTaps="handled"
+            automaticallyAdjustKeyboardInsets
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <Fill style={body === 'fixed' && BODY}>{children}</Fill>
+        )}
+      </Page>
+    </Ground>
+  );
+}
+
+const Fill = styled.View`
+  flex: 1;
+`;
+
+const Ground = styled(Fill)`
+  align-items: center;
+  background-color: ${colours.ground};
+`;
+
+const Page = styled(Fill)`
+  width: 100%;
+  max-width: ${PAGE_WIDTH}px;
+`;
+
+const Header = styled.View`
+  flex-direction: row;
+  align-items: center;
+  gap: ${space.sm}px;
+  min-height: ${HEADER_HEIGHT}px;
+  padding: 0 ${space.md}px;
+`;
+
+const Side = styled.View`
+  min-width: ${TOUCH}px;
+`;
+
+const Middle = styled(Fill)`
+  justify-content: center;
+`;

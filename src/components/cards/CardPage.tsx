@@ -1,0 +1,37 @@
+import { memo, type JSX } from 'react';
+import { View } from 'react-native';
+import { labels } from '../../content/shell';
+import { useProgress } from '../../state/progress';
+import { TOUCH, space } from '../../theme';
+import { Badge } from '../Badge';
+import { Button } from '../Button';
+import { CARD } from '../layout';
+import type { CardProps } from './card';
+import { LetterCard } from './LetterCard';
+import { WordCard } from './WordCard';
+
+interface CardPageProps extends CardProps {
+  /** Given to the last card only. */
+  onExercise?: () => void;
+}
+
+const PADDING = 12;
+
+/** One page of the deck. Here `width` and `height` are the whole page's. */
+export const CardPage = memo(function CardPage({ onExercise, ...card }: CardPageProps): JSX.Element {
+  const { item } = card;
+  const seen = useProgress((progress) => Boolean(progress.seen[item.id]));
+  const inside = {
+    width: card.width - 2 * PADDING,
+    height: card.height - 2 * PADDING - (onExercise ? TOUCH + space.sm : 0),
+  };
+  return (
+    <View aria-hidden={card.replays === null} style={{ gap: space.sm }}>
+      <View style={[CARD, { padding: PADDING, alignItems: 'center' }]}>
+        {item.letter ? <LetterCard {...card} {...inside} letter={item.letter} /> : <WordCard {...card} {...inside} />}
+        {seen && <Badge mark="check" />}
+      </View>
+      {onExercise && <Button testID="card-exercise" icon="play" label={labels.cards.exercise} onPress={onExercise} />}
+    </View>
+  );
+});

@@ -1,0 +1,109 @@
+import { useCallback, useRef, useState, type JSX } from 'react';
+import { View } from 'react-native';
+import { labels } from '../../content/shell';
+import type { Item, TopicSummary } from '../../contracts/topic';
+import { useArrowKeys } from '../../hooks/useArrowKeys';
+import { useCardVoice } from '../../hooks/useCardVoice';
+import { usePage } from '../../hooks/usePage';
+import { useSeenTimer } from '../../hooks/useSeenTimer';
+import { seenCount } from '../../rules/rings';
+import { useProgress } from '../../state/progress';
+import { TOUCH, space, tints } from '../../theme';
+import { Cheer } from '../Cheer';
+import { ProgressBar } from '../ProgressBar';
+import { CardControls } from './CardControls';
+import { CardPage } from './CardPage';
+import { Pager, type PagerHandle } from './Pager';
+import { TopicFinished } from './TopicFinished';
+
+interface DeckProps {
+  topic: TopicSummary;
+  items: readonly Item[];
+  currentId: string;
+  onTurn: (itemId: string) => void;
+  onExercise: () => void;
+  onTrace: (glyph: string) => void;
+}
+
+/** The progress bar, and the air around the card that its shadow needs. */
+const TRIM = space.sm + 2 * space.md;
+const NO_REPLAY = (): void => undefined;
+
+export function Deck({ topic, items, currentId, onTurn, onExercise, onTrace }: DeckProps): JSX.Element {
+  const page = usePage();
+  const pager = useRef<PagerHandle>(null);
+  const [settled, setSettled] = useState(true);
+  const index = topic.itemIds.indexOf(currentId);
+  const item = items[index];
+  const voice = useCardVoice(item, settled);
+  const cheer = useSeenTimer(topic, settled ? currentId : null);
+  const seen = useProgress((progress) => seenCount(topic.itemIds, progress.seen));
+
+  const onSettle = useCallback(
+    (itemId: string | null) => {
+      setSettled(itemId !== null);
+      if (itemId !== null) onTurn(itemId);
+    },
+    [onTurn],
+  );
+  const stepper = (step: number): (() => void) | undefined =>
+    items[index + step] &&
+    (() => {
+      pager.current?.show(index + step);
+      onSettle(items[index + step].id);
+    });
+  useArrowKeys((step) => stepper(step)?.());
+
+  const tint = tints[topic.group];
+  const buttonSize = page.roomy ? 88 : TOUCH;
+  const card = { tint, width: page.width, height: page.height - buttonSize - TRIM };
+  const pageWidth = page.width + 2 * space.md;
+  const renderPage = (shown: Item): JSX.Element => (
+    <CardPage
+      {...card}
+      {...(shown === item
+        ? { replays: voice.replays, lit: voice.lit, onReplay: voice.replay }
+        : { replays: null, onReplay: NO_REPLAY })}
+      item={shown}
+      onExercise={shown === items.at(-1) ? onExercise : undefined}
+    />
+  );
+  const glyph = item.letter?.glyph;
+
+  return (
+    <>
+      <View style={{ paddingHorizontal: space.md }}>
+        <ProgressBar
+          testID="card-progress"
+          label={labels.cards.seen}
+          value={seen}
+          max={items.length}
+          colour={tint.deep}
+        />
+      </View>
+      <Pager
+        key={pageWidth}
+        ref={pager}
+        items={items}
+        firstIndex={index}
+        width={pageWidth}
+        renderPage={renderPage}
+        onSettle={onSettle}
+      />
+      <View style={{ paddingHorizontal: space.md, paddingBottom: space.md }}>
+        <CardControls
+          item={item}
+          voice={voice}
+          size={buttonSize}
+          onPrevious={stepper(-1)}
+          onNext={stepper(1)}
+          onTrace={glyph ? () => onTrace(glyph) : undefined}
+        />
+      </View>
+      {cheer && (
+        <Cheer key={cheer} stars={cheer === 'topic' ? 18 : 8} reach={page.width * (cheer === 'topic' ? 0.62 : 0.45)} />
+      )}
+      {cheer === 'topic' && <TopicFinished />}
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import type { JSX } from 'react';
+import styled from 'styled-components/native';
+import { formsOf } from '../../arabic/letters';
+import { lettersOf } from '../../arabic/marks';
+import type { Item } from '../../contracts/topic';
+import { TOUCH, colours, fonts, radii, space } from '../../theme';
+import { Row } from '../layout';
+import { LetterForms } from '../LetterForms';
+import { Picture } from '../Picture';
+import { TaughtText } from '../TaughtText';
+import { Touchable } from '../Touchable';
+import type { CardProps } from './card';
+
+/** The letter beside its example's picture; its name, sound and example; and its four forms. */
+export function LetterCard({
+  item,
+  letter,
+  tint,
+  width,
+  height,
+  replays,
+  lit,
+  onReplay,
+}: CardProps & { letter: NonNullable<Item['letter']> }): JSX.Element {
+  const [wordsHeight, formsHeight] = [0.24, 0.2].map((share) => Math.max(TOUCH, height * share));
+  const stageHeight = height - wordsHeight - formsHeight;
+  const half = Math.min(width / 2 - space.md, stageHeight - space.md);
+  const size = wordsHeight / fonts.taught.lineHeight;
+  const [first] = lettersOf(letter.exampleAr);
+  return (
+    <>
+      <Stage
+        testID="card-picture"
+        label={item.wordAr}
+        onPress={onReplay}
+        onLongPress={onReplay}
+        style={{ width, height: stageHeight, backgroundColor: tint.pale }}
+      >
+        <TaughtText
+          text={letter.glyph}
+          size={half * 0.95}
+          fitWidth={width / 2}
+          colour={tint.deep}
+          style={{ width: width / 2 - space.md }}
+        />
+        <Picture image={item.image} size={half} />
+      </Stage>
+      <Row style={{ width, height: wordsHeight, justifyContent: 'space-around', gap: 0 }}>
+        <Touchable label={item.wordAr} speaks="press">
+          <TaughtText
+            testID={replays === null ? undefined : 'card-word'}
+            text={item.wordAr}
+            size={size}
+            fitWidth={width * 0.3}
+          />
+        </Touchable>
+        <Touchable label={letter.soundAr} speaks="press">
+          <TaughtText text={letter.soundAr} size={size} fitWidth={width * 0.22} colour={colours.lit} />
+        </Touchable>
+        <Touchable label={letter.exampleAr} speaks="press">
+          <TaughtText
+            text={letter.exampleAr}
+            lit={lit ?? [first.start, first.end]}
+            size={size}
+            fitWidth={width * 0.46}
+          />
+        </Touchable>
+      </Row>
+      <LetterForms forms={formsOf(letter.glyph)} width={width} height={formsHeight} />
+    </>
+  );
+}
+
+const Stage = styled(Touchable)`
+  flex-direction: row;
+  overflow: hidden;
+  border-radius: ${radii.md}px;
+`;

@@ -1,0 +1,62 @@
+import { useImperativeHandle, useRef, useState, type JSX, type Ref } from 'react';
+import { FlatList, Platform, type ViewStyle, type ViewToken } from 'react-native';
+import type { Item } from '../../contracts/topic';
+import { Direction } from '../Direction';
+
+export interface PagerHandle {
+  show: (index: number) => void;
+}
+
+interface PagerProps {
+  items: readonly Item[];
+  firstIndex: number;
+  width: number;
+  renderPage: (item: Item) => JSX.Element;
+  /** Called with null while no page is at rest. It must keep its identity. */
+  onSettle: (itemId: string | null) => void;
+  ref: Ref<PagerHandle>;
+}
+
+// A right-to-left list in a browser reports every page visible, or none, so there it runs left to right, inverted.
+const ON_WEB = Platform.OS === 'web';
+const ONE_PAGE_A_FLICK = ON_WEB ? ({ scrollSnapAlign: 'start', scrollSnapStop: 'always' } as ViewStyle) : null;
+const AT_REST = { itemVisiblePercentThreshold: 92 };
+
+/** Pages that are swiped, the next one to the left. They are tracked by id, since phones may mirror indexes. */
+export function Pager({ items, firstIndex, width, renderPage, onSettle, ref }: PagerProps): JSX.Element {
+  const list = useRef<FlatList<Item>>(null);
+  const [initialIndex] = useState(firstIndex);
+  const [onViewable] = useState(
+    () =>
+      ({ viewableItems }: { viewableItems: ViewToken<Item>[] }) =>
+        onSettle(viewableItems[0]?.item.id ?? null),
+  );
+  useImperativeHandle(ref, () => ({ show: (index) => list.current?.scrollToIndex({ index, animated: false }) }));
+  return (
+    <Direction dir={ON_WEB ? 'ltr' : 'rtl'} style={{ flex: 1 }}>
+      <FlatList
+        ref={list}
+        testID="card-list"
+        data={items}
+        horizontal
+        pagingEnabled
+        inverted={ON_WEB}
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={16}
+        initialScrollIndex={initialIndex}
+        initialNumToRender={1}
+        maxToRenderPerBatch={2}
+        windowSize={5}
+        removeClippedSubviews={false}
+        getItemLayout={(_, index) => ({ length: width, offset: width * index, index })}
+        viewabilityConfig={AT_REST}
+        onViewableItemsChanged={onViewable}
+        renderItem={({ item }) => (
+          <Direction dir="rtl" style={[{ width, alignItems: 'center', justifyContent: 'center' }, ONE_PAGE_A_FLICK]}>
+            {renderPage(item)}
+          </Direction>
+        )}
+      />
+    </Direction>
+  );
+}

@@ -1,0 +1,60 @@
+import type { JSX } from 'react';
+import { View } from 'react-native';
+import styled from 'styled-components/native';
+import { faceOf } from '../../rules/cards';
+import { TOUCH, colours, fonts, radii, space } from '../../theme';
+import { FaceView } from '../FaceView';
+import { TaughtText } from '../TaughtText';
+import { Touchable } from '../Touchable';
+import type { CardProps } from './card';
+import { MovingPicture } from './MovingPicture';
+
+const WORD_SHARE = 0.28;
+const LARGEST_WORD = 104;
+
+export function WordCard({ item, tint, width, height, replays, lit, onReplay }: CardProps): JSX.Element {
+  const wordHeight = Math.min(height * WORD_SHARE, LARGEST_WORD * fonts.taught.lineHeight);
+  const stageHeight = height - wordHeight - (item.alsoAr ? TOUCH : 0);
+  const inner = { width: width - 2 * space.md, height: stageHeight - 2 * space.md };
+  return (
+    <>
+      <Stage
+        testID="card-picture"
+        label={item.wordAr}
+        onPress={onReplay}
+        onLongPress={onReplay}
+        style={{ width, height: stageHeight, backgroundColor: tint.pale }}
+      >
+        {item.motion ? (
+          <MovingPicture layers={item.motion} size={Math.min(inner.width, inner.height)} take={replays} />
+        ) : (
+          <FaceView face={faceOf(item)} {...inner} />
+        )}
+      </Stage>
+      <View style={{ height: wordHeight, justifyContent: 'center' }}>
+        <TaughtText
+          testID={replays === null ? undefined : 'card-word'}
+          text={item.wordAr}
+          lit={lit}
+          size={wordHeight / fonts.taught.lineHeight}
+          fitWidth={width}
+        />
+      </View>
+      {item.alsoAr && (
+        <OtherName label={item.alsoAr} speaks="press">
+          <TaughtText text={item.alsoAr} size={26} fitWidth={width - 2 * space.md} colour={colours.inkSoft} />
+        </OtherName>
+      )}
+    </>
+  );
+}
+
+const Stage = styled(Touchable)`
+  border-radius: ${radii.md}px;
+`;
+
+const OtherName = styled(Touchable)`
+  align-self: stretch;
+  border-top-width: 1px;
+  border-color: ${colours.line};
+`;

@@ -1,0 +1,35 @@
+import type { JSX } from 'react';
+import type { GapQuestion, PickQuestion } from '../../contracts/exercise';
+import { FaceTile } from './FaceTile';
+import { Options } from './Options';
+import { isVisible, shareRoom, verdictOf, type RendererProps } from './renderer';
+import { Subject } from './Subject';
+
+/** Tap the right option. Odd one out is the same, with no subject. */
+export function ChooseOne({
+  question,
+  run,
+  width,
+  height,
+  onAnswer,
+}: RendererProps<PickQuestion | GapQuestion>): JSX.Element {
+  const { subject, options } = question;
+  const { layout, subjectHeight } = shareRoom(options, width, height, isVisible(subject));
+  return (
+    <>
+      {isVisible(subject) && <Subject face={subject} width={width} height={subjectHeight} />}
+      <Options options={options} layout={layout}>
+        {(option) => (
+          <FaceTile
+            testID="option"
+            face={option}
+            width={layout.width}
+            height={layout.height}
+            verdict={verdictOf(option.id, question, run)}
+            onPress={() => onAnswer(option.id)}
+          />
+        )}
+      </Options>
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import type { JSX } from 'react';
+import { View } from 'react-native';
+import type { PickQuestion } from '../../contracts/exercise';
+import { useDropZones } from '../../hooks/useDropZones';
+import { TOUCH, space } from '../../theme';
+import { Draggable } from '../Draggable';
+import { Row } from '../layout';
+import { FaceTile } from './FaceTile';
+import { Options } from './Options';
+import { isVisible, shareRoom, verdictOf, type RendererProps } from './renderer';
+import { Slot } from './Slot';
+import { Subject } from './Subject';
+
+/** Drag the right option to the empty place beside the subject. */
+export function DragToTarget({ question, run, width, height, onAnswer }: RendererProps<PickQuestion>): JSX.Element {
+  const { subject, options, answer } = question;
+  const { zone, dropAt } = useDropZones();
+  const { layout, subjectHeight } = shareRoom(options, width, height, true);
+  const side = Math.max(TOUCH, Math.min(subjectHeight, width * 0.4));
+  const placed = run.solved ? options.find(({ id }) => id === answer) : undefined;
+  return (
+    <>
+      <View {...zone('target')} testID="drop-target">
+        <Row>
+          {isVisible(subject) && <Subject face={subject} width={width - side - space.sm} height={subjectHeight} />}
+          {placed ? (
+            <FaceTile face={placed} width={side} height={side} verdict="right" />
+          ) : (
+            <Slot width={side} height={side} />
+          )}
+        </Row>
+      </View>
+      <Options options={options} layout={layout}>
+        {(option) => (
+          <Draggable
+            name={option.id}
+            disabled={run.solved}
+            onTap={() => onAnswer(option.id)}
+            onDrop={(at) => dropAt(at, () => onAnswer(option.id))}
+          >
+            {(onPress) => (
+              <FaceTile
+                testID="option"
+                face={option}
+                width={layout.width}
+                height={layout.height}
+                verdict={verdictOf(option.id, question, run)}
+                onPress={onPress}
+              />
+            )}
+          </Draggable>
+        )}
+      </Options>
+    </>
+  );
+}

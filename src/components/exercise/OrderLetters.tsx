@@ -1,0 +1,82 @@
+import { useState, type JSX } from 'react';
+import { View } from 'react-native';
+import { say } from '../../audio/narrator';
+import { labels } from '../../content/shell';
+import type { ArrangeQuestion, Option } from '../../contracts/exercise';
+import { useDropZones } from '../../hooks/useDropZones';
+import { layOutTiles } from '../../rules/optionLayout';
+import { TOUCH, space } from '../../theme';
+import { Button } from '../Button';
+import { Draggable } from '../Draggable';
+import { FaceTile } from './FaceTile';
+import { Tiles } from './Options';
+import type { RendererProps, Verdict } from './renderer';
+import { Spelling } from './Spelling';
+
+/** Drag a tile onto another to swap them, or tap one and then the other. */
+export function OrderLetters({ question, run, width, height, onAnswer }: RendererProps<ArrangeQuestion>): JSX.Element {
+  const [order, setOrder] = useState(question.options);
+  const [heldId, setHeldId] = useState<string>();
+  const { zone, dropAt } = useDropZones();
+  const tile = layOutTiles(order, { width, gap: space.sm, touch: TOUCH });
+  const ids = order.map(({ id }) => id);
+  const refused = String(run.misses.at(-1)) === String(ids);
+
+  const swap = (a: string, b: string): void => {
+    setOrder(ids.map((id) => order[ids.indexOf(id === a ? b : id === b ? a : id)]));
+    setHeldId(undefined);
+  };
+  const tap = ({ id, sayAr }: Option): void => {
+    if (sayAr) say(sayAr);
+    if (run.solved) return;
+    if (heldId) swap(heldId, id);
+    else setHeldId(id);
+  };
+  const verdictOf = (id: string): Verdict | undefined => {
+    if (run.solved) return 'right';
+    if (heldId) return id === heldId ? 'held' : undefined;
+    return refused ? 'wrong' : undefined;
+  };
+
+  return (
+    <>
+      <Spelling
+        question={question}
+        ids={ids}
+        width={width}
+        height={height - tile.heightOf(ids.length) - TOUCH - space.lg}
+      />
+      <Tiles style={{ zIndex: 1 }}>
+        {order.map((option) => (
+          <View key={option.id} {...zone(option.id)}>
+            <Draggable
+              name={option.id}
+              disabled={run.solved}
+              onTap={() => tap(option)}
+              onDrop={(at) => dropAt(at, (id) => swap(option.id, id))}
+            >
+              {(onPress) => (
+                <FaceTile
+                  testID="option"
+                  face={option}
+                  width={tile.width}
+                  height={tile.height}
+                  verdict={verdictOf(option.id)}
+                  onPress={onPress}
+                />
+              )}
+            </Draggable>
+          </View>
+        ))}
+      </Tiles>
+      <Button
+        testID="order-check"
+        icon="check"
+        label={labels.runner.check}
+        disabled={run.solved || order === question.options}
+        onPress={() => onAnswer(ids)}
+        style={{ alignSelf: 'stretch' }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import type { Question } from '../../contracts/exercise';
+import type { Face } from '../../contracts/face';
+import type { Answer, Run } from '../../rules/answers';
+import { layOutOptions, type OptionLayout } from '../../rules/optionLayout';
+import { TOUCH, space } from '../../theme';
+
+/** What the runner gives the renderer of each question type. */
+export interface RendererProps<Asked extends Question> {
+  question: Asked;
+  run: Run;
+  width: number;
+  height: number;
+  onAnswer: (answer: Answer) => void;
+}
+
+export type Verdict = 'right' | 'wrong' | 'held';
+
+export function verdictOf(id: string, { answer }: Question, { solved, misses }: Run): Verdict | undefined {
+  if (solved && id === answer) return 'right';
+  return misses.includes(id) ? 'wrong' : undefined;
+}
+
+export function isVisible(face: Face | undefined): face is Face {
+  return Boolean(face?.image ?? face?.label) || face?.number !== undefined;
+}
+
+const SUBJECT_SHARE = 0.34;
+
+/** Lays out the options, and gives whatever stands above them the height that is left. */
+export function shareRoom(
+  options: readonly Face[],
+  width: number,
+  height: number,
+  hasSubject: boolean,
+): { layout: OptionLayout; subjectHeight: number } {
+  const room = { width, height: height * (hasSubject ? 1 - SUBJECT_SHARE : 1), gap: space.sm, touch: TOUCH };
+  const layout = layOutOptions(options, room);
+  const rows = Math.ceil(options.length / layout.columns);
+  const used = rows * (layout.height + (layout.speaker === 'below' ? TOUCH : 0) + space.sm);
+  return { layout, subjectHeight: Math.min(width * 0.8, height - used - space.sm) };
+}

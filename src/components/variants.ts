@@ -1,0 +1,10 @@
+import { colours } from '../theme';
+
+export const VARIANTS = {
+  primary: { ground: colours.primaryDeep, ink: colours.surface },
+  secondary: { ground: colours.primaryPale, ink: colours.primaryDeep },
+  quiet: { ground: 'transparent', ink: colours.primaryDeep },
+  danger: { ground: colours.wrong, ink: colours.surface },
+} as const;
+
+export type Variant = keyof typeof VARIANTS;

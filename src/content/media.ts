@@ -1,0 +1,21 @@
+import { shellImages } from './generated/shell';
+
+let media: typeof import('./generated/media') | undefined;
+
+export function isMediaLoaded(): boolean {
+  return media !== undefined;
+}
+
+/** The tables of thousands of assets stay off the first screen's path. */
+export async function loadMedia(): Promise<void> {
+  media ??= await import('./generated/media');
+}
+
+export function imageAsset(image: string): number | undefined {
+  return (shellImages[image] ?? media?.images[image])?.();
+}
+
+/** A clip is named by the text it says, or like `effect-right` or `animal-lion`. */
+export function clipAsset(clip: string): number | undefined {
+  return media?.clips[clip]?.();
+}
