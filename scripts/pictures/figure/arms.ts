@@ -21,7 +21,8 @@ export function drawHand({ wrist, angle, grip, inward }: Arm, girth: number): st
   const hand =
     palm(SKIN_SHADE, 6.9) +
     fingers.map((finger) => line(finger, SKIN_SHADE, 2.5) + line(finger, SKIN, 1.7)).join('') +
-    palm(SKIN, 6.1);
+    palm(SKIN, 6.1) +
+    line('M.4 0H2', SKIN, 3.6);
   const thumbSide = dot(turn([0, -1], angle), [inward, -0.8]) >= 0 ? 1 : -1;
   return group(`translate(${at(wrist)}) rotate(${angle}) scale(${girth} ${girth * thumbSide})`, hand);
 }

@@ -16,7 +16,7 @@ const pupil = (x: number, y: number, size: number): string =>
 const EYES = {
   open: pupil(0, 0, 1),
   wide: oval(0, -0.2, 3.6, 4, '#fff') + pupil(0, 0, 0.8),
-  down: pupil(0, 1.3, 0.85) + line('M-2.7 .2Q0-2.2 2.7 .2', INK, 0.9),
+  down: pupil(0, 1.4, 0.88),
   up: oval(0, 0, 3.1, 3.5, '#fff') + pupil(0, -1.1, 0.82),
   half:
     pupil(0, 0.4, 1) +

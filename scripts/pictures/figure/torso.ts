@@ -7,7 +7,7 @@ export function drawTorso({ hip, lean, view, girth, legs }: Skeleton, { top, hem
   const sideways = view === 'side';
   const half = (sideways ? 10.2 : 13) * girth;
   const skirted = hem !== undefined && legs.length > 0;
-  const sides = `M${-half} 0V-23Q${-half}-${TORSO - 1} -3-${TORSO - 1}H3Q${half}-${TORSO - 1} ${half}-23V0`;
+  const sides = `M${-half} 0V-25Q${-half}-30.4 -3-${TORSO - 1}H3Q${half}-30.4 ${half}-25V0`;
   const body = `${sides}Q0 ${legs.length ? 3.6 : 0} ${-half} 0Z`;
   const collar = sideways ? 1.4 : 0;
   const neckline = `M${collar - 4.6}-32Q${collar} ${view === 'back' ? -29.6 : -24.6} ${collar + 4.6}-32`;
