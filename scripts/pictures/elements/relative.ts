@@ -13,8 +13,9 @@ const CAST: Record<string, [head: string, clothes: string]> = {
   'paternal-aunt': ['parts/people-hijab-purple', '#6a1b9a'],
   'maternal-uncle': ['parts/people-glasses-head', '#43a047'],
   'maternal-aunt': ['parts/people-hijab-orange', '#e65100'],
-  'boy-cousin': ['parts/people-cap-head', '#e5533d'],
-  'girl-cousin': ['parts/people-ribbon-head', '#26c6da'],
+  'uncles-son': ['parts/people-cap-head', '#e5533d'],
+  'aunts-son': ['parts/people-curly-head', '#ffb300'],
+  'uncles-daughter': ['parts/people-ribbon-head', '#26c6da'],
 };
 
 /** A round portrait in a family tree, centred on `x` and `y`. The `lit` one is the card's word. */
