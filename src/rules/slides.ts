@@ -20,6 +20,10 @@ const LARGEST_CELL = 300;
 /** How tall a cell is, in ems of its text: a word alone, and a word under its picture. */
 const [TEXT_EMS, PICTURED_EMS] = [2, 5.5];
 const MARGIN_EMS = 0.5;
+/** Past this text size, fewer rows matter more than larger letters. */
+const LARGE_ENOUGH = 56;
+/** What a grid's merit is multiplied by when its last row is short. */
+const RAGGED = 0.8;
 
 /** The slide's text, then each example. */
 export function clipsOfSlide({ textAr, examples = [] }: Slide): string[] {
@@ -44,8 +48,11 @@ export function layOutExamples(examples: readonly Face[], { width, height, gap, 
   });
   const fits = (grid: ExampleLayout): boolean =>
     Math.ceil(examples.length / grid.columns) * (grid.height + gap) - gap <= Math.max(height, touch);
-  const textSize = (grid: ExampleLayout): number => Math.min(grid.width / ems, grid.height / tallEms);
+  const merit = (grid: ExampleLayout): number =>
+    Math.min(grid.width / ems, grid.height / tallEms, LARGE_ENOUGH) * (examples.length % grid.columns ? RAGGED : 1);
   const usable = grids.filter((grid) => grid.columns === 1 || grid.width >= touch);
   // Where nothing fits, the grid with the fewest rows scrolls least.
-  return usable.filter(fits).sort((a, b) => textSize(b) - textSize(a))[0] ?? usable[usable.length - 1];
+  return (
+    usable.filter(fits).sort((a, b) => merit(b) - merit(a) || b.columns - a.columns)[0] ?? usable[usable.length - 1]
+  );
 }

@@ -16,14 +16,27 @@ interface ExamplesProps {
 }
 
 const BORDER = 3;
+/** Leaves room for a kasra under a deep letter. */
+const TEXT_SHARE = 0.8;
 
 export function Examples({ examples, sounding, width, height }: ExamplesProps): JSX.Element {
   const cell = layOutExamples(examples, { width, height, gap: GRID_GAP, touch: TOUCH });
   return (
     <Grid style={{ width: cell.columns * (cell.width + GRID_GAP) - GRID_GAP }}>
       {examples.map((face, index) => (
-        <Cell key={index} testID="slide-example" label={face.sayAr ?? ''} speaks="press" $sounding={index === sounding}>
-          <FaceView face={face} width={cell.width - 2 * BORDER} height={cell.height - 2 * BORDER} />
+        <Cell
+          key={index}
+          testID="slide-example"
+          label={face.sayAr ?? ''}
+          speaks="press"
+          $sounding={index === sounding}
+          style={{ height: cell.height }}
+        >
+          <FaceView
+            face={face}
+            width={cell.width - 2 * BORDER}
+            height={(cell.height - 2 * BORDER) * (face.image ? 1 : TEXT_SHARE)}
+          />
         </Cell>
       ))}
     </Grid>

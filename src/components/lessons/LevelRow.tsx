@@ -14,6 +14,7 @@ export function LevelRow({ level, onOpen }: { level: 1 | 2 | 3; onOpen: () => vo
   const done = useProgress((progress) => lessons.filter(({ id }) => progress.lessons[id]?.state === 'done').length);
   return (
     <ListRow
+      large
       testID={`level-${level}`}
       title={labels.lessons[name]}
       cover={{ image: pictures.lessons[name] }}

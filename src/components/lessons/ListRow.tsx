@@ -13,19 +13,22 @@ interface ListRowProps {
   testID: string;
   title: string;
   cover: Face;
+  /** For a list of three rows, which fill the screen. */
+  large?: boolean;
   onOpen: () => void;
   /** How far the child has come: it sits under the title. */
   children: ReactNode;
 }
 
 /** A child who can't read finds a row by its cover, and can hear its title without opening it. */
-export function ListRow({ testID, title, cover, onOpen, children }: ListRowProps): JSX.Element {
-  const { roomy } = usePage();
+export function ListRow({ testID, title, cover, large, onOpen, children }: ListRowProps): JSX.Element {
+  const { width, height, roomy } = usePage();
+  const side = large ? width * 0.27 : roomy ? 96 : 64;
   return (
     <Plate style={CARD}>
       <Opener testID={testID} label={title} speaks="press" onPress={onOpen}>
         <Cover>
-          <FaceView face={cover} width={roomy ? 96 : 64} />
+          <FaceView face={cover} width={side} height={large ? height * 0.24 : side} />
         </Cover>
         <Words>
           <Label start size={roomy ? 'title' : 'body'}>
