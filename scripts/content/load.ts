@@ -2,10 +2,12 @@ import path from 'node:path';
 import * as v from 'valibot';
 import { imageSchema, textSchema } from '../../src/contracts/fields';
 import type { Exercise } from '../../src/contracts/exercise';
+import type { Game } from '../../src/contracts/game';
 import type { Lesson } from '../../src/contracts/lesson';
 import { topicSchema, type Topic } from '../../src/contracts/topic';
 import { loadCourse } from './course';
 import { fieldsOf, type Field } from './fields';
+import { loadGames } from './games';
 import { contentFiles, readContent } from './read';
 
 /** Area, then key, then the label's text or the picture's name. */
@@ -17,6 +19,7 @@ export interface Content {
   topics: Topic[];
   lessons: Lesson[];
   exercises: Exercise[];
+  games: Game[];
 }
 
 function loadCatalogue(folder: string, read: (file: string) => Record<string, string> | undefined): Catalogue {
@@ -40,6 +43,7 @@ export function loadContent(problems: string[]): Content {
     pictures: loadCatalogue('content/pictures', (file) => readContent(file, v.record(v.string(), imageSchema), problems)),
     topics,
     ...loadCourse(topics, problems),
+    games: loadGames(topics, problems),
   };
 }
 

@@ -24,6 +24,7 @@ const CHILD_ROUTES: (keyof Routes)[] = [
   'Exercise',
   'Board',
   'Games',
+  'Game',
   'Gate',
 ];
 const PARENT_ROUTES: (keyof Routes)[] = ['ParentArea', 'Report', 'EditProfile', 'About'];

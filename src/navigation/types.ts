@@ -1,6 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReportPart } from '../content/report';
 import type { Lesson } from '../contracts/lesson';
+import type { GameId } from '../contracts/records';
 
 export type Routes = {
   Welcome: undefined;
@@ -18,6 +19,7 @@ export type Routes = {
   Lesson: { lessonId: string };
   Board: { letter: string } | undefined;
   Games: undefined;
+  Game: { gameId: GameId };
   Gate: undefined;
 
   ParentArea: undefined;

@@ -13,3 +13,5 @@ export { ReportScreen as Report } from './parent/ReportScreen';
 export { AboutScreen as About } from './parent/AboutScreen';
 export { EditProfileScreen as EditProfile } from './profiles/EditProfileScreen';
 export { RecoveryScreen as Recovery } from './parent/RecoveryScreen';
+export { GamesScreen as Games } from './games/GamesScreen';
+export { GameScreen as Game } from './games/GameScreen';

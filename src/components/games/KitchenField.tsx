@@ -1,0 +1,94 @@
+import { useState, type JSX } from 'react';
+import { View } from 'react-native';
+import styled from 'styled-components/native';
+import { pictures } from '../../content/shell';
+import { useDropZones } from '../../hooks/useDropZones';
+import { square } from '../../rules/gameLayout';
+import { radii, space } from '../../theme';
+import { Draggable } from '../Draggable';
+import { Picture } from '../Picture';
+import { Burst } from './Burst';
+import { Choice } from './Choice';
+import { placed, scenery, shotBox, type FieldProps } from './field';
+import { Flight } from './Flight';
+import { Prop } from './Prop';
+
+/** Where the last few foods float, in pot widths from the middle of the broth. */
+const AFLOAT = [-0.24, 0.24, -0.12, 0.12];
+
+export function KitchenField(props: FieldProps): JSX.Element {
+  const { round, turn, solved, width, height, onPick } = props;
+  const { zone, dropAt } = useDropZones();
+  const [wasDragged, setWasDragged] = useState(false);
+
+  const potSize = Math.min(width * 0.62, height * 0.4);
+  const pot = square(width / 2, height - width * 0.13 - potSize * 0.46, potSize);
+  const broth = square(pot.x, pot.y - potSize * 0.12, potSize * 0.24);
+  const size = Math.floor(Math.min(width * 0.34, (pot.y - potSize * 0.4) / 2 - space.md));
+  const step = size + space.md;
+  const larder = square(width / 2, step, step + size);
+  const foods = turn.choices.map((_, index) =>
+    square(larder.x + ((index % 2) - 0.5) * step, larder.y + (Math.floor(index / 2) - 0.5) * step, size),
+  );
+  const shelved = shotBox(props, foods);
+  const food = turn.choices.find(({ id }) => id === round.shot);
+  const add = (choiceId: string, dragged: boolean): void => {
+    setWasDragged(dragged);
+    onPick(choiceId);
+  };
+
+  return (
+    <>
+      {[foods[0], foods[2]].map(({ y }) => (
+        <Shelf key={y} style={scenery({ x: width / 2, y: y + size / 2, width: width * 0.84, height: size * 0.1 })} />
+      ))}
+      <Prop image={pictures.games.pot} box={pot} />
+      <View {...zone('pot')} testID="pot" style={scenery({ ...pot, width: potSize * 1.2 })} />
+      {solved
+        .slice(0, round.turn)
+        .slice(-AFLOAT.length)
+        .map(({ target }, index) => (
+          <Prop
+            key={index}
+            image={target.image}
+            box={square(broth.x + AFLOAT[index] * potSize, broth.y, potSize * 0.17)}
+          />
+        ))}
+      <Larder style={placed(larder)}>
+        {turn.choices.map((item) => (
+          <Draggable
+            key={item.id}
+            name={item.id}
+            disabled={round.phase !== 'asking'}
+            onTap={() => add(item.id, false)}
+            onDrop={(at) => dropAt(at, () => add(item.id, true))}
+          >
+            {(onPress) => (
+              <Choice item={item} round={round} onPress={onPress} style={{ width: size, height: size }}>
+                {item !== food && <Picture image={item.image} size={size * 0.94} />}
+              </Choice>
+            )}
+          </Draggable>
+        ))}
+      </Larder>
+      {food && shelved && round.phase === 'missed' && (
+        <Flight image={food.image} from={square(broth.x, broth.y, size)} to={shelved} arc={size / 2} />
+      )}
+      {food && shelved && round.phase !== 'missed' && (
+        <Flight image={food.image} from={wasDragged ? square(broth.x, broth.y - size / 3, size) : shelved} to={broth} />
+      )}
+      {round.phase === 'hit' && <Burst around={{ ...broth, width: potSize * 0.6 }} />}
+    </>
+  );
+}
+
+const Shelf = styled.View`
+  border-radius: ${radii.round}px;
+  background-color: #c98549;
+`;
+
+const Larder = styled.View`
+  flex-direction: row;
+  flex-wrap: wrap;
+  gap: ${space.md}px;
+`;

@@ -1,0 +1,26 @@
+import type { JSX } from 'react';
+import { useDigits } from '../../hooks/useDigits';
+import { gameStars } from '../../rules/stars';
+import { colours } from '../../theme';
+import { Label } from '../Label';
+import { Row } from '../layout';
+import { Stars } from '../Stars';
+
+interface ScoreProps {
+  label: string;
+  hits: number;
+  testID: string;
+}
+
+/** A count of hits, beside the stars that it is worth. */
+export function Score({ label, hits, testID }: ScoreProps): JSX.Element {
+  const digits = useDigits();
+  return (
+    <Row>
+      <Stars count={gameStars(hits)} size={20} />
+      <Label testID={testID} aria-label={`${label}: ${digits(hits)}`} size="heading" colour={colours.primaryDeep}>
+        {digits(hits)}
+      </Label>
+    </Row>
+  );
+}
