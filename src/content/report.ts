@@ -52,9 +52,10 @@ export function reportRows(part: ReportPart, progress: Progress): ReportRow[] {
   }
 }
 
-/** The number beside a part's name: topics begun, or rows. It reads no topic's words. */
-export function reportCount(part: ReportPart, progress: Progress): number {
-  if (part === 'topics') return TOPICS.filter(({ itemIds }) => itemIds.some((id) => progress.seen[id])).length;
-  if (part === 'known' || part === 'toPractise') return Object.values(progress.words).filter(WORD_TESTS[part]).length;
+/** The figure beside a part's name: the share of all cards seen, or its number of rows. It reads no topic's words. */
+export function reportFigure(part: ReportPart, progress: Progress): number | string {
+  const itemIds = TOPICS.flatMap((topic) => topic.itemIds);
+  if (part === 'topics') return `${ringPercent(itemIds, progress.seen)}%`;
+  if (part === 'known' || part === 'toPractise') return itemIds.filter((id) => WORD_TESTS[part](progress.words[id])).length;
   return reportRows(part, progress).length;
 }

@@ -69,7 +69,10 @@ export async function loadTheRest(): Promise<void> {
 
 /** Reads again what could not be read, and writes again what could not be written. */
 export async function retrySaving(): Promise<void> {
-  await ledger().load(useSaved.getState().faults);
+  const { faults, settings } = useSaved.getState();
+  await ledger().load(faults);
+  // Settings that have only now been read name the last launch's child.
+  showGroup({ kind: 'settings' }, { ...useSaved.getState().settings, activeChildId: settings.activeChildId });
   reconcileProfiles();
   await ledger().flush();
 }

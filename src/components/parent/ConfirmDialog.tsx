@@ -48,6 +48,7 @@ export function ConfirmDialog({ action, effect, child, onConfirm, onClose }: Con
       <Field
         testID="confirm-code"
         label={labels.parent.typeNumber}
+        labelShown
         inputMode="numeric"
         value={typed}
         onChangeText={setTyped}

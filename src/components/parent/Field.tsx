@@ -1,28 +1,33 @@
 import type { JSX } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { TOUCH, colours, fonts, radii, space, textSizes } from '../../theme';
+import { Row } from '../layout';
 import { Spoken } from './Spoken';
 
 interface FieldProps extends TextInputProps {
   label: string;
+  /** The label is on screen already, above the field. */
+  labelShown?: boolean;
   error?: string;
   errorTestID: string;
 }
 
-export function Field({ label, error, errorTestID, ...input }: FieldProps): JSX.Element {
+export function Field({ label, labelShown, error, errorTestID, ...input }: FieldProps): JSX.Element {
   return (
     <View>
-      <TextInput
-        aria-label={label}
-        aria-invalid={error !== undefined}
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="done"
-        maxFontSizeMultiplier={1.3}
-        placeholderTextColor={colours.inkSoft}
-        {...input}
-        style={[BOX, { borderColor: error ? colours.wrong : colours.primary }]}
-      />
+      <Row>
+        {!labelShown && <Spoken text={label} size="heading" />}
+        <TextInput
+          aria-label={label}
+          aria-invalid={error !== undefined}
+          autoComplete="off"
+          autoCorrect={false}
+          returnKeyType="done"
+          maxFontSizeMultiplier={1.3}
+          {...input}
+          style={[BOX, { borderColor: error ? colours.wrong : colours.primary }]}
+        />
+      </Row>
       {error && (
         <View role="alert">
           <Spoken testID={errorTestID} text={error} size="caption" colour={colours.wrong} />
@@ -33,6 +38,8 @@ export function Field({ label, error, errorTestID, ...input }: FieldProps): JSX.
 }
 
 const BOX = {
+  flex: 1,
+  minWidth: 0,
   minHeight: TOUCH,
   paddingHorizontal: space.md,
   borderWidth: 2,

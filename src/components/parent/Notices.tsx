@@ -2,18 +2,19 @@ import type { JSX } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { labels } from '../../content/shell';
+import { HEADER_HEIGHT } from '../../hooks/usePage';
 import { useSpeakerHint } from '../../hooks/useSpeakerHint';
 import { useSaved } from '../../state/store';
 import { space } from '../../theme';
 import { Notice } from './Notice';
 
-/** Floats over the top of every screen, and lets touches through. */
+/** Floats under every screen's header, and lets touches through. */
 export function Notices(): JSX.Element {
   const { top } = useSafeAreaInsets();
   const saveFailed = useSaved((state) => state.saveFailed);
   const hinting = useSpeakerHint();
   return (
-    <Overlay style={{ top, pointerEvents: 'none' }}>
+    <Overlay style={{ top: top + HEADER_HEIGHT - 12, pointerEvents: 'none' }}>
       {saveFailed && <Notice testID="save-failed" icon="cross" text={labels.parent.saveFailed} />}
       {hinting && <Notice testID="speaker-hint" icon="speaker" text={labels.parent.speakerHint} />}
     </Overlay>

@@ -1,5 +1,5 @@
 import type { JSX } from 'react';
-import { REPORT_PARTS, reportCount, type ReportPart } from '../../content/report';
+import { REPORT_PARTS, reportFigure, type ReportPart } from '../../content/report';
 import { labels } from '../../content/shell';
 import { useDigits } from '../../hooks/useDigits';
 import { starTotal } from '../../rules/stars';
@@ -29,7 +29,7 @@ export function ProgressSection({
             key={part}
             testID={`parent-${part}`}
             label={labels.parent[part]}
-            value={digits(reportCount(part, progress))}
+            value={digits(reportFigure(part, progress))}
             icon="next"
             onPress={() => onOpen(part)}
           />

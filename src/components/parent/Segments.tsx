@@ -42,7 +42,9 @@ export function Segments<Value>({
               onPress={() => onChoose(value)}
               style={{ backgroundColor: ground }}
             >
-              <Label colour={ink}>{label}</Label>
+              <Label size="heading" colour={ink}>
+                {label}
+              </Label>
             </Segment>
           );
         })}

@@ -16,7 +16,7 @@ const ON_OFF = [
   [false, labels.parent.off],
 ] as const;
 const RATES = [0.8, 1, 1.2] as const;
-const NUMERALS = (['arabic', 'western'] as const).map((style) => [style, styleDigits('1 2 3', style)] as const);
+const NUMERALS = (['arabic', 'western'] as const).map((style) => [style, styleDigits(123, style)] as const);
 
 export function SettingsSection(): JSX.Element {
   const digits = useDigits();

@@ -8,7 +8,7 @@ import { Touchable } from '../Touchable';
 import { Avatar } from './Avatar';
 import { Hop } from './Hop';
 
-const FRIENDS = [0, 2, 6, 8, 4, 3, 7, 10];
+const FRIENDS = [0, 2, 5, 8, 4, 3, 7, 10];
 
 /** Animals around the logo. Each hops and says its name on a tap: a child's first words, before any profile. */
 export function FriendsCircle({ size }: { size: number }): JSX.Element {

@@ -61,7 +61,6 @@ export function ProfileForm({ initial, onSave, onSaved, children }: ProfileFormP
       <Field
         testID="profile-name"
         label={labels.profiles.name}
-        placeholder={labels.profiles.name}
         autoCapitalize="words"
         value={name}
         onChangeText={(typed) => {

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useState, type JSX } from 'react';
-import { Button, Column, Screen } from '../../components';
+import { Button, Column, OfflineStatus, Screen } from '../../components';
 import { ChildTabs } from '../../components/parent/ChildTabs';
 import { ConfirmButton } from '../../components/parent/ConfirmButton';
 import { DeleteButton } from '../../components/parent/DeleteButton';
@@ -59,6 +59,7 @@ export function ParentAreaScreen({ navigation }: ScreenProps<'ParentArea'>): JSX
         </>
       )}
       <SettingsSection />
+      <OfflineStatus />
       <Section>
         <Line
           testID="parent-about"

@@ -5,14 +5,14 @@ import { FriendsCircle } from '../../components/profiles/FriendsCircle';
 import { labels } from '../../content/shell';
 import { usePage } from '../../hooks/usePage';
 import type { ScreenProps } from '../../navigation/types';
-import { colours } from '../../theme';
+import { colours, space } from '../../theme';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): JSX.Element {
   const { width, height } = usePage();
   return (
     <Screen>
-      <Centre>
-        <FriendsCircle size={Math.max(260, Math.min(width, height * 0.54, 520))} />
+      <Centre style={{ gap: space.sm }}>
+        <FriendsCircle size={Math.max(260, Math.min(width, height * 0.52, 520))} />
         <Spoken text={labels.app.name} size="hero" colour={colours.primaryDeep} />
         <Spoken text={labels.profiles.tagline} size="heading" colour={colours.inkSoft} />
       </Centre>
