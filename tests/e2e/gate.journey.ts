@@ -1,0 +1,49 @@
+import { expect, test } from './support/app';
+import { answerGate, openParentArea } from './support/parent';
+
+test('check 9: three wrong answers lock the gate for 30 s, through a restart', async ({ app, page }) => {
+  await app.startAs();
+  let lastAnswer = 0;
+  for (let wrong = 1; wrong <= 3; wrong++) {
+    await app.tap('home-gear');
+    lastAnswer = Date.now();
+    await answerGate(app, 'wrongly');
+    await expect(app.id('home-topics')).toBeVisible();
+    if (wrong > 1) await page.reload();
+  }
+  await app.tap('home-gear');
+  await expect(app.id('gate-locked')).toBeVisible();
+  await expect(app.id(/gate-choice|parent-area/)).toHaveCount(0);
+
+  await expect(app.id('gate-question')).toBeVisible({ timeout: 35_000 });
+  expect(Date.now() - lastAnswer).toBeGreaterThanOrEqual(30_000);
+  await answerGate(app, 'rightly');
+  await expect(app.id('parent-area')).toBeVisible();
+});
+
+test('no history, link, reload or return from the background leads round the gate', async ({ app, page }) => {
+  const hide = (hidden: boolean) =>
+    page.evaluate(
+      (state) => {
+        Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
+        document.dispatchEvent(new Event('visibilitychange'));
+      },
+      hidden ? 'hidden' : 'visible',
+    );
+  const waysOut = [
+    () => page.reload(),
+    () => page.goto('./?screen=ParentArea#/ParentArea'),
+    () => page.goBack().then(() => page.goForward()),
+    () => hide(true).then(() => hide(false)),
+    () => app.tap('back', 'back'),
+  ];
+  await app.startAs();
+  for (const leave of waysOut) {
+    await openParentArea(app);
+    await app.tap('profile-edit');
+    await expect(app.id('profile-name')).toBeVisible();
+    await leave();
+    await expect(app.id('home-topics')).toBeVisible();
+    await expect(page.getByTestId(/parent-area|profile-name/)).toHaveCount(0);
+  }
+});

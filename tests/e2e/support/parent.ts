@@ -1,0 +1,42 @@
+import type { Page } from '@playwright/test';
+import { numberInWords, readNumber } from '../../../src/arabic/numberWords';
+import { expect, type App } from './app';
+
+/** Fills the browser's storage before the first launch, and not again on a reload. */
+export async function seed(page: Page, entries: Iterable<[string, string]>) {
+  await page.addInitScript(
+    (stored) => {
+      if (localStorage.length === 0) stored.forEach(([key, value]) => localStorage.setItem(key, value));
+    },
+    [...entries],
+  );
+  await page.goto('./');
+}
+
+export const stored = (page: Page): Promise<Record<string, string>> => page.evaluate(() => ({ ...localStorage }));
+
+export async function answerGate(app: App, answer: 'rightly' | 'wrongly') {
+  const [a, b] = (await app.id('gate-question').innerText()).split('×').map(readNumber);
+  const choices = (await app.id('gate-choice').allInnerTexts()).map(readNumber);
+  await app
+    .id('gate-choice')
+    .nth(choices.findIndex((choice) => (choice === a * b) === (answer === 'rightly')))
+    .tap();
+}
+
+/** From Home. */
+export async function openParentArea(app: App) {
+  await app.tap('home-gear');
+  await answerGate(app, 'rightly');
+  await expect(app.id('parent-area')).toBeVisible();
+}
+
+/** Types the number that the open confirmation spells out, and confirms. */
+export async function confirm(app: App) {
+  const words = await app.id('confirm-words').innerText();
+  const code = Array.from({ length: 1000 }, (_, number) => number).findLast(
+    (number) => number % 100 > 20 && numberInWords(number) === words,
+  );
+  await app.id('confirm-code').fill(String(code));
+  await app.tap('confirm-yes');
+}
