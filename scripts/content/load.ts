@@ -3,11 +3,13 @@ import * as v from 'valibot';
 import { imageSchema, textSchema } from '../../src/contracts/fields';
 import type { Exercise } from '../../src/contracts/exercise';
 import type { Game } from '../../src/contracts/game';
+import type { LetterGuide } from '../../src/contracts/guide';
 import type { Lesson } from '../../src/contracts/lesson';
 import { topicSchema, type Topic } from '../../src/contracts/topic';
 import { loadCourse } from './course';
 import { fieldsOf, type Field } from './fields';
 import { loadGames } from './games';
+import { loadGuides } from './guides';
 import { contentFiles, readContent } from './read';
 
 /** Area, then key, then the label's text or the picture's name. */
@@ -19,6 +21,7 @@ export interface Content {
   topics: Topic[];
   lessons: Lesson[];
   exercises: Exercise[];
+  guides: LetterGuide[];
   games: Game[];
 }
 
@@ -43,6 +46,7 @@ export function loadContent(problems: string[]): Content {
     pictures: loadCatalogue('content/pictures', (file) => readContent(file, v.record(v.string(), imageSchema), problems)),
     topics,
     ...loadCourse(topics, problems),
+    guides: loadGuides(problems),
     games: loadGames(topics, problems),
   };
 }

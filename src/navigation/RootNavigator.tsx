@@ -23,6 +23,7 @@ const CHILD_ROUTES: (keyof Routes)[] = [
   'Exercises',
   'Exercise',
   'Board',
+  'Trace',
   'Games',
   'Game',
   'Gate',

@@ -1,5 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReportPart } from '../content/report';
+import type { LetterGuide } from '../contracts/guide';
 import type { Lesson } from '../contracts/lesson';
 import type { GameId } from '../contracts/records';
 
@@ -18,6 +19,7 @@ export type Routes = {
   Lessons: Pick<Lesson, 'kind' | 'level'>;
   Lesson: { lessonId: string };
   Board: { letter: string } | undefined;
+  Trace: Pick<LetterGuide, 'letter' | 'form'>;
   Games: undefined;
   Game: { gameId: GameId };
   Gate: undefined;

@@ -7,6 +7,8 @@ export { ExercisesScreen as Exercises } from './exercises/ExercisesScreen';
 export { FoundationScreen as Foundation } from './lessons/FoundationScreen';
 export { LessonsScreen as Lessons } from './lessons/LessonsScreen';
 export { LessonScreen as Lesson } from './lessons/LessonScreen';
+export { BoardScreen as Board } from './board/BoardScreen';
+export { TraceScreen as Trace } from './board/TraceScreen';
 export { GateScreen as Gate } from './parent/GateScreen';
 export { ParentAreaScreen as ParentArea } from './parent/ParentAreaScreen';
 export { ReportScreen as Report } from './parent/ReportScreen';

@@ -1,0 +1,76 @@
+import type { JSX } from 'react';
+import styled from 'styled-components/native';
+import { labels } from '../../content/shell';
+import { TOUCH, colours, space } from '../../theme';
+import { Button } from '../Button';
+import { Label } from '../Label';
+import { Column, Row } from '../layout';
+import { Stars } from '../Stars';
+import { Tool } from './Tool';
+import type { Tracing } from './useTracing';
+
+interface ControlsProps {
+  tracing: Tracing;
+  onNext: () => void;
+}
+
+const STATUS_HEIGHT = 56;
+export const CONTROLS_HEIGHT = STATUS_HEIGHT + 2 * (TOUCH + space.sm);
+
+export function Controls({ tracing, onNext }: ControlsProps): JSX.Element {
+  const { verdict, demo, strokes, message } = tracing;
+  const mainButton = (): JSX.Element => {
+    if (!verdict) {
+      return (
+        <Button
+          testID="board-done"
+          icon="check"
+          label={labels.app.done}
+          disabled={!strokes.length}
+          onPress={tracing.finish}
+        />
+      );
+    }
+    if (verdict.flaw)
+      return <Button testID="board-again" icon="again" label={labels.app.again} onPress={tracing.clear} />;
+    return <Button testID="board-next" icon="next" label={labels.board.nextLetter} onPress={onNext} />;
+  };
+  return (
+    <Column>
+      <Status aria-live="polite">
+        {verdict && <Stars testID="board-stars" count={verdict.stars} size={verdict.flaw ? 40 : 52} />}
+        <Label
+          testID="board-message"
+          colour={verdict ? colours.ink : colours.inkSoft}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={{ flexShrink: 1 }}
+        >
+          {message}
+        </Label>
+      </Status>
+      <Row>
+        <Tool
+          testID="board-draw"
+          icon="pencil"
+          label={labels.board.draw}
+          active={demo === null && !verdict}
+          onPress={tracing.draw}
+        />
+        <Tool testID="board-clear" icon="eraser" label={labels.board.clear} onPress={tracing.clear} />
+        <Tool
+          testID="board-demo"
+          icon="eye"
+          label={labels.board.demo}
+          active={demo !== null}
+          onPress={tracing.showDemo}
+        />
+      </Row>
+      {mainButton()}
+    </Column>
+  );
+}
+
+const Status = styled(Row)`
+  height: ${STATUS_HEIGHT}px;
+`;

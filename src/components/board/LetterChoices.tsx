@@ -1,0 +1,45 @@
+import type { JSX } from 'react';
+import styled from 'styled-components/native';
+import { ALPHABET } from '../../arabic/letters';
+import { letterName } from '../../content/guides';
+import { usePage } from '../../hooks/usePage';
+import { traceId } from '../../rules/stars';
+import { useProgress } from '../../state/progress';
+import { space } from '../../theme';
+import { FaceView } from '../FaceView';
+import { Grid, cellWidth } from '../Grid';
+import { CARD } from '../layout';
+import { FORM_ORDER } from '../LetterForms';
+import { Stars } from '../Stars';
+import { Touchable } from '../Touchable';
+
+/** The 28 letters, each with the stars of its best form. */
+export function LetterChoices({ onChoose }: { onChoose: (letter: string) => void }): JSX.Element {
+  const { width, roomy } = usePage();
+  const traces = useProgress((progress) => progress.traces);
+  const cell = cellWidth(width, width >= 700 ? 7 : 4);
+  return (
+    <Grid>
+      {ALPHABET.map((letter) => (
+        <Choice
+          key={letter}
+          testID={`letter-${letter}`}
+          label={letterName(letter)}
+          speaks="press"
+          onPress={() => onChoose(letter)}
+          style={CARD}
+        >
+          <FaceView face={{ label: letter }} width={cell} height={roomy ? 120 : 68} />
+          <Stars
+            count={Math.max(...FORM_ORDER.map((form) => traces[traceId(letter, form)] ?? 0))}
+            size={roomy ? 24 : 18}
+          />
+        </Choice>
+      ))}
+    </Grid>
+  );
+}
+
+const Choice = styled(Touchable)`
+  padding-bottom: ${space.sm}px;
+`;
