@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { CHROMIUM } from './scripts/chromium';
+import { CHROMIUM } from './scripts/browser/chromium';
 
 const port = Number(process.env.E2E_PORT ?? 4173);
 

@@ -10,8 +10,7 @@ import { contentFiles } from './read';
 const OUT = 'src/content/generated';
 
 /** An unchanged file keeps its date, so that the bundler keeps its cache. */
-function write(name: string, text: string): void {
-  const file = inProject(OUT, name);
+function writeIfChanged(file: string, text: string): void {
   fs.mkdirSync(path.dirname(file), { recursive: true });
   if (!fs.existsSync(file) || fs.readFileSync(file, 'utf8') !== text) fs.writeFileSync(file, text);
 }
@@ -30,7 +29,8 @@ function licences(): { name: string; text: string }[] {
 }
 
 /** Writes what the app imports. The first screen loads only shell.ts. */
-export function emit({ labels, pictures, topics, ...rest }: Content, images: string[]): void {
+export function emit({ labels, pictures, topics, ...rest }: Content, images: string[], root = inProject()): void {
+  const write = (name: string, text: string): void => writeIfChanged(path.join(root, OUT, name), text);
   const inShell = new Set(Object.values(pictures).flatMap(Object.values));
   const files = (names: string[]): [string, string][] => names.map((image) => [image, pictureFile(image)]);
   const summaries = topics.map(({ items, ...topic }): TopicSummary => ({ ...topic, itemIds: items.map(({ id }) => id) }));

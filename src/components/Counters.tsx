@@ -5,17 +5,18 @@ import { Picture } from './Picture';
 interface CountersProps {
   image: string;
   count: number;
-  size: number;
+  width: number;
+  height: number;
 }
 
-/** Things to count, inside a square. From seven up they stand in rows of five. */
-export function Counters({ image, count, size }: CountersProps): JSX.Element {
-  const columns = count > 6 ? 5 : Math.ceil(Math.sqrt(count));
-  const cell = Math.floor(size / columns);
+/** Things to count. From ten up they stand in rows of five. */
+export function Counters({ image, count, width, height }: CountersProps): JSX.Element {
+  const columns = count >= 10 ? 5 : Math.ceil(count / (count > 3 ? 2 : 1));
+  const cell = Math.floor(Math.min(width / columns, height / Math.ceil(count / columns)));
   return (
     <View style={{ width: cell * columns, flexDirection: 'row', flexWrap: 'wrap' }}>
       {Array.from({ length: count }, (_, i) => (
-        <View key={i} style={{ padding: cell * 0.04 }}>
+        <View key={i} style={{ width: cell, height: cell, alignItems: 'center', justifyContent: 'center' }}>
           <Picture image={image} size={Math.floor(cell * 0.92)} />
         </View>
       ))}

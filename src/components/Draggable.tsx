@@ -1,4 +1,4 @@
-import { useRef, useState, type JSX, type ReactNode } from 'react';
+import { useState, type JSX, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -22,7 +22,7 @@ const RETURN_MS = 180;
 
 /** Follows the finger, and goes home when let go. It needs a GestureHandlerRootView above it. */
 export function Draggable({ onDrop, onTap, disabled, name, children }: DraggableProps): JSX.Element {
-  const home = useRef<View>(null);
+  const [home, setHome] = useState<View | null>(null);
   const [lifted, setLifted] = useState(false);
   const x = useSharedValue(0);
   const y = useSharedValue(0);
@@ -30,9 +30,7 @@ export function Draggable({ onDrop, onTap, disabled, name, children }: Draggable
   const dragged = useSharedValue(false);
 
   const drop = (dx: number, dy: number): void => {
-    home.current?.measureInWindow((left, top, width, height) =>
-      onDrop({ x: left + width / 2 + dx, y: top + height / 2 + dy }),
-    );
+    home?.measureInWindow((left, top, width, height) => onDrop({ x: left + width / 2 + dx, y: top + height / 2 + dy }));
   };
   const pan = Gesture.Pan()
     .withTestId(`drag-${name}`)
@@ -56,7 +54,7 @@ export function Draggable({ onDrop, onTap, disabled, name, children }: Draggable
   const follow = useAnimatedStyle(() => ({ transform: [{ translateX: x.get() }, { translateY: y.get() }] }));
 
   return (
-    <View ref={home} collapsable={false} style={{ zIndex: lifted ? 1 : 0 }}>
+    <View ref={setHome} collapsable={false} style={{ zIndex: lifted ? 1 : 0 }}>
       <GestureDetector gesture={pan}>
         <Animated.View style={follow}>{children(() => dragged.get() || onTap())}</Animated.View>
       </GestureDetector>

@@ -1,8 +1,8 @@
 import type { JSX } from 'react';
 import { View } from 'react-native';
+import { stripMarks } from '../arabic/marks';
 import type { Face } from '../contracts/face';
 import { useDigits } from '../hooks/useDigits';
-import { fonts } from '../theme';
 import { Counters } from './Counters';
 import { Picture } from './Picture';
 import { TaughtText } from './TaughtText';
@@ -13,26 +13,27 @@ interface FaceViewProps {
   height?: number;
 }
 
-const TEXT_SHARE = 0.36;
-const LARGEST_TEXT = 84;
+const TEXT_SHARE = 0.38;
+/** The height that ink needs, and the largest size worth drawing. A line's box is taller, and overhangs unseen. */
+const INK = {
+  digits: { ems: 0.85, largest: 170 },
+  bare: { ems: 1.55, largest: 96 },
+  marked: { ems: 1.9, largest: 84 },
+};
 
 /** Draws a picture, things to count, a digit, a letter or a word, or a picture over its word, inside a box. */
 export function FaceView({ face, width, height = width }: FaceViewProps): JSX.Element {
   const digits = useDigits();
-  const { image, count, lit } = face;
-  const text = face.number === undefined ? face.label : digits(face.number);
+  const { image, count, lit, number, label = '' } = face;
+  const text = number === undefined ? label : digits(number);
   const textHeight = !text ? 0 : image ? height * TEXT_SHARE : height;
-  const side = Math.min(width, height - textHeight);
-  // The line box may overhang a little: its top and bottom are mostly air.
-  const size = Math.min(LARGEST_TEXT, (textHeight * 1.2) / fonts.taught.lineHeight);
+  const pictureHeight = height - textHeight;
+  const ink = INK[number !== undefined ? 'digits' : stripMarks(label) === label ? 'bare' : 'marked'];
+  const size = Math.min(ink.largest, (textHeight / ink.ems) * (number !== undefined && !image ? 0.7 : 1));
   return (
-    <View style={{ width, height, alignItems: 'center', justifyContent: 'center' }}>
-      {image &&
-        (count === undefined ? (
-          <Picture image={image} size={side} />
-        ) : (
-          <Counters image={image} count={count} size={side} />
-        ))}
+    <View style={{ width, height, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' }}>
+      {image && count !== undefined && <Counters image={image} count={count} width={width} height={pictureHeight} />}
+      {image && count === undefined && <Picture image={image} size={Math.min(width, pictureHeight)} />}
       {text ? (
         <View style={{ height: textHeight, justifyContent: 'center' }}>
           <TaughtText text={text} lit={lit} size={size} fitWidth={width} />

@@ -33,6 +33,8 @@ export function TaughtText({
     fontFamily: fonts.taught.family,
     fontSize,
     lineHeight: fontSize * fonts.taught.lineHeight,
+    // A phone drops a line that is taller than the box offered to it.
+    minHeight: fontSize * fonts.taught.lineHeight,
     paddingHorizontal: fontSize * MARGIN,
     color: colour,
     textAlign: 'center',

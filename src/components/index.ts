@@ -1,7 +1,6 @@
 export { Badge } from './Badge';
 export { Button } from './Button';
 export { Cheer } from './Cheer';
-export { Counters } from './Counters';
 export { Dialog } from './Dialog';
 export { Direction } from './Direction';
 export { FaceView } from './FaceView';
@@ -12,6 +11,7 @@ export { IconButton } from './IconButton';
 export { Label } from './Label';
 export { CARD, Centre, Column, Row } from './layout';
 export { FORM_ORDER, LetterForms } from './LetterForms';
+export { OFFLINE_STATUS_HEIGHT, OfflineStatus } from './OfflineStatus';
 export { Picture } from './Picture';
 export { ProgressBar } from './ProgressBar';
 export { Result } from './Result';

@@ -4,6 +4,7 @@ import { create } from 'zustand';
 import { Centre, Screen } from '../components';
 import { loadMedia } from '../content/media';
 import { labels } from '../content/shell';
+import { startCaching } from '../hooks/useCachedPercent';
 import { colours } from '../theme';
 import type { Routes, ScreenProps } from './types';
 
@@ -21,7 +22,7 @@ const AFTER_FIRST_PAINT_MS = 100;
 /** Everything past Home is one chunk, fetched once the first screen is up. Returns a way to call it off. */
 export function preloadSections(): () => void {
   // A failure here is met again, and shown, when a section is opened.
-  const timer = setTimeout(() => loadSections().catch(() => undefined), AFTER_FIRST_PAINT_MS);
+  const timer = setTimeout(() => loadSections().then(startCaching, () => undefined), AFTER_FIRST_PAINT_MS);
   return () => clearTimeout(timer);
 }
 

@@ -40,7 +40,9 @@ export function layOutOptions(options: readonly Face[], { width, height, gap, to
   const inOneRow = arrange(options.length);
   if (hasPictures) {
     const inTwos = arrange(2);
-    return Math.min(inOneRow.width, inOneRow.height) > Math.min(inTwos.width, inTwos.height) ? inOneRow : inTwos;
+    // A second row must earn its room with clearly larger pictures.
+    const gain = Math.min(inTwos.width, inTwos.height) / Math.min(inOneRow.width, inOneRow.height);
+    return gain > 1.3 ? inTwos : inOneRow;
   }
   if (ems <= LONE_LETTER_EMS && inOneRow.width >= touch) return inOneRow;
   if (options.length === 3 && inOneRow.width / ems >= 36) return inOneRow;

@@ -1,6 +1,7 @@
 import { useImperativeHandle, useRef, useState, type JSX, type Ref } from 'react';
 import { FlatList, Platform, type ViewStyle, type ViewToken } from 'react-native';
 import type { Item } from '../../contracts/topic';
+import { space } from '../../theme';
 import { Direction } from '../Direction';
 
 export interface PagerHandle {
@@ -52,7 +53,7 @@ export function Pager({ items, firstIndex, width, renderPage, onSettle, ref }: P
         viewabilityConfig={AT_REST}
         onViewableItemsChanged={onViewable}
         renderItem={({ item }) => (
-          <Direction dir="rtl" style={[{ width, alignItems: 'center', justifyContent: 'center' }, ONE_PAGE_A_FLICK]}>
+          <Direction dir="rtl" style={[{ width, alignItems: 'center', paddingTop: space.md }, ONE_PAGE_A_FLICK]}>
             {renderPage(item)}
           </Direction>
         )}

@@ -22,12 +22,12 @@ export function DragToTarget({ question, run, width, height, onAnswer }: Rendere
     <>
       <View {...zone('target')} testID="drop-target">
         <Row>
-          {isVisible(subject) && <Subject face={subject} width={width - side - space.sm} height={subjectHeight} />}
           {placed ? (
             <FaceTile face={placed} width={side} height={side} verdict="right" />
           ) : (
             <Slot width={side} height={side} />
           )}
+          {isVisible(subject) && <Subject face={subject} width={width - side - space.sm} height={subjectHeight} />}
         </Row>
       </View>
       <Options options={options} layout={layout}>

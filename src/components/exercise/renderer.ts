@@ -24,7 +24,7 @@ export function isVisible(face: Face | undefined): face is Face {
   return Boolean(face?.image ?? face?.label) || face?.number !== undefined;
 }
 
-const SUBJECT_SHARE = 0.34;
+const SUBJECT_SHARE = 0.4;
 
 /** Lays out the options, and gives whatever stands above them the height that is left. */
 export function shareRoom(

@@ -1,6 +1,6 @@
 import type { JSX } from 'react';
 import styled from 'styled-components/native';
-import { AVATARS, labels } from '../../content/shell';
+import { labels } from '../../content/shell';
 import { useDigits } from '../../hooks/useDigits';
 import { starTotal } from '../../rules/stars';
 import { leaveChild, useActiveChild } from '../../state/profiles';
@@ -9,7 +9,7 @@ import { TOUCH, colours, radii, space } from '../../theme';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Label } from '../Label';
-import { Picture } from '../Picture';
+import { Avatar } from '../profiles/Avatar';
 import { Touchable } from '../Touchable';
 
 export function HomeHeader({ onGear }: { onGear: () => void }): JSX.Element | null {
@@ -19,9 +19,7 @@ export function HomeHeader({ onGear }: { onGear: () => void }): JSX.Element | nu
   return (
     <>
       <Child testID="home-child" label={labels.home.switchChild} onPress={leaveChild}>
-        <Portrait>
-          <Picture image={AVATARS[child.avatar].image} size={46} />
-        </Portrait>
+        <Avatar avatar={child.avatar} size={TOUCH} />
         <Label size="heading" numberOfLines={1} style={{ flexShrink: 1 }}>
           {child.name}
         </Label>
@@ -40,15 +38,6 @@ const Child = styled(Touchable)`
   flex-direction: row;
   justify-content: flex-start;
   gap: ${space.sm}px;
-`;
-
-const Portrait = styled.View`
-  width: ${TOUCH}px;
-  height: ${TOUCH}px;
-  align-items: center;
-  justify-content: center;
-  border-radius: ${radii.round}px;
-  background-color: ${colours.primaryPale};
 `;
 
 const Total = styled(Touchable)`

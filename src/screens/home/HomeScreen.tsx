@@ -1,17 +1,32 @@
 import type { JSX } from 'react';
 import styled from 'styled-components/native';
-import { GRID_GAP, Grid, Label, Picture, Screen, Tile, Touchable, cellWidth } from '../../components';
+import {
+  GRID_GAP,
+  Grid,
+  Label,
+  OFFLINE_STATUS_HEIGHT,
+  OfflineStatus,
+  Picture,
+  Screen,
+  Tile,
+  Touchable,
+  cellWidth,
+} from '../../components';
 import { HomeHeader } from '../../components/home/HomeHeader';
 import { labels, pictures } from '../../content/shell';
+import { useIsCaching } from '../../hooks/useCachedPercent';
 import { usePage } from '../../hooks/usePage';
 import type { ScreenProps } from '../../navigation/types';
 import { colours, radii, space, tints } from '../../theme';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): JSX.Element {
-  const { width, height } = usePage();
+  const page = usePage();
+  const caching = useIsCaching();
+  const { width } = page;
+  const height = page.height - (caching ? OFFLINE_STATUS_HEIGHT + space.md : 0);
   const columns = width > height ? 3 : 2;
   const rows = 6 / columns + 1;
-  const rowHeight = Math.max(120, Math.floor((height - GRID_GAP * (rows - 1)) / rows));
+  const rowHeight = Math.max(110, Math.floor((height - GRID_GAP * (rows - 1)) / rows));
   const tiles = [
     ['foundation', tints.things, () => navigation.navigate('Foundation')],
     ['board', tints.activities, () => navigation.navigate('Board')],
@@ -50,6 +65,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): JSX.Element {
           </Tile>
         ))}
       </Grid>
+      {caching && <OfflineStatus />}
     </Screen>
   );
 }
