@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { readNumber } from '../../src/arabic/numberWords';
 
 export type Point = { x: number; y: number };
 
@@ -29,6 +30,12 @@ export class Driver {
     await this.id('home-topics').waitFor();
   }
 
+  async gateChoice(answer: 'rightly' | 'wrongly'): Promise<Locator> {
+    const [a, b] = (await this.id('gate-question').innerText()).split('×').map(readNumber);
+    const choices = (await this.id('gate-choice').allInnerTexts()).map(readNumber);
+    return this.id('gate-choice').nth(choices.findIndex((choice) => (choice === a * b) === (answer === 'rightly')));
+  }
+
   async centre(target: Locator): Promise<Point> {
     const { x, y, width, height } = (await target.boundingBox())!;
     return { x: x + width / 2, y: y + height / 2 };
@@ -54,6 +61,11 @@ export class Driver {
       y: from.y + ((to.y - from.y) * step) / steps,
     });
     await this.touch(Array.from({ length: steps + 1 }, (_, step) => along(step)));
+  }
+
+  /** The next card lies to the left, so the finger moves right. */
+  async swipeToNext(): Promise<void> {
+    await this.slide({ x: 50, y: 380 }, { x: 350, y: 380 });
   }
 
   async drag(from: Locator, to: Locator): Promise<void> {

@@ -3,16 +3,17 @@ import { stripMarks } from './marks';
 
 /** Widths in ems in Scheherazade New, rounded up: joined to the next letter, and not. */
 const WIDTHS: [letters: string, joined: number, ending: number][] = [
-  ['اأإآ ', 0.26, 0.26],
-  ['ـ', 0.1, 0.1],
-  ['بتث', 0.27, 0.98],
-  ['نيئىل', 0.29, 0.8],
-  ['سش…', 0.72, 1],
-  ['صض', 0.85, 1.16],
+  ['اأإآ', 0.36, 0.36],
+  [' ', 0.26, 0.26],
+  ['ـ', 0.2, 0.2],
+  ['بتث', 0.34, 0.98],
+  ['نيئىل', 0.4, 0.8],
+  ['سش…', 0.76, 1.05],
+  ['صض', 0.87, 1.18],
   ['جحخطظ', 0.73, 0.8],
-  ['كفق', 0.6, 1],
+  ['كفق', 0.68, 1.06],
   ['عغ', 0.53, 0.74],
-  ['رزوؤةء', 0.41, 0.41],
+  ['رزوؤةء', 0.42, 0.42],
 ];
 
 /** How wide a line of taught text is, in ems, so that it can be sized before it is drawn. */

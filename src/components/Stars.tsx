@@ -29,7 +29,7 @@ export function Stars({ count, size = 22, testID }: StarsProps): JSX.Element {
           name="star"
           size={size}
           filled={star <= count}
-          colour={star <= count ? colours.star : colours.line}
+          colour={star <= count ? colours.star : colours.unearned}
         />
       ))}
     </View>

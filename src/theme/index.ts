@@ -14,6 +14,7 @@ export const colours = {
   wrongPale: '#FFE5E3',
   star: '#FFB300',
   starPale: '#FFF3D1',
+  unearned: 'rgba(26, 26, 46, 0.28)',
   ground: '#FAFAFA',
   surface: '#FFFFFF',
   ink: '#1A1A2E',

@@ -3,8 +3,6 @@ import { optionNamed } from './support/answers';
 
 const fruits = content('topics/fruits');
 
-/** The next card lies to the left, so the finger moves right. */
-const swipeOn = (app: App) => app.slide({ x: 50, y: 380 }, { x: 350, y: 380 });
 const swipeBack = (app: App) => app.slide({ x: 350, y: 380 }, { x: 50, y: 380 });
 
 async function open(app: App, topicId: string) {
@@ -30,7 +28,7 @@ test('check 2: a new child has 41 topics, each at 0%', async ({ app }) => {
 test('check 3: five of ten fruits fill half the ring, which a restart keeps', async ({ app, page }) => {
   await open(app, 'fruits');
   for (const [index, fruit] of fruits.slice(0, 5).entries()) {
-    if (index) await swipeOn(app);
+    if (index) await app.swipeToNext();
     await expectCard(app, fruit);
     await expect(app.id('card-progress')).toHaveAttribute('aria-valuenow', `${index + 1}`);
   }
@@ -54,7 +52,7 @@ test('flicking past ten cards marks none of them', async ({ app, page }) => {
     const word = await app.id('card-word').textContent();
     return animals.findIndex(({ wordAr }) => wordAr === word);
   };
-  while ((await position()) < 11) await swipeOn(app);
+  while ((await position()) < 11) await app.swipeToNext();
   await expect(app.id('card-progress')).toHaveAttribute('aria-valuenow', '2');
   await expectCard(app, animals[await position()]);
   await app.tap('card-overview');

@@ -18,7 +18,7 @@ export function Subject({ face, width, height }: SubjectProps): JSX.Element {
   return (
     <Touchable
       testID="subject"
-      label={face.label ?? face.sayAr ?? labels.app.listen}
+      label={face.label?.trim() || (face.sayAr ?? labels.app.listen)}
       speaks="never"
       onPress={() => face.sayAr && say(face.sayAr)}
       style={look}

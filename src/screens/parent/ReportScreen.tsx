@@ -15,6 +15,7 @@ export function ReportScreen({ route }: ScreenProps<'Report'>): JSX.Element {
   return (
     <Screen title={labels.parent[part]} body="list">
       <FlatList
+        testID="report"
         data={reportRows(part, progress)}
         contentContainerStyle={[BODY, { gap: 0 }]}
         ListEmptyComponent={<Hero image={pictures.app.encourage} title={labels.parent.nothingYet} />}

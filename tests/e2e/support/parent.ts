@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { numberInWords, readNumber } from '../../../src/arabic/numberWords';
+import { numberInWords } from '../../../src/arabic/numberWords';
 import { expect, type App } from './app';
 
 /** Fills the browser's storage before the first launch, and not again on a reload. */
@@ -16,12 +16,7 @@ export async function seed(page: Page, entries: Iterable<[string, string]>) {
 export const stored = (page: Page): Promise<Record<string, string>> => page.evaluate(() => ({ ...localStorage }));
 
 export async function answerGate(app: App, answer: 'rightly' | 'wrongly') {
-  const [a, b] = (await app.id('gate-question').innerText()).split('×').map(readNumber);
-  const choices = (await app.id('gate-choice').allInnerTexts()).map(readNumber);
-  await app
-    .id('gate-choice')
-    .nth(choices.findIndex((choice) => (choice === a * b) === (answer === 'rightly')))
-    .tap();
+  await (await app.gateChoice(answer)).tap();
 }
 
 /** From Home. */
