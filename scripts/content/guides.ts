@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { ALPHABET, joins } from '../../src/arabic/letters';
+import { ALPHABET, formsOf, joins } from '../../src/arabic/letters';
 import { TATWEEL } from '../../src/arabic/marks';
 import type { LetterGuide, Point, Stroke } from '../../src/contracts/guide';
 import type { LetterForm } from '../../src/contracts/lesson';
@@ -7,7 +7,6 @@ import { distance, isDot, lengthOf, resample } from '../../src/rules/tracingGeom
 import { readContent } from './read';
 
 const FILE = 'content/guides.json';
-const FORMS: LetterForm[] = ['isolated', 'initial', 'medial', 'final'];
 
 const POINT = String.raw`-?\d+,-?\d+`;
 const CURVE = `${POINT}( ${POINT})+`;
@@ -61,7 +60,7 @@ export function readGuides(problems: string[]): LetterGuide[] {
   const source = readContent(FILE, guidesSchema, problems);
   if (!source) return [];
   return ALPHABET.flatMap((letter) =>
-    FORMS.flatMap((form, position) => {
+    (Object.keys(formsOf(letter)) as LetterForm[]).flatMap((form, position) => {
       // A letter that never joins onward lists two shapes: the one that stands alone, and the one that joins back.
       const slot = joins(letter, TATWEEL) ? position : Math.floor(position / 2);
       const { shapes = [], dots } = source.letters[letter] ?? {};

@@ -60,6 +60,7 @@ export function scoreTrace(guide: LetterGuide, drawing: Stroke[]): Verdict {
   const strokes = drawing.map(simplified);
   // Coverage alone would give a dense scribble three stars. The drawing's own length is used, as resampling cuts corners.
   const isAttempt =
+    !strokes.every(isDot) &&
     inkOf(drawing.filter((_, index) => !isDot(strokes[index]))) <= MOST_INK * inkOf(guide.strokes) &&
     shareNear(strokes.flatMap(inPieces), guide.strokes, ON_TRACK) >= LEAST_ON_TRACK;
   if (!isAttempt) return { stars: 0, flaw: 'astray' };

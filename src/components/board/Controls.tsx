@@ -6,6 +6,7 @@ import { Button } from '../Button';
 import { Label } from '../Label';
 import { Column, Row } from '../layout';
 import { Stars } from '../Stars';
+import { Onward } from './Onward';
 import { Tool } from './Tool';
 import type { Tracing } from './useTracing';
 
@@ -19,22 +20,6 @@ export const CONTROLS_HEIGHT = STATUS_HEIGHT + 2 * (TOUCH + space.sm);
 
 export function Controls({ tracing, onNext }: ControlsProps): JSX.Element {
   const { verdict, demo, strokes, message } = tracing;
-  const mainButton = (): JSX.Element => {
-    if (!verdict) {
-      return (
-        <Button
-          testID="board-done"
-          icon="check"
-          label={labels.app.done}
-          disabled={!strokes.length}
-          onPress={tracing.finish}
-        />
-      );
-    }
-    if (verdict.flaw)
-      return <Button testID="board-again" icon="again" label={labels.app.again} onPress={tracing.clear} />;
-    return <Button testID="board-next" icon="next" label={labels.board.nextLetter} onPress={onNext} />;
-  };
   return (
     <Column>
       <Status aria-live="polite">
@@ -66,7 +51,17 @@ export function Controls({ tracing, onNext }: ControlsProps): JSX.Element {
           onPress={tracing.showDemo}
         />
       </Row>
-      {mainButton()}
+      {verdict ? (
+        <Onward perfect={!verdict.flaw} onAgain={tracing.clear} onNext={onNext} />
+      ) : (
+        <Button
+          testID="board-done"
+          icon="check"
+          label={labels.app.done}
+          disabled={!strokes.length}
+          onPress={tracing.finish}
+        />
+      )}
     </Column>
   );
 }

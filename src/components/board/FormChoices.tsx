@@ -1,4 +1,5 @@
 import type { JSX } from 'react';
+import { View } from 'react-native';
 import { formsOf } from '../../arabic/letters';
 import { labels } from '../../content/shell';
 import type { LetterForm } from '../../contracts/lesson';
@@ -6,11 +7,11 @@ import { usePage } from '../../hooks/usePage';
 import { traceId } from '../../rules/stars';
 import { useProgress } from '../../state/progress';
 import { space } from '../../theme';
-import { FaceView } from '../FaceView';
 import { Grid, cellWidth } from '../Grid';
 import { CARD } from '../layout';
 import { FORM_ORDER } from '../LetterForms';
 import { Stars } from '../Stars';
+import { TaughtText } from '../TaughtText';
 import { Tile } from '../Tile';
 
 interface FormChoicesProps {
@@ -22,6 +23,7 @@ export function FormChoices({ letter, onChoose }: FormChoicesProps): JSX.Element
   const { width, roomy } = usePage();
   const traces = useProgress((progress) => progress.traces);
   const cell = cellWidth(width, 2);
+  const size = roomy ? 170 : 90;
   return (
     <Grid>
       {FORM_ORDER.map((form) => (
@@ -33,7 +35,11 @@ export function FormChoices({ letter, onChoose }: FormChoicesProps): JSX.Element
           onPress={() => onChoose(form)}
           style={CARD}
         >
-          <FaceView face={{ label: formsOf(letter)[form] }} width={cell - space.md} height={roomy ? 220 : 140} />
+          <View
+            style={{ height: size * 1.7, marginBottom: size * 0.15, justifyContent: 'center', pointerEvents: 'none' }}
+          >
+            <TaughtText text={formsOf(letter)[form]} size={size} fitWidth={cell - space.md} />
+          </View>
           <Stars count={traces[traceId(letter, form)] ?? 0} size={28} />
         </Tile>
       ))}

@@ -5,6 +5,7 @@ import Animated, { useAnimatedProps, useSharedValue } from 'react-native-reanima
 import { Path } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Point, Stroke } from '../../contracts/guide';
+import { stopFlings } from '../../hooks/stopFlings';
 import { colours } from '../../theme';
 import { Layer } from './Layer';
 import { DOT_WIDTH, INK_WIDTH, PEN, dotsPath, lineTo, pathOf, startAt } from './paths';
@@ -72,7 +73,7 @@ export function Ink({ size, strokes, onTouch, onStroke }: InkProps): JSX.Element
         <LivePath {...PEN} testID="board-live" animatedProps={live} stroke={colours.primary} strokeWidth={INK_WIDTH} />
       </Layer>
       <GestureDetector gesture={pan}>
-        <View collapsable={false} style={StyleSheet.absoluteFill} />
+        <View ref={stopFlings} collapsable={false} style={StyleSheet.absoluteFill} />
       </GestureDetector>
     </>
   );

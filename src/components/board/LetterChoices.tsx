@@ -29,7 +29,7 @@ export function LetterChoices({ onChoose }: { onChoose: (letter: string) => void
           onPress={() => onChoose(letter)}
           style={CARD}
         >
-          <FaceView face={{ label: letter }} width={cell} height={roomy ? 120 : 68} />
+          <FaceView face={{ label: letter }} width={cell} height={roomy ? 130 : 68} />
           <Stars
             count={Math.max(...FORM_ORDER.map((form) => traces[traceId(letter, form)] ?? 0))}
             size={roomy ? 24 : 18}
@@ -41,5 +41,6 @@ export function LetterChoices({ onChoose }: { onChoose: (letter: string) => void
 }
 
 const Choice = styled(Touchable)`
+  gap: ${space.sm}px;
   padding-bottom: ${space.sm}px;
 `;

@@ -7,13 +7,16 @@ import { useCalmMotion } from '../../hooks/useCalmMotion';
 import { scoreTrace, type Flaw, type Verdict } from '../../rules/tracing';
 import { recordTrace } from '../../state/progress';
 
-export interface Tracing {
+interface Board {
   /** Counts the clean sheets. */
   sheet: number;
   strokes: Stroke[];
   /** Counts the showings of the demo, and is null while none plays. */
   demo: number | null;
   verdict: Verdict | null;
+}
+
+export interface Tracing extends Board {
   /** What the child is told now. */
   message: string;
   touch: () => void;
@@ -32,6 +35,13 @@ const HINTS: Record<Flaw, string> = {
   strokeCount: labels.board.strokes,
 };
 
+const DRAWING = { demo: null, verdict: null };
+
+/** More ink can mend a letter that lacks something. After any other verdict, a touch starts the letter again. */
+function canMend({ flaw }: Verdict): boolean {
+  return flaw === 'unfinished' || flaw === 'dots';
+}
+
 function messageFor(verdict: Verdict | null): string {
   if (!verdict) return labels.board.follow;
   return verdict.flaw ? HINTS[verdict.flaw] : labels.app.excellent;
@@ -40,48 +50,30 @@ function messageFor(verdict: Verdict | null): string {
 /** One child's attempts at one guide. */
 export function useTracing(guide: LetterGuide): Tracing {
   const calm = useCalmMotion();
-  const [sheet, setSheet] = useState(0);
-  const [strokes, setStrokes] = useState<Stroke[]>([]);
-  const [demo, setDemo] = useState(calm ? null : 0);
-  const [verdict, setVerdict] = useState<Verdict | null>(null);
+  const [board, setBoard] = useState<Board>({ sheet: 0, strokes: [], demo: calm ? null : 0, verdict: null });
+  // Gestures call from another thread, perhaps a render late, so every change starts from the newest state.
+  const on = (change: (now: Board) => Partial<Board>) => (): void => setBoard((now) => ({ ...now, ...change(now) }));
+  const wiped = ({ sheet }: Board): Board => ({ ...DRAWING, sheet: sheet + 1, strokes: [] });
 
-  const resume = (): void => {
-    setDemo(null);
-    setVerdict(null);
-  };
-  const clear = (): void => {
-    resume();
-    setStrokes([]);
-    setSheet(sheet + 1);
-  };
   const finish = (): void => {
-    const scored = scoreTrace(guide, strokes);
-    setVerdict(scored);
-    setDemo(scored.flaw === 'strokeCount' && !calm ? 0 : null);
-    if (scored.stars) {
-      recordTrace(guide.letter, guide.form, scored.stars);
+    const verdict = scoreTrace(guide, board.strokes);
+    setBoard({ ...board, verdict, demo: verdict.flaw === 'strokeCount' && !calm ? 0 : null });
+    if (verdict.stars) {
+      recordTrace(guide.letter, guide.form, verdict.stars);
       feedback('right');
     }
-    if (!scored.flaw) chime('cheer');
-    say(scored.stars && scored.flaw ? [labels.app.good, messageFor(scored)] : messageFor(scored));
-  };
-  const touch = (): void => {
-    // More ink can mend a letter that lacks something. After any other verdict, a touch starts the letter again.
-    if (verdict && verdict.flaw !== 'unfinished' && verdict.flaw !== 'dots') setStrokes([]);
-    resume();
+    if (!verdict.flaw) chime('cheer');
+    say(verdict.stars && verdict.flaw ? [labels.app.good, messageFor(verdict)] : messageFor(verdict));
   };
   return {
-    sheet,
-    strokes,
-    demo,
-    verdict,
-    message: messageFor(verdict),
-    touch,
-    add: (stroke) => setStrokes((earlier) => [...earlier, stroke]),
-    draw: verdict ? clear : resume,
-    clear,
-    showDemo: () => setDemo((demo ?? 0) + 1),
-    endDemo: () => setDemo(null),
+    ...board,
+    message: messageFor(board.verdict),
+    touch: on(({ verdict, strokes }) => ({ ...DRAWING, strokes: !verdict || canMend(verdict) ? strokes : [] })),
+    add: (stroke) => setBoard((now) => ({ ...now, strokes: [...now.strokes, stroke] })),
+    draw: on((now) => (now.verdict ? wiped(now) : DRAWING)),
+    clear: on(wiped),
+    showDemo: on(({ demo }) => ({ demo: (demo ?? 0) + 1 })),
+    endDemo: on(() => ({ demo: null })),
     finish,
   };
 }

@@ -1,0 +1,136 @@
+import fc from 'fast-check';
+import { GUIDES, guideOf } from '../../src/content/guides';
+import type { LetterGuide, Stroke } from '../../src/contracts/guide';
+import { traceId } from '../../src/rules/stars';
+import { scoreTrace } from '../../src/rules/tracing';
+import { distance, isDot, nearTo, resample } from '../../src/rules/tracingGeometry';
+import { seeded } from '../support/random';
+
+type Random = () => number;
+
+const idOf = ({ letter, form }: LetterGuide) => traceId(letter, form);
+const failing = (isRight: (guide: LetterGuide) => boolean, guides = GUIDES) =>
+  guides.filter((guide) => !isRight(guide)).map(idOf);
+const times = <T>(count: number, make: (index: number) => T) =>
+  Array.from({ length: count }, (_, index) => make(index));
+const dotted = GUIDES.filter(({ strokes }) => strokes.some(isDot));
+const baa = guideOf('ب', 'isolated');
+
+/** Each axis of each stroke drifts on a slow wave of its own, by up to 5% of the width. */
+function shaky(strokes: Stroke[], random: Random): Stroke[] {
+  return strokes.map((stroke) => {
+    const [driftX, driftY] = times(2, () => {
+      const [phase, waves] = [random(), 0.5 + 2.5 * random()];
+      return (index: number) => 0.05 * Math.sin(2 * Math.PI * (phase + (waves * index) / stroke.length));
+    });
+    return stroke.map(({ x, y }, index) => ({ x: x + driftX(index), y: y + driftY(index) }));
+  });
+}
+
+describe('over all 112 guides', () => {
+  test('an exact trace earns three stars', () => {
+    expect(GUIDES).toHaveLength(112);
+    expect(failing((guide) => scoreTrace(guide, guide.strokes).stars === 3)).toEqual([]);
+  });
+
+  test('a shaky trace earns three at least nine times in ten', () => {
+    const random = seeded(1);
+    const wins = (guide: LetterGuide) =>
+      times(20, () => scoreTrace(guide, shaky(guide.strokes, random)).stars).filter((stars) => stars === 3);
+    expect(failing((guide) => wins(guide).length >= 18)).toEqual([]);
+  });
+
+  const anywhere = (random: Random) => ({ x: random(), y: random() });
+  test.each<[string, (random: Random) => Stroke[]]>([
+    ['a zigzag over the whole board', () => [times(14, (row) => ({ x: row % 2, y: row / 13 }))]],
+    ['a scribble', (random) => [times(25, () => anywhere(random))]],
+    ['forty random taps', (random) => times(40, () => [anywhere(random)])],
+    ['an empty board', () => []],
+  ])('%s earns none', (_, draw) => {
+    const random = seeded(2);
+    expect(
+      failing((guide) => times(5, () => scoreTrace(guide, draw(random))).every(({ stars }) => stars === 0)),
+    ).toEqual([]);
+  });
+
+  test.each<[string, (dot: Stroke) => Stroke[]]>([
+    ['missing', () => []],
+    ['on the other side of the letter', ([{ x, y }]) => [[{ x, y: y > 0.5 ? y - 0.4 : y + 0.4 }]]],
+    ['a tenth of the board too high', ([{ x, y }]) => [[{ x, y: y - 0.1 }]]],
+  ])('a last dot that is %s earns two', (_, spoil) => {
+    expect(dotted).toHaveLength(60);
+    const verdict = (guide: LetterGuide) =>
+      scoreTrace(guide, [...guide.strokes.slice(0, -1), ...spoil(guide.strokes.at(-1)!)]);
+    expect(failing((guide) => verdict(guide).stars === 2 && verdict(guide).flaw === 'dots', dotted)).toEqual([]);
+  });
+});
+
+test.each([
+  [0.35, 0],
+  [0.45, 1],
+  [0.6, 1],
+  [0.7, 2],
+  [0.8, 2],
+  [0.9, 3],
+])('covering %d of alif earns %d', (coverage, stars) => {
+  const alif = guideOf('ا', 'isolated');
+  const [top, foot] = [alif.strokes[0][0], alif.strokes[0].at(-1)!];
+  const end = { x: 0.5, y: top.y + coverage * (foot.y - top.y) - 0.08 };
+  expect(scoreTrace(alif, [[top, end]]).stars).toBe(stars);
+});
+
+test('the wrong number of strokes caps at two', () => {
+  const [body, dot] = baa.strokes;
+  expect(scoreTrace(baa, [body.slice(0, 30), body.slice(30), dot])).toEqual({ stars: 2, flaw: 'strokeCount' });
+});
+
+test('scrubbing along the letter is no attempt', () => {
+  const [body, dot] = baa.strokes;
+  const thereAndBack = [...body, ...[...body].reverse()];
+  expect(scoreTrace(baa, [thereAndBack, dot]).stars).toBe(3);
+  expect(scoreTrace(baa, [[...thereAndBack, ...thereAndBack], dot])).toEqual({ stars: 0, flaw: 'astray' });
+});
+
+test('a dot may be rubbed in', () => {
+  const [body, [{ x, y }]] = baa.strokes;
+  const rubbed = times(200, (step) => ({ x: x + 0.04 * Math.cos(step), y: y + 0.04 * Math.sin(step) }));
+  expect(scoreTrace(baa, [body, rubbed]).stars).toBe(3);
+});
+
+test('one tap between two dots serves for only one of them', () => {
+  const taa = guideOf('ت', 'isolated');
+  const [body, [right], [left]] = taa.strokes;
+  const middle = { x: (right.x + left.x) / 2, y: right.y };
+  expect(distance(middle, right)).toBeLessThan(0.08);
+  expect(scoreTrace(taa, [body, [middle], [body[0]]])).toEqual({ stars: 2, flaw: 'dots' });
+});
+
+describe('geometry', () => {
+  const coordinate = fc.integer({ min: -20, max: 120 }).map((value) => value / 100);
+  const point = fc.record({ x: coordinate, y: coordinate });
+  const stroke = fc.array(point, { minLength: 1, maxLength: 8 });
+
+  test('resampling keeps the ends and stays on the line', () => {
+    fc.assert(
+      fc.property(stroke, (line) => {
+        const points = resample(line, 64);
+        expect([points.length, points[0], points[63]]).toEqual([64, line[0], line.at(-1)]);
+        expect(points.every(nearTo([line], 1e-9))).toBe(true);
+      }),
+      { seed: 3 },
+    );
+  });
+
+  test('nearness agrees with a search of closely spaced points', () => {
+    fc.assert(
+      fc.property(fc.array(stroke, { maxLength: 3 }), fc.array(point), (lines, points) => {
+        const [isNear, dense] = [nearTo(lines, 0.2), lines.flatMap((line) => resample(line, 1000))];
+        for (const at of points) {
+          const nearest = Math.min(...dense.map((other) => distance(at, other)));
+          if (Math.abs(nearest - 0.2) > 0.01) expect(isNear(at)).toBe(nearest < 0.2);
+        }
+      }),
+      { seed: 4, numRuns: 40 },
+    );
+  });
+});
