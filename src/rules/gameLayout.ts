@@ -52,3 +52,10 @@ export function spotsOf({ regions }: Figure, regionId: string, frame: Box): Box[
     height: Math.max(TOUCH, height * unit),
   }));
 }
+
+/** The largest frame that stands a figure on the field's floor with all its spots inside, under `headroom`. */
+export function frameFor({ regions }: Figure, { width, height }: Size, headroom: number): Box {
+  const depth = Math.max(GRID, ...regions.flatMap(({ spots }) => spots.map(([, y, , tall]) => y + tall / 2))) / GRID;
+  const size = Math.min(width, (height - headroom) / depth);
+  return square(width / 2, height - size * (depth - 0.5), size);
+}

@@ -5,12 +5,11 @@ import type { Item } from '../../contracts/topic';
 import { useGlide } from '../../hooks/useGlide';
 import { square, type Box } from '../../rules/gameLayout';
 import { VERDICT_MS, type Round } from '../../rules/gameRound';
-import { gameFace } from '../../rules/gameTurns';
 import { colours } from '../../theme';
-import { FaceView } from '../FaceView';
 import { Burst } from './Burst';
 import { Choice } from './Choice';
 import { placed } from './field';
+import { Sign } from './Sign';
 
 interface BalloonProps {
   item: Item;
@@ -61,7 +60,7 @@ export function Balloon({ item, round, colour, rest, climb, riseMs, onPop }: Bal
             />
           </Svg>
         )}
-        <FaceView face={gameFace(item)} width={width} height={height} />
+        <Sign item={item} size={width} />
       </Choice>
       {popped && <Burst around={square(width / 2, height / 2, width)} />}
     </Animated.View>

@@ -2,7 +2,7 @@ import type { JSX } from 'react';
 import { View } from 'react-native';
 import { pictures } from '../../content/shell';
 import type { Figure } from '../../contracts/game';
-import { spotsOf, square, type Box } from '../../rules/gameLayout';
+import { frameFor, spotsOf, square, type Box } from '../../rules/gameLayout';
 import { colouringAfter, isColouring } from '../../rules/gameTurns';
 import { TOUCH, space } from '../../theme';
 import { CARD } from '../layout';
@@ -22,8 +22,7 @@ export function BodyField({ game, round, turn, solved, width, height, onPick }: 
 
   const well = Math.max(TOUCH, width * 0.21);
   const palette = { x: width / 2, y: space.sm + well / 2, width: width - space.md, height: well };
-  const size = Math.min(width, height - well - space.md);
-  const frame = square(width / 2, height - size / 2 - (height - size - (colouring ? well + space.md : 0)) * 0.4, size);
+  const frame = frameFor(figure, { width, height }, colouring ? well + space.sm : 0);
   const boxesOf = (choiceId: string): Box[] => {
     if (turn.figure) return spotsOf(figure, choiceId, frame);
     const place = turn.choices.findIndex(({ id }) => id === choiceId) - (turn.choices.length - 1) / 2;

@@ -1,14 +1,13 @@
 import type { JSX } from 'react';
 import { pictures } from '../../content/shell';
 import { square } from '../../rules/gameLayout';
-import { gameFace } from '../../rules/gameTurns';
-import { FaceView } from '../FaceView';
 import { Burst } from './Burst';
 import { Cannon } from './Cannon';
 import { Choice } from './Choice';
 import { placed, shotBox, type FieldProps } from './field';
 import { Flight } from './Flight';
 import { Prop } from './Prop';
+import { Sign } from './Sign';
 
 /** The targets stand in an arch, so that none is in the way of another. */
 export function CannonField(props: FieldProps): JSX.Element {
@@ -31,7 +30,7 @@ export function CannonField(props: FieldProps): JSX.Element {
       {turn.choices.map((item, index) => (
         <Choice key={item.id} item={item} round={round} onPress={() => onPick(item.id)} style={placed(targets[index])}>
           <Prop image={pictures.games.target} box={square(size / 2, size / 2, size)} />
-          <FaceView face={gameFace(item)} width={size * 0.8} height={size * 0.9} />
+          <Sign item={item} size={size * 0.8} />
         </Choice>
       ))}
       {target && round.phase !== 'hit' && (

@@ -1,7 +1,8 @@
 import type { JSX } from 'react';
+import styled from 'styled-components/native';
 import { useDigits } from '../../hooks/useDigits';
 import { gameStars } from '../../rules/stars';
-import { colours } from '../../theme';
+import { colours, radii, space } from '../../theme';
 import { Label } from '../Label';
 import { Row } from '../layout';
 import { Stars } from '../Stars';
@@ -16,11 +17,17 @@ interface ScoreProps {
 export function Score({ label, hits, testID }: ScoreProps): JSX.Element {
   const digits = useDigits();
   return (
-    <Row>
+    <Pill>
       <Stars count={gameStars(hits)} size={20} />
       <Label testID={testID} aria-label={`${label}: ${digits(hits)}`} size="heading" colour={colours.primaryDeep}>
         {digits(hits)}
       </Label>
-    </Row>
+    </Pill>
   );
 }
+
+const Pill = styled(Row)`
+  padding: 0 ${space.sm}px;
+  border-radius: ${radii.round}px;
+  background-color: ${colours.surface};
+`;

@@ -52,7 +52,7 @@ export const KINDS: Record<GameId, Kind> = {
   },
   body: {
     Field: BodyField,
-    backdrop: { colour: '#D2F1EE', bottom: shows.playroom },
+    backdrop: { colour: '#D2F1EE', top: shows.garland, bottom: shows.playroom },
     promptOf: bodyPrompt,
     flightMs: FLIGHT_MS / 2,
   },
