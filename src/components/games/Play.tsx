@@ -1,18 +1,14 @@
 import type { JSX } from 'react';
-import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useNarration } from '../../audio/narrator';
 import { labels } from '../../content/shell';
 import type { Game } from '../../contracts/game';
 import { usePage } from '../../hooks/usePage';
 import { useRound } from '../../hooks/useRound';
 import { fieldIn } from '../../rules/gameLayout';
-import { gameFace } from '../../rules/gameTurns';
-import { TOUCH, space } from '../../theme';
-import { PROMPT_HEIGHT, Prompt } from '../exercise/Prompt';
-import { FaceView } from '../FaceView';
-import { CARD, Row } from '../layout';
+import { space } from '../../theme';
+import { PROMPT_HEIGHT } from '../exercise/Prompt';
 import { Screen } from '../Screen';
+import { Ask } from './Ask';
 import { KINDS } from './kinds';
 import { Scene } from './Scene';
 import { Score } from './Score';
@@ -25,7 +21,6 @@ const ABOVE_FIELD = space.sm + PROMPT_HEIGHT + 2 * space.md;
 export function Play({ game, onEnd }: { game: Game; onEnd: (hits: number) => void }): JSX.Element {
   const { Field, backdrop, ...style } = KINDS[game.id];
   const { round, turns, prompt, pick, finish } = useRound(game, style);
-  const soundOn = useNarration((narration) => narration.soundOn);
   const page = usePage();
   const room = { width: page.width, height: page.height - ABOVE_FIELD };
   const field = fieldIn(room);
@@ -34,28 +29,11 @@ export function Play({ game, onEnd }: { game: Game; onEnd: (hits: number) => voi
 
   return (
     <Screen
-      title={labels.games[game.id]}
       body={field.height > room.height ? 'scroll' : 'fixed'}
       action={<Score testID="game-score" label={labels.games.score} hits={round.hits} />}
     >
       <TimeBar onEnd={() => onEnd(finish())} />
-      <Row>
-        <View style={{ flex: 1 }}>
-          <Prompt
-            text={prompt}
-            clips={[prompt, turn.target.wordAr]}
-            target={turn.target.wordAr}
-            revealed={isHit}
-            width={page.width - TOUCH - space.sm}
-          />
-        </View>
-        {/* A child who can neither hear the word nor read it can still match it. */}
-        {!soundOn && (
-          <View testID="game-hint" style={CARD}>
-            <FaceView face={gameFace(turn.target)} width={TOUCH} />
-          </View>
-        )}
-      </Row>
+      <Ask prompt={prompt} target={turn.target} revealed={isHit} width={page.width} />
       <GestureHandlerRootView testID={`turn-${round.turn}`} style={{ alignSelf: 'center' }}>
         <Scene {...field} {...backdrop}>
           <Field

@@ -1,4 +1,4 @@
-import type { JSX } from 'react';
+import { memo, type JSX } from 'react';
 import styled from 'styled-components/native';
 import { useDigits } from '../../hooks/useDigits';
 import { gameStars } from '../../rules/stars';
@@ -14,7 +14,7 @@ interface ScoreProps {
 }
 
 /** A count of hits, beside the stars that it is worth. */
-export function Score({ label, hits, testID }: ScoreProps): JSX.Element {
+export const Score = memo(function Score({ label, hits, testID }: ScoreProps): JSX.Element {
   const digits = useDigits();
   return (
     <Pill>
@@ -24,7 +24,7 @@ export function Score({ label, hits, testID }: ScoreProps): JSX.Element {
       </Label>
     </Pill>
   );
-}
+});
 
 const Pill = styled(Row)`
   padding: 0 ${space.sm}px;
