@@ -4,7 +4,7 @@ import { useEffect, type JSX } from 'react';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { Direction } from './components';
 import { labels } from './content/shell';
-import { useAppFonts } from './hooks/useAppFonts';
+import { useLabelFont } from './hooks/useLabelFont';
 import { useNarratorSettings } from './hooks/useNarratorSettings';
 import { RootNavigator } from './navigation/RootNavigator';
 import { SavedDataGuard } from './screens/parent/SavedDataGuard';
@@ -13,10 +13,10 @@ import { openSavedDataOnce } from './state/savedData';
 const TITLE = { formatter: (): string => labels.app.name };
 
 export function App(): JSX.Element | null {
-  const fontsReady = useAppFonts();
+  const fontReady = useLabelFont();
   useNarratorSettings();
   useEffect(() => openSavedDataOnce(), []);
-  if (!fontsReady) return null;
+  if (!fontReady) return null;
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="dark" />

@@ -6,4 +6,4 @@ jest.mock('../src/audio/deviceSpeaker', () => ({
   deviceSpeaker: require('./support/speaker').speaker,
   claimAudioSession: jest.fn(),
 }));
-jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+jest.mock('expo-font', () => ({ useFonts: () => [true, null], loadAsync: async () => undefined }));

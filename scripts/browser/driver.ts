@@ -70,7 +70,5 @@ export class Driver {
 
   async drag(from: Locator, to: Locator): Promise<void> {
     await this.slide(await this.centre(from), await this.centre(to), 20);
-    // Chromium swallows a tap that follows a fast release, taking it to stop a fling.
-    await this.page.waitForTimeout(450);
   }
 }

@@ -74,4 +74,9 @@ function play(clip: string, rate: number, onEnd: (ending: Ending) => void): void
   if (!start(playerAt(voice), clip, rate)) end('failed');
 }
 
-export const deviceSpeaker: Speaker = { play, stop, playEffect: (clip) => void start(playerAt(EFFECTS), clip, 1) };
+export const deviceSpeaker: Speaker = {
+  prepare: () => void playerAt(EFFECTS),
+  play,
+  stop,
+  playEffect: (clip) => void start(playerAt(EFFECTS), clip, 1),
+};

@@ -2,6 +2,8 @@ export type Ending = 'finished' | 'failed';
 
 /** What the narrator needs from the device. */
 export interface Speaker {
+  /** Makes the players ahead of the first clip. */
+  prepare: () => void;
   /** Stops the last clip, whose `onEnd` is then never called. */
   play: (clip: string, rate: number, onEnd: (ending: Ending) => void) => void;
   stop: () => void;

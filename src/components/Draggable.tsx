@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { stopFlings } from '../hooks/stopFlings';
 import type { Point } from '../hooks/useDropZones';
 
 interface DraggableProps {
@@ -56,7 +57,9 @@ export function Draggable({ onDrop, onTap, disabled, name, children }: Draggable
   return (
     <View ref={setHome} collapsable={false} style={{ zIndex: lifted ? 1 : 0 }}>
       <GestureDetector gesture={pan}>
-        <Animated.View style={follow}>{children(() => dragged.get() || onTap())}</Animated.View>
+        <Animated.View style={follow}>
+          <View ref={stopFlings}>{children(() => dragged.get() || onTap())}</View>
+        </Animated.View>
       </GestureDetector>
     </View>
   );

@@ -8,7 +8,8 @@ import { WelcomeScreen } from '../screens/profiles/WelcomeScreen';
 import { useGateOpen } from '../state/gate';
 import { useActiveChild, useProfiles } from '../state/profiles';
 import { colours } from '../theme';
-import { SectionScreen, preloadSections } from './SectionScreen';
+import { preloadSections } from './sectionLoader';
+import { SectionScreen } from './SectionScreen';
 import type { Routes } from './types';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -38,7 +39,7 @@ function sections(names: (keyof Routes)[]): JSX.Element[] {
 export function RootNavigator(): JSX.Element {
   const [hasProfiles, hasChild, gateOpen] = [useProfiles().length > 0, Boolean(useActiveChild()), useGateOpen()];
   const calm = useCalmMotion();
-  useEffect(preloadSections, []);
+  useEffect(() => preloadSections(), []);
 
   const stack = (): JSX.Element | JSX.Element[] => {
     if (gateOpen) return sections(PARENT_ROUTES);

@@ -17,3 +17,4 @@ export { EditProfileScreen as EditProfile } from './profiles/EditProfileScreen';
 export { RecoveryScreen as Recovery } from './parent/RecoveryScreen';
 export { GamesScreen as Games } from './games/GamesScreen';
 export { GameScreen as Game } from './games/GameScreen';
+export { WARM_UPS } from './warmUps';

@@ -5,6 +5,7 @@ export const speaker = {
   effects: [] as string[],
   playing: undefined as string | undefined,
   onEnd: undefined as ((ending: string) => void) | undefined,
+  prepare() {},
   play(clip, rate, onEnd) {
     this.played.push(clip);
     this.rates.push(rate);

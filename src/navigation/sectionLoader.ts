@@ -1,0 +1,43 @@
+import { ScheherazadeNew_500Medium } from '@expo-google-fonts/scheherazade-new/500Medium';
+import { loadAsync } from 'expo-font';
+import { create } from 'zustand';
+import { loadMedia } from '../content/media';
+import { startCaching } from '../hooks/useCachedPercent';
+import { fonts } from '../theme';
+
+export type Sections = typeof import('../screens/sections');
+
+/** Long enough for a frame to be painted and a tap to be answered. */
+const BREATHER_MS = 100;
+
+export const useSections = create<Sections | null>(() => null);
+
+/** Everything past Home: one chunk of screens, the asset tables and the taught font. */
+export async function loadSections(): Promise<Sections> {
+  const [screens] = await Promise.all([
+    import('../screens/sections'),
+    loadMedia(),
+    // On a slow network this times out while the font is still on its way.
+    loadAsync(fonts.taught.family, ScheherazadeNew_500Medium).catch(() => undefined),
+  ]);
+  useSections.setState(screens, true);
+  return screens;
+}
+
+/** Loads the sections once the first screen is up, then runs their slow modules with a breather between. */
+export function preloadSections(): () => void {
+  let cancelled = false;
+  const pause = (): Promise<void> => new Promise((resume) => setTimeout(resume, BREATHER_MS));
+  const preload = async (): Promise<void> => {
+    await pause();
+    for (const warmUp of (await loadSections()).WARM_UPS) {
+      await pause();
+      if (cancelled) return;
+      warmUp();
+    }
+    startCaching();
+  };
+  // A failure here is met again, and shown, when a section is opened.
+  preload().catch(() => undefined);
+  return () => void (cancelled = true);
+}
