@@ -3,7 +3,7 @@ import { GAMES, gameById } from '../../src/content/games';
 import { itemsOf } from '../../src/content/topics';
 import { aimedAt, fieldIn, frameFor, spotsOf } from '../../src/rules/gameLayout';
 import { MOST_TURNS, NEW_ROUND, advance, finalHits, shoot } from '../../src/rules/gameRound';
-import { colouringAfter, dealTurns, poolOf } from '../../src/rules/gameTurns';
+import { colouringAfter, dealTurns, isColouring, poolOf } from '../../src/rules/gameTurns';
 import { areAlike } from '../../src/rules/quiz';
 import { seeded } from '../support/random';
 
@@ -92,7 +92,7 @@ test('a field is upright and no wider than its room', () => {
 
 test.each(body.figures!)('no two spots of $image overlap on a phone 360 points wide', (figure) => {
   const spots = figure.regions.flatMap(({ id }) =>
-    spotsOf(figure, id, frameFor(figure, { width: 328, height: 416 }, 77)),
+    spotsOf(figure, id, frameFor(figure, { width: 328, height: 416 }, isColouring(figure) ? 77 : 0)),
   );
   for (const [index, a] of spots.entries()) {
     for (const b of spots.slice(index + 1)) {
