@@ -21,6 +21,7 @@ export function exportApp(platform: Platform, outputDir: string, root = inProjec
     cwd: root,
     env: { ...process.env, ...OFFLINE },
     encoding: 'utf8',
+    stdio: 'pipe',
     maxBuffer: 2 ** 26,
   });
 }

@@ -50,7 +50,7 @@ export async function writeServiceWorker(folder: string): Promise<void> {
     globDirectory: folder,
     globPatterns: ['**/*'],
     globIgnores: ['sw.js', 'metadata.json'],
-    maximumFileSizeToCacheInBytes: Infinity,
+    maximumFileSizeToCacheInBytes: Number.MAX_SAFE_INTEGER,
   });
   await build({
     entryPoints: [inProject('scripts/build/serviceWorker.ts')],

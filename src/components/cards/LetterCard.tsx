@@ -1,27 +1,19 @@
 import type { JSX } from 'react';
-import styled from 'styled-components/native';
 import { formsOf } from '../../arabic/letters';
 import { lettersOf } from '../../arabic/marks';
 import type { Item } from '../../contracts/topic';
-import { TOUCH, colours, fonts, radii, space } from '../../theme';
+import { TOUCH, colours, fonts, space } from '../../theme';
 import { Row } from '../layout';
 import { LetterForms } from '../LetterForms';
 import { Picture } from '../Picture';
 import { TaughtText } from '../TaughtText';
 import { Touchable } from '../Touchable';
 import type { CardProps } from './card';
+import { Stage } from './Stage';
 
 /** The letter beside its example's picture; its name, sound and example; and its four forms. */
-export function LetterCard({
-  item,
-  letter,
-  tint,
-  width,
-  height,
-  replays,
-  lit,
-  onReplay,
-}: CardProps & { letter: NonNullable<Item['letter']> }): JSX.Element {
+export function LetterCard({ letter, ...card }: CardProps & { letter: NonNullable<Item['letter']> }): JSX.Element {
+  const { item, tint, width, height, replays, lit } = card;
   const [wordsHeight, formsHeight] = [0.24, 0.2].map((share) => Math.max(TOUCH, height * share));
   const stageHeight = height - wordsHeight - formsHeight;
   const half = Math.min(width / 2 - space.md, stageHeight - space.md);
@@ -29,13 +21,7 @@ export function LetterCard({
   const [first] = lettersOf(letter.exampleAr);
   return (
     <>
-      <Stage
-        testID="card-picture"
-        label={item.wordAr}
-        onPress={onReplay}
-        onLongPress={onReplay}
-        style={{ width, height: stageHeight, backgroundColor: tint.pale }}
-      >
+      <Stage {...card} height={stageHeight}>
         <TaughtText
           text={letter.glyph}
           size={half * 0.95}
@@ -70,9 +56,3 @@ export function LetterCard({
     </>
   );
 }
-
-const Stage = styled(Touchable)`
-  flex-direction: row;
-  overflow: hidden;
-  border-radius: ${radii.md}px;
-`;

@@ -2,29 +2,25 @@ import type { JSX } from 'react';
 import { View } from 'react-native';
 import styled from 'styled-components/native';
 import { faceOf } from '../../rules/cards';
-import { TOUCH, colours, fonts, radii, space } from '../../theme';
+import { TOUCH, colours, fonts, space } from '../../theme';
 import { FaceView } from '../FaceView';
 import { TaughtText } from '../TaughtText';
 import { Touchable } from '../Touchable';
 import type { CardProps } from './card';
+import { Stage } from './Stage';
 import { MovingPicture } from './MovingPicture';
 
 const WORD_SHARE = 0.28;
 const LARGEST_WORD = 104;
 
-export function WordCard({ item, tint, width, height, replays, lit, onReplay }: CardProps): JSX.Element {
+export function WordCard(card: CardProps): JSX.Element {
+  const { item, width, height, replays, lit } = card;
   const wordHeight = Math.min(height * WORD_SHARE, LARGEST_WORD * fonts.taught.lineHeight);
   const stageHeight = height - wordHeight - (item.alsoAr ? TOUCH : 0);
   const inner = { width: width - 2 * space.md, height: stageHeight - 2 * space.md };
   return (
     <>
-      <Stage
-        testID="card-picture"
-        label={item.wordAr}
-        onPress={onReplay}
-        onLongPress={onReplay}
-        style={{ width, height: stageHeight, backgroundColor: tint.pale }}
-      >
+      <Stage {...card} height={stageHeight}>
         {item.motion ? (
           <MovingPicture layers={item.motion} size={Math.min(inner.width, inner.height)} take={replays} />
         ) : (
@@ -48,10 +44,6 @@ export function WordCard({ item, tint, width, height, replays, lit, onReplay }: 
     </>
   );
 }
-
-const Stage = styled(Touchable)`
-  border-radius: ${radii.md}px;
-`;
 
 const OtherName = styled(Touchable)`
   align-self: stretch;

@@ -1,8 +1,8 @@
 import type { JSX } from 'react';
 import type { GapQuestion, PickQuestion } from '../../contracts/exercise';
-import { FaceTile } from './FaceTile';
 import { Options } from './Options';
-import { isVisible, shareRoom, verdictOf, type RendererProps } from './renderer';
+import { OptionTile } from './OptionTile';
+import { isVisible, shareRoom, type RendererProps } from './renderer';
 import { Subject } from './Subject';
 
 /** Tap the right option. Odd one out is the same, with no subject. */
@@ -20,12 +20,11 @@ export function ChooseOne({
       {isVisible(subject) && <Subject face={subject} width={width} height={subjectHeight} />}
       <Options options={options} layout={layout}>
         {(option) => (
-          <FaceTile
-            testID="option"
-            face={option}
-            width={layout.width}
-            height={layout.height}
-            verdict={verdictOf(option.id, question, run)}
+          <OptionTile
+            option={option}
+            question={question}
+            run={run}
+            layout={layout}
             onPress={() => onAnswer(option.id)}
           />
         )}

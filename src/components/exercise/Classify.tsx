@@ -6,7 +6,8 @@ import { useDropZones } from '../../hooks/useDropZones';
 import { Draggable } from '../Draggable';
 import { FaceTile } from './FaceTile';
 import { Options } from './Options';
-import { isVisible, shareRoom, verdictOf, type RendererProps } from './renderer';
+import { OptionTile } from './OptionTile';
+import { isVisible, shareRoom, type RendererProps } from './renderer';
 
 /** Drag the word into its bin, or tap the bin. */
 export function Classify({ question, run, width, height, onAnswer }: RendererProps<PickQuestion>): JSX.Element {
@@ -37,14 +38,7 @@ export function Classify({ question, run, width, height, onAnswer }: RendererPro
       <Options options={options} layout={layout}>
         {(bin) => (
           <View {...zone(bin.id)}>
-            <FaceTile
-              testID="option"
-              face={bin}
-              width={layout.width}
-              height={layout.height}
-              verdict={verdictOf(bin.id, question, run)}
-              onPress={() => onAnswer(bin.id)}
-            />
+            <OptionTile option={bin} question={question} run={run} layout={layout} onPress={() => onAnswer(bin.id)} />
           </View>
         )}
       </Options>

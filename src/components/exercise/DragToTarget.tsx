@@ -7,7 +7,8 @@ import { Draggable } from '../Draggable';
 import { Row } from '../layout';
 import { FaceTile } from './FaceTile';
 import { Options } from './Options';
-import { isVisible, shareRoom, verdictOf, type RendererProps } from './renderer';
+import { OptionTile } from './OptionTile';
+import { isVisible, shareRoom, type RendererProps } from './renderer';
 import { Slot } from './Slot';
 import { Subject } from './Subject';
 
@@ -39,14 +40,7 @@ export function DragToTarget({ question, run, width, height, onAnswer }: Rendere
             onDrop={(at) => dropAt(at, () => onAnswer(option.id))}
           >
             {(onPress) => (
-              <FaceTile
-                testID="option"
-                face={option}
-                width={layout.width}
-                height={layout.height}
-                verdict={verdictOf(option.id, question, run)}
-                onPress={onPress}
-              />
+              <OptionTile option={option} question={question} run={run} layout={layout} onPress={onPress} />
             )}
           </Draggable>
         )}

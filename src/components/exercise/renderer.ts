@@ -15,11 +15,6 @@ export interface RendererProps<Asked extends Question> {
 
 export type Verdict = 'right' | 'wrong' | 'held';
 
-export function verdictOf(id: string, { answer }: Question, { solved, misses }: Run): Verdict | undefined {
-  if (solved && id === answer) return 'right';
-  return misses.includes(id) ? 'wrong' : undefined;
-}
-
 export function isVisible(face: Face | undefined): face is Face {
   return Boolean(face?.image ?? face?.label) || face?.number !== undefined;
 }

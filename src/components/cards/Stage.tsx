@@ -1,0 +1,33 @@
+import type { JSX, ReactNode } from 'react';
+import styled from 'styled-components/native';
+import { radii } from '../../theme';
+import { Touchable } from '../Touchable';
+import type { CardProps } from './card';
+
+/** The tinted top of a card, which speaks the card again when touched. */
+export function Stage({
+  item,
+  tint,
+  width,
+  height,
+  onReplay,
+  children,
+}: CardProps & { children: ReactNode }): JSX.Element {
+  return (
+    <Ground
+      testID="card-picture"
+      label={item.wordAr}
+      onPress={onReplay}
+      onLongPress={onReplay}
+      style={{ width, height, backgroundColor: tint.pale }}
+    >
+      {children}
+    </Ground>
+  );
+}
+
+const Ground = styled(Touchable)`
+  flex-direction: row;
+  overflow: hidden;
+  border-radius: ${radii.md}px;
+`;
