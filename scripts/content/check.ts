@@ -1,8 +1,10 @@
 // Checks all content, with no model: npm run check -- [--no-speech] [FILTER...]
 import { parseArgs } from 'node:util';
+import { currentIds, ledgerProblems, readLedger } from './ids';
 import { loadContent } from './load';
 import { composePictures } from './pictures';
 import { report } from './report';
+import { speechProblems } from './speech';
 import { spokenTexts } from './spoken';
 import { recordingProblems, unusedArt } from './unused';
 import { cardsOf, vocabularyProblems } from './vocabulary';
@@ -12,12 +14,14 @@ async function main(): Promise<void> {
   const problems: string[] = [];
   const content = loadContent(problems);
   const pictures = composePictures(content, problems);
+  const ledger = readLedger(problems);
   problems.push(
     ...vocabularyProblems(content.topics, (image) => pictures.get(image)?.svg),
     ...unusedArt([...pictures.values()]),
     ...recordingProblems(content),
+...(ledger ? ledgerProblems(currentIds(content), ledger) : []),
   );
-  if (!values['no-speech']) problems.push(...(await (await import('./speech')).speechProblems(spokenTexts(content))));
+  if (!values['no-speech']) problems.push(...(await speechProblems(spokenTexts(content))));
 
   const words = cardsOf(content.topics).filter(({ item }) => !item.letter).length;
   report(
