@@ -4,6 +4,10 @@ import { colours } from '../theme';
 
 const SPEAKER = 'M3.5 9.5v5h3.5l4.5 4v-13l-4.5 4z';
 
+export function starAt(left: number): string {
+  return `M${left + 12} 3l2.8 5.7 6.2.9-4.5 4.4 1.1 6.2-5.6-2.9-5.6 2.9 1.1-6.2-4.5-4.4 6.2-.9z`;
+}
+
 /** Outlines on a 24 grid. Arrows are drawn for right-to-left reading and never mirrored. */
 const OUTLINES = {
   back: 'M4 12h16m-7-7 7 7-7 7',
@@ -22,7 +26,7 @@ const OUTLINES = {
   eye: 'M2.5 12c5-8.5 14-8.5 19 0-5 8.5-14 8.5-19 0zM12 9.4a2.6 2.6 0 1 0 0 5.2 2.6 2.6 0 0 0 0-5.2',
   grid: 'M4 4h6v6H4zm10 0h6v6h-6zM4 14h6v6H4zm10 0h6v6h-6z',
   lock: 'M5.5 11h13v9h-13zM8 11V8a4 4 0 0 1 8 0v3',
-  star: 'M12 3l2.8 5.7 6.2.9-4.5 4.4 1.1 6.2-5.6-2.9-5.6 2.9 1.1-6.2L3 9.6l6.2-.9z',
+  star: starAt(0),
   gear: 'M10.3 3h3.4l.5 2.6 2.2 1.3 2.5-.9 1.7 3-2 1.7v2.6l2 1.7-1.7 3-2.5-.9-2.2 1.3-.5 2.6h-3.4l-.5-2.6-2.2-1.3-2.5.9-1.7-3 2-1.7v-2.6l-2-1.7 1.7-3 2.5.9 2.2-1.3zM12 9.6a2.4 2.4 0 1 0 0 4.8 2.4 2.4 0 0 0 0-4.8',
 } as const;
 

@@ -1,11 +1,14 @@
 import { startTransition, useEffect, useState } from 'react';
+import { usePage } from './usePage';
 
-/** How many rows to draw: those that fit the screen at once, then all of them without holding up a tap. */
-export function useGrowingCount(first: number, total: number): number {
-  const [whole, setWhole] = useState(false);
+/** How many entries of a list to draw: a screenful at once, then another each frame, without holding up a tap. */
+export function useGrowingCount(rowHeight: number, total: number, columns = 1): number {
+  const screenful = columns * Math.ceil(usePage().height / rowHeight);
+  const [count, setCount] = useState(screenful);
   useEffect(() => {
-    const frame = requestAnimationFrame(() => startTransition(() => setWhole(true)));
+    if (count >= total) return;
+    const frame = requestAnimationFrame(() => startTransition(() => setCount(count + screenful)));
     return () => cancelAnimationFrame(frame);
-  }, []);
-  return whole ? total : first;
+  }, [count, total, screenful]);
+  return count;
 }

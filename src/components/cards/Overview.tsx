@@ -33,7 +33,7 @@ export function Overview({ topic, items, onPick, onExercise }: OverviewProps): J
         key={columns}
         data={items}
         numColumns={columns}
-        initialNumToRender={Math.ceil(height / side)}
+        initialNumToRender={Math.floor(height / (side + GRID_GAP))}
         maxToRenderPerBatch={2}
         windowSize={5}
         contentContainerStyle={[BODY, { gap: 0 }]}

@@ -1,4 +1,4 @@
-import type { JSX } from 'react';
+import { memo, type JSX } from 'react';
 import type { Exercise } from '../../contracts/exercise';
 import { useProgress } from '../../state/progress';
 import { Stars } from '../Stars';
@@ -9,11 +9,14 @@ interface ExerciseRowProps {
   onOpen: (exerciseId: string) => void;
 }
 
-export function ExerciseRow({ exercise: { id, titleAr, cover }, onOpen }: ExerciseRowProps): JSX.Element {
+export const ExerciseRow = memo(function ExerciseRow({
+  exercise: { id, titleAr, cover },
+  onOpen,
+}: ExerciseRowProps): JSX.Element {
   const stars = useProgress(({ exercises }) => exercises[id]?.bestStars ?? 0);
   return (
     <ListRow testID={`exercise-${id}`} title={titleAr} cover={cover} onOpen={() => onOpen(id)}>
       <Stars testID={`stars-${id}`} count={stars} />
     </ListRow>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { JSX } from 'react';
+import { memo, type JSX } from 'react';
 import styled from 'styled-components/native';
 import { labels } from '../../content/shell';
 import type { Lesson } from '../../contracts/lesson';
@@ -16,7 +16,13 @@ const MARKS = {
   done: { icon: 'check', ink: colours.surface, ground: colours.right },
 } as const;
 
-export function LessonRow({ lesson, onOpen }: { lesson: Lesson; onOpen: (lessonId: string) => void }): JSX.Element {
+export const LessonRow = memo(function LessonRow({
+  lesson,
+  onOpen,
+}: {
+  lesson: Lesson;
+  onOpen: (lessonId: string) => void;
+}): JSX.Element {
   const { id, titleAr, cover, exerciseIds } = lesson;
   const state = useProgress(({ lessons }) => lessons[id]?.state ?? 'new');
   const { icon, ink, ground } = MARKS[state];
@@ -32,7 +38,7 @@ export function LessonRow({ lesson, onOpen }: { lesson: Lesson; onOpen: (lessonI
       </Row>
     </ListRow>
   );
-}
+});
 
 const Mark = styled.View`
   padding: 5px;

@@ -18,10 +18,17 @@ const FILL_MS = 900;
 
 export function Ring({ percent, size, colour, label, testID, children }: RingProps): JSX.Element {
   const shown = useTween(percent, FILL_MS);
-  const [centre, stroke] = [size / 2, size * 0.075];
+  const [centre, stroke] = [size / 2, Math.round(size * 0.075)];
   const radius = centre - stroke / 2;
   const round = 2 * Math.PI * radius;
-  const circle = { cx: centre, cy: centre, r: radius, strokeWidth: stroke, fill: 'none' };
+  // An empty or full ring is only a border, which is far cheaper to draw 41 times.
+  const track = {
+    width: size,
+    height: size,
+    borderRadius: centre,
+    borderWidth: stroke,
+    borderColor: shown === 100 ? colours.right : colours.surface,
+  };
   return (
     <View
       testID={testID}
@@ -32,17 +39,21 @@ export function Ring({ percent, size, colour, label, testID, children }: RingPro
       aria-valuenow={percent}
       style={{ width: size, height: size, alignItems: 'center', justifyContent: 'center' }}
     >
-      <Svg width={size} height={size} style={{ position: 'absolute', transform: [{ rotate: '-90deg' }] }}>
-        <Circle {...circle} stroke={colours.surface} />
-        {shown > 0 && (
+      <View style={[track, { position: 'absolute' }]} />
+      {shown > 0 && shown < 100 && (
+        <Svg width={size} height={size} style={{ position: 'absolute', transform: [{ rotate: '-90deg' }] }}>
           <Circle
-            {...circle}
-            stroke={percent === 100 ? colours.right : colour}
+            cx={centre}
+            cy={centre}
+            r={radius}
+            fill="none"
+            stroke={colour}
+            strokeWidth={stroke}
             strokeLinecap="round"
             strokeDasharray={[(round * shown) / 100, round]}
           />
-        )}
-      </Svg>
+        </Svg>
+      )}
       {children}
       {shown === 100 && <Badge mark="check" size={size * 0.3} />}
     </View>

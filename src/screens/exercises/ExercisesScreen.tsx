@@ -1,15 +1,19 @@
-import type { JSX } from 'react';
+import { useCallback, type JSX } from 'react';
 import { Screen } from '../../components';
 import { ExerciseRow } from '../../components/lessons/ExerciseRow';
+import { LIST_ROW_PITCH } from '../../components/lessons/ListRow';
 import { exercisesOf } from '../../content/course';
 import { labels } from '../../content/shell';
+import { useGrowingCount } from '../../hooks/useGrowingCount';
 import type { ScreenProps } from '../../navigation/types';
 
 export function ExercisesScreen({ navigation }: ScreenProps<'Exercises'>): JSX.Element {
-  const open = (exerciseId: string): void => navigation.navigate('Exercise', { exerciseId });
+  const exercises = exercisesOf(null);
+  const drawn = useGrowingCount(LIST_ROW_PITCH, exercises.length);
+  const open = useCallback((exerciseId: string): void => navigation.navigate('Exercise', { exerciseId }), [navigation]);
   return (
     <Screen title={labels.home.exercises}>
-      {exercisesOf(null).map((exercise) => (
+      {exercises.slice(0, drawn).map((exercise) => (
         <ExerciseRow key={exercise.id} exercise={exercise} onOpen={open} />
       ))}
     </Screen>

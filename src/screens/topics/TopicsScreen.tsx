@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type JSX } from 'react';
-import { Grid, Screen, cellWidth } from '../../components';
+import { GRID_GAP, Grid, Screen, cellWidth } from '../../components';
 import { TopicTile } from '../../components/topics/TopicTile';
 import { labels } from '../../content/shell';
 import { TOPICS } from '../../content/topics';
@@ -11,7 +11,7 @@ import { ringPercent } from '../../rules/rings';
 import { getProgress } from '../../state/progress';
 
 export function TopicsScreen({ navigation }: ScreenProps<'Topics'>): JSX.Element {
-  const { width, height, roomy } = usePage();
+  const { width, roomy } = usePage();
   // Read on return rather than live, so that the child sees the ring fill.
   const [seen, setSeen] = useState(getProgress().seen);
   useFocusEffect(useCallback(() => setSeen(getProgress().seen), []));
@@ -19,7 +19,7 @@ export function TopicsScreen({ navigation }: ScreenProps<'Topics'>): JSX.Element
 
   const columns = roomy ? 4 : 2;
   const tileWidth = cellWidth(width, columns);
-  const drawn = useGrowingCount(columns * Math.ceil(height / tileWidth), TOPICS.length);
+  const drawn = useGrowingCount(tileWidth + GRID_GAP, TOPICS.length, columns);
   return (
     <Screen title={labels.home.topics}>
       <Grid style={{ justifyContent: 'flex-start' }}>
