@@ -1,4 +1,4 @@
-import { createRef, useState, type JSX, type ReactNode } from 'react';
+import { useState, type JSX, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -16,14 +16,17 @@ interface DraggableProps {
   name: string;
   /** Draws the thing, whose own press must call `onPress`. */
   children: (onPress: () => void) => ReactNode;
+  /** Its resting place, for use as a drop zone. A zone wrapped round it would keep it under its neighbours. */
+  ref?: Ref<View | null>;
 }
 
 const DRAG_FROM_PX = 8;
 const RETURN_MS = 180;
 
 /** Follows the finger, and goes home when let go. It needs a GestureHandlerRootView above it. */
-export function Draggable({ onDrop, onTap, disabled, name, children }: DraggableProps): JSX.Element {
-  const [home] = useState(createRef<View>);
+export function Draggable({ onDrop, onTap, disabled, name, children, ref }: DraggableProps): JSX.Element {
+  const [home, setHome] = useState<View | null>(null);
+  useImperativeHandle(ref, () => home, [home]);
   const [lifted, setLifted] = useState(false);
   const x = useSharedValue(0);
   const y = useSharedValue(0);
@@ -31,9 +34,7 @@ export function Draggable({ onDrop, onTap, disabled, name, children }: Draggable
   const dragged = useSharedValue(false);
 
   const drop = (dx: number, dy: number): void => {
-    home.current?.measureInWindow((left, top, width, height) =>
-      onDrop({ x: left + width / 2 + dx, y: top + height / 2 + dy }),
-    );
+    home?.measureInWindow((left, top, width, height) => onDrop({ x: left + width / 2 + dx, y: top + height / 2 + dy }));
   };
   const pan = Gesture.Pan()
     .withTestId(`drag-${name}`)
@@ -57,7 +58,7 @@ export function Draggable({ onDrop, onTap, disabled, name, children }: Draggable
   const follow = useAnimatedStyle(() => ({ transform: [{ translateX: x.get() }, { translateY: y.get() }] }));
 
   return (
-    <View ref={home} collapsable={false} style={{ zIndex: lifted ? 1 : 0 }}>
+    <View ref={setHome} collapsable={false} style={{ zIndex: lifted ? 1 : 0 }}>
       <GestureDetector gesture={pan}>
         <Animated.View style={follow}>
           <View ref={stopFlings}>{children(() => dragged.get() || onTap())}</View>
