@@ -1,4 +1,4 @@
-import { useState, type JSX, type ReactNode } from 'react';
+import { useImperativeHandle, useState, type JSX, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -26,7 +26,7 @@ const RETURN_MS = 180;
 /** Follows the finger, and goes home when let go. It needs a GestureHandlerRootView above it. */
 export function Draggable({ onDrop, onTap, disabled, name, children, ref }: DraggableProps): JSX.Element {
   const [home, setHome] = useState<View | null>(null);
-  useImperativeHandle(ref, () => home, [home]);
+  useImperativeHandle<View | null, View | null>(ref, () => home, [home]);
   const [lifted, setLifted] = useState(false);
   const x = useSharedValue(0);
   const y = useSharedValue(0);

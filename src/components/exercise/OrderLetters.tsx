@@ -1,5 +1,4 @@
 import { useState, type JSX } from 'react';
-import { View } from 'react-native';
 import { say } from '../../audio/narrator';
 import { labels } from '../../content/shell';
 import type { ArrangeQuestion, Option } from '../../contracts/exercise';
@@ -48,25 +47,25 @@ export function OrderLetters({ question, run, width, height, onAnswer }: Rendere
       />
       <Tiles style={{ zIndex: 1 }}>
         {order.map((option) => (
-          <View key={option.id} {...zone(option.id)}>
-            <Draggable
-              name={option.id}
-              disabled={run.solved}
-              onTap={() => tap(option)}
-              onDrop={(at) => dropAt(at, (id) => swap(option.id, id))}
-            >
-              {(onPress) => (
-                <FaceTile
-                  testID="option"
-                  face={option}
-                  width={tile.width}
-                  height={tile.height}
-                  verdict={verdictOf(option.id)}
-                  onPress={onPress}
-                />
-              )}
-            </Draggable>
-          </View>
+          <Draggable
+            key={option.id}
+            ref={zone(option.id).ref}
+            name={option.id}
+            disabled={run.solved}
+            onTap={() => tap(option)}
+            onDrop={(at) => dropAt(at, (id) => swap(option.id, id))}
+          >
+            {(onPress) => (
+              <FaceTile
+                testID="option"
+                face={option}
+                width={tile.width}
+                height={tile.height}
+                verdict={verdictOf(option.id)}
+                onPress={onPress}
+              />
+            )}
+          </Draggable>
         ))}
       </Tiles>
       <Button
