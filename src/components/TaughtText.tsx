@@ -4,6 +4,7 @@ import { splitAround } from '../arabic/joining';
 import { widthInEms } from '../arabic/width';
 import type { Span } from '../contracts/face';
 import { colours, fonts } from '../theme';
+import { scaledSize } from './textScale';
 
 interface TaughtTextProps extends Omit<TextProps, 'children'> {
   text: string;
@@ -14,7 +15,7 @@ interface TaughtTextProps extends Omit<TextProps, 'children'> {
   colour?: string;
 }
 
-/** Side room in ems, without which Android clips a last letter's marks. */
+/** Side room in ems for marks that overhang. It is not padding, since Android clips text at its padding. */
 const MARGIN = 0.15;
 
 /** Letters, words and sentences that the child learns from, in school-book shapes. */
@@ -27,7 +28,8 @@ export function TaughtText({
   style,
   ...props
 }: TaughtTextProps): JSX.Element {
-  const fontSize = fitWidth ? Math.min(size, Math.floor(fitWidth / (widthInEms(text) + 2 * MARGIN))) : size;
+  const ems = widthInEms(text) + 2 * MARGIN;
+  const fontSize = fitWidth ? Math.min(size, Math.floor(fitWidth / ems)) : scaledSize(size, 1.3);
   const [before, inside, after] = lit ? splitAround(text, lit) : [text];
   const type = {
     fontFamily: fonts.taught.family,
@@ -35,13 +37,13 @@ export function TaughtText({
     lineHeight: fontSize * fonts.taught.lineHeight,
     // A phone drops a line that is taller than the box offered to it.
     minHeight: fontSize * fonts.taught.lineHeight,
-    paddingHorizontal: fontSize * MARGIN,
+    minWidth: fitWidth ? fontSize * ems : '100%',
     color: colour,
     textAlign: 'center',
     writingDirection: 'rtl',
   } as const;
   return (
-    <Text allowFontScaling={!fitWidth} maxFontSizeMultiplier={1.3} {...props} style={[type, style]}>
+    <Text allowFontScaling={false} {...props} style={[type, style]}>
       {before}
       {inside ? <Text style={{ color: colours.lit }}>{inside}</Text> : null}
       {after}

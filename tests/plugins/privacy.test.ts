@@ -1,19 +1,13 @@
 /** @jest-environment node */
-import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import type { ExportedConfig } from 'expo/config-plugins';
 import withOfflineRelease from '../../plugins/withOfflineRelease';
+import { config } from '../support/nativeConfig';
 
 type Element = { $: Record<string, string> };
 
-const config = JSON.parse(
-  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'], {
-    encoding: 'utf8',
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-  }),
-);
 const { android, ios } = config._internal.modResults;
 const { manifest } = android.manifest;
 

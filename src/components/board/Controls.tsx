@@ -15,6 +15,7 @@ interface ControlsProps {
   onNext: () => void;
 }
 
+/** The message's line must fit this at any text size, or a phone shrinks it to nothing. */
 const STATUS_HEIGHT = 56;
 export const CONTROLS_HEIGHT = STATUS_HEIGHT + 2 * (TOUCH + space.sm);
 
@@ -29,6 +30,7 @@ export function Controls({ tracing, onNext }: ControlsProps): JSX.Element {
           colour={verdict ? colours.ink : colours.inkSoft}
           numberOfLines={1}
           adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.5}
           style={{ flexShrink: 1 }}
         >
           {message}

@@ -39,6 +39,9 @@ export function Guide({ guide: { strokes }, size }: GuideProps): JSX.Element {
   const digits = useDigits();
   const lines = strokes.filter((stroke) => !isDot(stroke));
   const badge = (size * DOT_WIDTH) / UNITS;
+  const fontSize = badge * 0.72;
+  // The line overhangs its badge, since iOS does not centre text in a line shorter than the font's own.
+  const lineHeight = fontSize * fonts.label.lineHeight;
   return (
     <>
       <Layer>
@@ -56,7 +59,7 @@ export function Guide({ guide: { strokes }, size }: GuideProps): JSX.Element {
             transform: [{ translateX: x * size - badge / 2 }, { translateY: y * size - badge / 2 }],
           }}
         >
-          <Digit allowFontScaling={false} style={{ fontSize: badge * 0.72, lineHeight: badge }}>
+          <Digit allowFontScaling={false} style={{ fontSize, lineHeight, height: lineHeight }}>
             {digits(index + 1)}
           </Digit>
         </Start>
@@ -67,6 +70,7 @@ export function Guide({ guide: { strokes }, size }: GuideProps): JSX.Element {
 
 const Start = styled.View`
   position: absolute;
+  justify-content: center;
   border-radius: ${radii.round}px;
   background-color: ${colours.right};
 `;
