@@ -1,5 +1,6 @@
 import type { JSX, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { colours, radii, space } from '../theme';
 import { Direction } from './Direction';
@@ -13,9 +14,10 @@ interface DialogProps {
 
 /** Shown for as long as it is mounted. */
 export function Dialog({ label, onClose, testID, children }: DialogProps): JSX.Element {
+  const { top } = useSafeAreaInsets();
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
-      <Veil behavior="padding">
+      <Veil behavior="padding" style={{ paddingTop: top }}>
         <ScrollView contentContainerStyle={CENTRED} keyboardShouldPersistTaps="handled">
           <Sheet dir="rtl" testID={testID}>
             {children}

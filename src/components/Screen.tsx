@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { JSX, ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { hush } from '../audio/narrator';
@@ -18,8 +18,8 @@ interface ScreenProps {
   header?: ReactNode;
   /** Sits at the end of the header. */
   action?: ReactNode;
-  /** `list` leaves margins and scrolling to a list inside it; `fixed` never scrolls. */
-  body?: 'scroll' | 'fixed' | 'list';
+  /** `list` leaves margins and scrolling to a list inside it; `fixed` never scrolls; `form` scrolls above the keyboard. */
+  body?: 'scroll' | 'fixed' | 'list' | 'form';
   onBack?: () => void;
   testID?: string;
   children: ReactNode;
@@ -36,6 +36,11 @@ export function Screen({ title, header, action, body = 'scroll', onBack, testID,
     if (onBack) onBack();
     else navigation.goBack();
   };
+  const scroller = (
+    <ScrollView contentContainerStyle={BODY} keyboardShouldPersistTaps="handled">
+      {children}
+    </ScrollView>
+  );
   return (
     <Ground
       testID={testID}
@@ -61,17 +66,14 @@ export function Screen({ title, header, action, body = 'scroll', onBack, testID,
             </>
           )}
         </Header>
-        {body === 'scroll' ? (
-          <ScrollView
-            contentContainerStyle={BODY}
-            keyboardShouldPersistTaps="handled"
-            automaticallyAdjustKeyboardInsets
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <Fill style={body === 'fixed' && BODY}>{children}</Fill>
+        {body === 'scroll' && scroller}
+        {body === 'form' && (
+          // Android draws edge to edge, and so no longer shrinks the window for the keyboard.
+          <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={{ flex: 1 }}>
+            {scroller}
+          </KeyboardAvoidingView>
         )}
+        {(body === 'fixed' || body === 'list') && <Fill style={body === 'fixed' && BODY}>{children}</Fill>}
       </Page>
     </Ground>
   );

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type JSX } from 'react';
+import { hush } from '../audio/narrator';
 import { useCalmMotion } from '../hooks/useCalmMotion';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { NewProfileScreen } from '../screens/profiles/NewProfileScreen';
@@ -30,6 +31,9 @@ const CHILD_ROUTES: (keyof Routes)[] = [
   'Gate',
 ];
 const PARENT_ROUTES: (keyof Routes)[] = ['ParentArea', 'Report', 'EditProfile', 'About'];
+
+/** Android's back button must silence a screen as the app's own does. */
+const LISTENERS = { beforeRemove: () => hush() };
 
 function sections(names: (keyof Routes)[]): JSX.Element[] {
   return names.map((name) => <Stack.Screen key={name} name={name} component={SectionScreen} />);
@@ -63,5 +67,9 @@ export function RootNavigator(): JSX.Element {
     animationDuration: 150,
     contentStyle: { backgroundColor: colours.ground },
   } as const;
-  return <Stack.Navigator screenOptions={screenOptions}>{stack()}</Stack.Navigator>;
+  return (
+    <Stack.Navigator screenOptions={screenOptions} screenListeners={LISTENERS}>
+      {stack()}
+    </Stack.Navigator>
+  );
 }

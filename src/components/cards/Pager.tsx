@@ -1,5 +1,5 @@
 import { useImperativeHandle, useRef, useState, type JSX, type Ref } from 'react';
-import { FlatList, Platform, type ViewStyle, type ViewToken } from 'react-native';
+import { FlatList, I18nManager, Platform, type ViewStyle, type ViewToken } from 'react-native';
 import type { Item } from '../../contracts/topic';
 import { space } from '../../theme';
 import { Direction } from '../Direction';
@@ -18,9 +18,8 @@ interface PagerProps {
   ref: Ref<PagerHandle>;
 }
 
-// A right-to-left list in a browser reports every page visible, or none, so there it runs left to right, inverted.
-const ON_WEB = Platform.OS === 'web';
-const ONE_PAGE_A_FLICK = ON_WEB ? ({ scrollSnapAlign: 'start', scrollSnapStop: 'always' } as ViewStyle) : null;
+const ONE_PAGE_A_FLICK =
+  Platform.OS === 'web' ? ({ scrollSnapAlign: 'start', scrollSnapStop: 'always' } as ViewStyle) : null;
 const AT_REST = { itemVisiblePercentThreshold: 92 };
 
 /** Pages that are swiped, the next one to the left. They are tracked by id, since phones may mirror indexes. */
@@ -33,15 +32,17 @@ export function Pager({ items, firstIndex, width, renderPage, onSettle, ref }: P
         onSettle(viewableItems[0]?.item.id ?? null),
   );
   useImperativeHandle(ref, () => ({ show: (index) => list.current?.scrollToIndex({ index, animated: false }) }));
+  // The list mirrors its offsets by this flag alone. Where it is off, as in a browser, it runs left to right, inverted.
+  const { isRTL } = I18nManager;
   return (
-    <Direction dir={ON_WEB ? 'ltr' : 'rtl'} style={{ flex: 1 }}>
+    <Direction dir={isRTL ? 'rtl' : 'ltr'} style={{ flex: 1 }}>
       <FlatList
         ref={list}
         testID="card-list"
         data={items}
         horizontal
         pagingEnabled
-        inverted={ON_WEB}
+        inverted={!isRTL}
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={16}
         initialScrollIndex={initialIndex}

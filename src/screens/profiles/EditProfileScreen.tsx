@@ -15,7 +15,7 @@ function returnToPicker(): void {
 export function EditProfileScreen({ route }: ScreenProps<'EditProfile'>): JSX.Element {
   const child = useProfiles().find(({ id }) => id === route.params.childId);
   return (
-    <Screen title={labels.parent.edit}>
+    <Screen title={labels.parent.edit} body="form">
       {child && (
         <ProfileForm initial={child} onSave={(draft) => editProfile(child.id, draft)} onSaved={returnToPicker}>
           <DeleteButton child={child} onDeleted={returnToPicker} />

@@ -10,7 +10,7 @@ export function NewProfileScreen({ navigation }: ScreenProps<'NewProfile'>): JSX
   // A child finds their tile by its picture, so start on one that no sibling has.
   const [avatar] = useState(() => AVATARS.findIndex((_, index) => siblings.every((child) => child.avatar !== index)));
   return (
-    <Screen title={labels.profiles.whoAmI}>
+    <Screen title={labels.profiles.whoAmI} body="form">
       <ProfileForm initial={{ name: '', avatar }} onSave={addProfile} onSaved={navigation.goBack} />
     </Screen>
   );
