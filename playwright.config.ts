@@ -16,6 +16,7 @@ export default defineConfig({
   use: {
     baseURL: `http://127.0.0.1:${port}/`,
     viewport: { width: 390, height: 844 },
+    screenshot: 'only-on-failure',
     hasTouch: true,
     isMobile: true,
     actionTimeout: 20_000,

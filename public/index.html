@@ -9,11 +9,12 @@
       body,
       #root {
         height: 100%;
+        /* A child's swipe must not become the browser's Back or Reload. */
+        overscroll-behavior: none;
       }
       body {
         margin: 0;
         overflow: hidden;
-        overscroll-behavior: none;
         background: #fafafa;
         touch-action: manipulation;
         -webkit-touch-callout: none;
