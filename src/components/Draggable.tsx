@@ -39,7 +39,6 @@ export function Draggable({ onDrop, onTap, disabled, name, children, ref }: Drag
   const pan = Gesture.Pan()
     .withTestId(`drag-${name}`)
     .enabled(!disabled)
-    .maxPointers(1)
     .minDistance(DRAG_FROM_PX)
     .onStart(() => {
       dragged.set(true);
