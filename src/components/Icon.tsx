@@ -1,4 +1,4 @@
-import type { JSX } from 'react';
+import { memo, type JSX } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { colours } from '../theme';
 
@@ -39,7 +39,12 @@ interface IconProps {
   filled?: boolean;
 }
 
-export function Icon({ name, size = 30, colour = colours.primaryDeep, filled }: IconProps): JSX.Element {
+export const Icon = memo(function Icon({
+  name,
+  size = 30,
+  colour = colours.primaryDeep,
+  filled,
+}: IconProps): JSX.Element {
   return (
     <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden>
       <Path
@@ -52,4 +57,4 @@ export function Icon({ name, size = 30, colour = colours.primaryDeep, filled }: 
       />
     </Svg>
   );
-}
+});

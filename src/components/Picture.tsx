@@ -1,9 +1,9 @@
-import type { JSX } from 'react';
+import { memo, type JSX } from 'react';
 import { Image } from 'react-native';
 import { imageAsset } from '../content/media';
 
 /** Hidden from screen readers: whatever holds a picture carries its name. */
-export function Picture({ image, size }: { image: string; size: number }): JSX.Element {
+export const Picture = memo(function Picture({ image, size }: { image: string; size: number }): JSX.Element {
   return (
     <Image
       source={imageAsset(image)}
@@ -13,4 +13,4 @@ export function Picture({ image, size }: { image: string; size: number }): JSX.E
       aria-hidden
     />
   );
-}
+});

@@ -19,7 +19,7 @@ import { TopicFinished } from './TopicFinished';
 interface DeckProps {
   topic: TopicSummary;
   items: readonly Item[];
-  currentId: string;
+  firstId: string;
   onTurn: (itemId: string) => void;
   onExercise: () => void;
   onTrace: (glyph: string) => void;
@@ -29,9 +29,10 @@ interface DeckProps {
 const TRIM = space.sm + 2 * space.md;
 const NO_REPLAY = (): void => undefined;
 
-export function Deck({ topic, items, currentId, onTurn, onExercise, onTrace }: DeckProps): JSX.Element {
+export function Deck({ topic, items, firstId, onTurn, onExercise, onTrace }: DeckProps): JSX.Element {
   const page = usePage();
   const pager = useRef<PagerHandle>(null);
+  const [currentId, setCurrentId] = useState(firstId);
   const [settled, setSettled] = useState(true);
   const index = topic.itemIds.indexOf(currentId);
   const item = items[index];
@@ -42,7 +43,9 @@ export function Deck({ topic, items, currentId, onTurn, onExercise, onTrace }: D
   const onSettle = useCallback(
     (itemId: string | null) => {
       setSettled(itemId !== null);
-      if (itemId !== null) onTurn(itemId);
+      if (itemId === null) return;
+      setCurrentId(itemId);
+      onTurn(itemId);
     },
     [onTurn],
   );

@@ -1,17 +1,15 @@
 import type { JSX } from 'react';
-import { FlatList, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { labels } from '../../content/shell';
 import type { Item, TopicSummary } from '../../contracts/topic';
+import { useGrowingCount } from '../../hooks/useGrowingCount';
 import { usePage } from '../../hooks/usePage';
-import { faceOf } from '../../rules/cards';
 import { useProgress } from '../../state/progress';
-import { radii, space, tints } from '../../theme';
-import { Badge } from '../Badge';
+import { space, tints } from '../../theme';
 import { Button } from '../Button';
-import { FaceView } from '../FaceView';
-import { GRID_GAP, cellWidth } from '../Grid';
+import { GRID_GAP, Grid, cellWidth } from '../Grid';
 import { BODY } from '../Screen';
-import { Touchable } from '../Touchable';
+import { OverviewCell } from './OverviewCell';
 
 interface OverviewProps {
   topic: TopicSummary;
@@ -22,35 +20,27 @@ interface OverviewProps {
 
 /** Every picture of a topic, with a tick on those seen. */
 export function Overview({ topic, items, onPick, onExercise }: OverviewProps): JSX.Element {
-  const { width, height, roomy } = usePage();
+  const { width, roomy } = usePage();
   const seen = useProgress((progress) => progress.seen);
   const columns = roomy ? 5 : 3;
   const side = cellWidth(width, columns);
-  const cell = { width: side, height: side, borderRadius: radii.md, backgroundColor: tints[topic.group].pale };
+  const drawn = useGrowingCount(side + GRID_GAP, items.length, columns);
   return (
     <>
-      <FlatList
-        key={columns}
-        data={items}
-        numColumns={columns}
-        initialNumToRender={Math.floor(height / (side + GRID_GAP))}
-        maxToRenderPerBatch={2}
-        windowSize={5}
-        contentContainerStyle={[BODY, { gap: 0 }]}
-        columnWrapperStyle={{ gap: GRID_GAP, paddingBottom: GRID_GAP }}
-        renderItem={({ item }) => (
-          <Touchable
-            testID={`overview-${item.id}`}
-            label={item.wordAr}
-            aria-label={seen[item.id] ? `${item.wordAr} ${labels.cards.seen}` : item.wordAr}
-            onPress={() => onPick(item.id)}
-            style={cell}
-          >
-            <FaceView face={faceOf(item)} width={side - space.md} />
-            {seen[item.id] && <Badge mark="check" size={26} />}
-          </Touchable>
-        )}
-      />
+      <ScrollView contentContainerStyle={BODY}>
+        <Grid style={{ justifyContent: 'flex-start' }}>
+          {items.slice(0, drawn).map((item) => (
+            <OverviewCell
+              key={item.id}
+              item={item}
+              seen={Boolean(seen[item.id])}
+              side={side}
+              ground={tints[topic.group].pale}
+              onPick={onPick}
+            />
+          ))}
+        </Grid>
+      </ScrollView>
       <View style={{ padding: space.md, paddingTop: space.sm }}>
         <Button testID="overview-exercise" icon="play" label={labels.cards.exercise} onPress={onExercise} />
       </View>

@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useState, type JSX } from 'react';
+import { useCallback, useRef, useState, type JSX } from 'react';
 import { IconButton, Screen } from '../../components';
 import { Deck } from '../../components/cards/Deck';
 import { Overview } from '../../components/cards/Overview';
@@ -15,17 +15,25 @@ const LONG_TOPIC = 12;
 export function WordCardsScreen({ navigation, route }: ScreenProps<'WordCards'>): JSX.Element {
   const { topicId } = route.params;
   const [topic, items] = [topicById(topicId), itemsOf(topicId)];
-  const [currentId, setCurrentId] = useState(() => topic.itemIds[resumeIndex(topic.itemIds, getProgress().seen)]);
+  const [firstId, setFirstId] = useState(() => topic.itemIds[resumeIndex(topic.itemIds, getProgress().seen)]);
+  // Not state, so that a swipe redraws only the deck.
+  const lastShown = useRef(firstId);
+  const onTurn = useCallback((itemId: string) => void (lastShown.current = itemId), []);
   const [inOverview, setInOverview] = useState(false);
   usePreventRemove(inOverview, () => setInOverview(false));
   usePracticeClock();
 
-  const onExercise = (): void => navigation.navigate('TopicQuiz', { topicId });
+  const onExercise = useCallback(() => navigation.navigate('TopicQuiz', { topicId }), [navigation, topicId]);
   // The board knows alif without its hamza.
   const onTrace = (glyph: string): void => navigation.navigate('Board', { letter: glyph.normalize('NFD')[0] });
-  const jumpTo = (itemId: string): void => {
-    setCurrentId(itemId);
+  const jumpTo = useCallback((itemId: string) => {
+    lastShown.current = itemId;
+    setFirstId(itemId);
     setInOverview(false);
+  }, []);
+  const showOverview = (): void => {
+    setFirstId(lastShown.current);
+    setInOverview(true);
   };
   const overviewButton = (
     <IconButton
@@ -33,7 +41,7 @@ export function WordCardsScreen({ navigation, route }: ScreenProps<'WordCards'>)
       icon="grid"
       label={labels.cards.overview}
       speaks="press"
-      onPress={() => setInOverview(true)}
+      onPress={showOverview}
     />
   );
 
@@ -42,14 +50,7 @@ export function WordCardsScreen({ navigation, route }: ScreenProps<'WordCards'>)
       {inOverview ? (
         <Overview topic={topic} items={items} onPick={jumpTo} onExercise={onExercise} />
       ) : (
-        <Deck
-          topic={topic}
-          items={items}
-          currentId={currentId}
-          onTurn={setCurrentId}
-          onExercise={onExercise}
-          onTrace={onTrace}
-        />
+        <Deck topic={topic} items={items} firstId={firstId} onTurn={onTurn} onExercise={onExercise} onTrace={onTrace} />
       )}
     </Screen>
   );
