@@ -1,5 +1,7 @@
+import fs from 'node:fs';
+
 import { MPEGDecoder } from 'mpg123-decoder';
-import { createMp3Encoder } from 'wasm-media-encoders';
+import { createEncoder } from 'wasm-media-encoders';
 import { WaveFile } from 'wavefile';
 
 import { RATE } from './wave';
@@ -7,10 +9,11 @@ import type { Wave } from './wave';
 
 export type Bitrate = 32 | 48;
 
-let encoder: ReturnType<typeof createMp3Encoder> | undefined;
+let encoder: ReturnType<typeof createEncoder<'audio/mpeg'>> | undefined;
 
 export async function encodeMp3(wave: Wave, bitrate: Bitrate): Promise<Buffer> {
-  const lame = await (encoder ??= createMp3Encoder());
+  encoder ??= createEncoder('audio/mpeg', fs.readFileSync(require.resolve('wasm-media-encoders/wasm/mp3')));
+  const lame = await encoder;
   lame.configure({ channels: 1, sampleRate: RATE, outputSampleRate: RATE, bitrate });
   // The encoder reuses its output buffer, so each part is copied at once.
   return Buffer.concat([Buffer.from(lame.encode([wave])), Buffer.from(lame.finalize())]);

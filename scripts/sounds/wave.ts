@@ -3,7 +3,7 @@ export type Wave = Float32Array;
 
 export const RATE = 24_000;
 /** Every clip is brought to this loudness, in dBFS. */
-export const LOUDNESS = -19;
+export const LOUDNESS = -18;
 /** Anything quieter than this amplitude (-52 dBFS) counts as silence. */
 export const SILENCE = 0.0025;
 
@@ -38,11 +38,11 @@ export function levels(wave: Wave, width: number): Wave {
   );
 }
 
-/** In dBFS, over the stretches within 15 dB of the loudest, so that pauses do not count. */
+/** In dBFS. Each stretch counts in proportion to its level, so that pauses do not count. */
 export function loudnessOf(wave: Wave): number {
-  const stretches = levels(wave, ms(30));
-  const floor = peakOf(stretches) * 0.18;
-  return decibels(rms(stretches.filter((level) => level >= floor)));
+  const stretches = levels(wave, ms(15));
+  const moment = (order: number): number => stretches.reduce((sum, level) => sum + level ** order, 0);
+  return decibels(Math.sqrt(moment(3) / moment(1)));
 }
 
 export function joined(waves: Wave[]): Wave {

@@ -1,0 +1,67 @@
+import fs from 'node:fs';
+import path from 'node:path';
+
+import { decodeMp3 } from '../sounds/codec';
+import { LOUDNESS, RATE, SILENCE, decibels, loudnessOf, ms, peakOf } from '../sounds/wave';
+import type { Wave } from '../sounds/wave';
+import { readManifest, strayFiles } from '../voice/manifest';
+import { FOLDERS, failure, ordersFor } from '../voice/orders';
+import type { Order } from '../voice/orders';
+import { planOf } from '../voice/plan';
+import { plannedLength } from '../voice/speak';
+import type { SpokenText } from './spoken';
+
+const BUDGET_BYTES = 32_000_000;
+const HIGHEST_PEAK_DB = -1;
+const LOUDNESS_SPREAD_DB = 2;
+const LONGEST_LEAD_MS = 60;
+/** How long a clip may be against its plan, after up to `PADDING` of MP3 framing. A person may speak much more slowly. */
+const PACES = { voice: [0.7, 1.15], recording: [0.5, 4] };
+const PADDING = ms(250);
+const REMAKE = 'run npm run voice';
+
+function soundProblem(wave: Wave, { text, source }: Order): string | undefined {
+  const [peak, loudness, planned] = [peakOf(wave), loudnessOf(wave), plannedLength(text)];
+  const [fastest, slowest] = PACES[source];
+  if (peak < SILENCE) return 'is silent';
+  if (decibels(peak) > HIGHEST_PEAK_DB) return `is clipped: it peaks at ${decibels(peak).toFixed(1)} dBFS`;
+  if (wave.length < planned * fastest || wave.length > planned * slowest + PADDING) {
+    return `has an implausible length: ${(wave.length / RATE).toFixed(2)} s where about ${(planned / RATE).toFixed(2)} s is expected`;
+  }
+  if (Math.abs(loudness - LOUDNESS) > LOUDNESS_SPREAD_DB) return `is at ${loudness.toFixed(1)} dBFS, not ${LOUDNESS}`;
+  return peakOf(wave.subarray(0, ms(LONGEST_LEAD_MS))) < SILENCE ? `starts with over ${LONGEST_LEAD_MS} ms of silence` : undefined;
+}
+
+function soundsAlike(one: string, other: string): boolean {
+  const [first, second] = [one, other].map((text) => planOf(text).flatMap(({ segments }) => segments.map(({ sound, to }) => sound + to)));
+  return first.join() === second.join();
+}
+
+/** Examines every clip's file, with no model. */
+export async function speechProblems(texts: SpokenText[], folders = FOLDERS): Promise<string[]> {
+  const { orders, problems } = ordersFor(texts, folders.recordings);
+  const clips = new Map(readManifest(folders.speech).map((clip) => [clip.text, clip]));
+  const textWithBytes = new Map<string, string>();
+  let size = 0;
+
+  async function examine(order: Order): Promise<void> {
+    const [clip, file] = [clips.get(order.text), path.join(folders.speech, order.file)];
+    if (clip?.file !== order.file || !fs.existsSync(file)) throw new Error(`its clip is missing; ${REMAKE}`);
+    if (clip.hash !== order.hash) throw new Error(`its clip is stale; ${REMAKE}`);
+    const bytes = fs.readFileSync(file);
+    size += bytes.length;
+    const twin = textWithBytes.get(bytes.toString('latin1'));
+    textWithBytes.set(bytes.toString('latin1'), order.text);
+    const problem = twin && !soundsAlike(twin, order.text) ? `is the same as that of "${twin}"` : soundProblem(await decodeMp3(bytes), order);
+    if (problem) throw new Error(`its clip ${order.file} ${problem}`);
+  }
+
+  for (const order of orders) await examine(order).catch((error) => problems.push(failure(order, error)));
+  const spoken = new Set(texts.map(({ text }) => text));
+  const unused = [...clips.values()].filter(({ text }) => !spoken.has(text)).map(({ file }) => file);
+  return [
+    ...problems,
+    ...[...unused, ...strayFiles(folders.speech, [...clips.values()])].map((file) => `assets/speech/${file}: no text uses it; ${REMAKE}`),
+    ...(size > BUDGET_BYTES ? [`assets/speech: ${size} bytes is over the budget of ${BUDGET_BYTES}`] : []),
+  ];
+}

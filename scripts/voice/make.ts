@@ -1,0 +1,117 @@
+// npm run voice                                 makes the clips that are missing or out of date
+// npm run voice -- --list                       lists what is worth recording first
+// npm run voice -- --say TEXTS.txt --out DIR    speaks any lines into DIR, with a clips.tsv
+// npm run voice -- --measure                    measures the lengths and formants of every consonant and vowel
+// --model DIR uses a copy of the model instead of downloading it.
+import fs from 'node:fs';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { lock } from 'proper-lockfile';
+
+import { loadContent } from '../content/load';
+import { report } from '../content/report';
+import { spokenTexts } from '../content/spoken';
+import { inProject } from '../paths';
+import { downloadedModel } from './download';
+import { loadKokoro } from './kokoro';
+import { writeWhole } from './manifest';
+import { measure } from './measure';
+import { FOLDERS, clipId, failure, ordersFor, worthRecording } from './orders';
+import { inLanes, openStudio } from './studio';
+import type { Studio } from './studio';
+import { updateClips } from './update';
+
+const { values: options } = parseArgs({
+  options: {
+    list: { type: 'boolean' },
+    measure: { type: 'boolean' },
+    say: { type: 'string' },
+    out: { type: 'string' },
+    model: { type: 'string' },
+  },
+});
+
+/** npm runs this script in its own folder, so paths are taken from the project's root. */
+async function modelFolder(): Promise<string> {
+  return options.model ? inProject(options.model) : downloadedModel();
+}
+
+async function studioFor(count: number): Promise<Studio> {
+  return openStudio(await modelFolder(), count);
+}
+
+function showProgress(done: number, total: number): void {
+  if (process.stdout.isTTY) process.stdout.write(`\r${done} of ${total} clips${done === total ? '\n' : ''}`);
+  else if (done % 100 === 0 || done === total) console.log(`${done} of ${total} clips`);
+}
+
+async function makeMissing(): Promise<void> {
+  fs.mkdirSync(inProject('.cache'), { recursive: true });
+  // A second run waits its turn, and reads the content only then.
+  const release = await lock(inProject('.cache/voice'), {
+    realpath: false,
+    stale: 60_000,
+    retries: { forever: true, maxTimeout: 2000 },
+  });
+  const unreadable: string[] = [];
+  const texts = spokenTexts(loadContent(unreadable));
+  const { orders, problems } = ordersFor(texts, FOLDERS.recordings);
+  // Content that cannot be read would look unused, and lose its clips.
+  const isWhole = unreadable.length === 0;
+  const failures = await updateClips(FOLDERS.speech, orders, {
+    openStudio: studioFor,
+    onProgress: showProgress,
+    prunes: isWhole,
+  });
+  await release();
+  report([...unreadable, ...problems, ...failures], `All ${orders.length} clips are up to date.`);
+}
+
+async function sayLines(file: string, folder: string): Promise<void> {
+  const lines = fs
+    .readFileSync(file, 'utf8')
+    .normalize('NFC')
+    .split('\n')
+    .map((line) => line.trim())
+    .filter(Boolean);
+  const studio = await studioFor(lines.length);
+  const [rows, failures]: string[][] = [[], []];
+  fs.mkdirSync(folder, { recursive: true });
+  await inLanes(studio, lines, async (text, lane) => {
+    const clip = path.join(folder, `${clipId(text)}.mp3`);
+    try {
+      writeWhole(clip, await studio.say(text, lane));
+      rows.push(`${text}\t${clip}\n`);
+    } catch (error) {
+      failures.push(failure({ text, kind: 'sentence', where: file }, error));
+    }
+    showProgress(rows.length + failures.length, lines.length);
+  });
+  fs.writeFileSync(path.join(folder, 'clips.tsv'), rows.join(''));
+  report(failures, `The clips are in ${folder}.`);
+}
+
+async function main(): Promise<void> {
+  if (options.list) {
+    const { orders } = ordersFor(spokenTexts(), FOLDERS.recordings);
+    console.log(
+      worthRecording(orders)
+        .map(({ text, kind }) => `${clipId(text)}\t${kind}\t${text}`)
+        .join('\n'),
+    );
+  } else if (options.measure) {
+    report(await measure(await loadKokoro(await modelFolder())), 'Every measurement is within its rule.');
+  } else if (options.say && options.out) {
+    await sayLines(inProject(options.say), inProject(options.out));
+  } else if (options.say || options.out) {
+    throw new Error('--say and --out go together.');
+  } else {
+    await makeMissing();
+  }
+}
+
+main().catch((error: Error) => {
+  console.error(error.message);
+  process.exit(1);
+});

@@ -1,0 +1,77 @@
+import { createHash } from 'node:crypto';
+import fs from 'node:fs';
+import path from 'node:path';
+
+import type { SpokenText } from '../content/spoken';
+import { inProject } from '../paths';
+import type { Bitrate } from '../sounds/codec';
+import type { Clip } from './manifest';
+import { planOf } from './plan';
+import { matchRecordings } from './recordings';
+
+/** Raise this after a change to how a plan sounds, to have every clip made again. A changed plan shows by itself. */
+const EDITION = 1;
+
+export interface Folders {
+  speech: string;
+  recordings: string;
+}
+
+export const FOLDERS: Folders = { speech: inProject('assets/speech'), recordings: inProject('recordings') };
+
+/** A clip as it should be. `recording` is the path of the file that replaces the voice. */
+export interface Order extends Clip, SpokenText {
+  recording?: string;
+}
+
+function digest(data: string | Uint8Array): string {
+  return createHash('sha256').update(data).digest('hex').slice(0, 12);
+}
+
+export function clipId(text: string): string {
+  return `s_${digest(text)}`;
+}
+
+export function bitrateOf(text: string): Bitrate {
+  return text.split(' ').length > 2 ? 32 : 48;
+}
+
+function orderOf(spoken: SpokenText, recording: string | undefined): Order {
+  const clip = { ...spoken, file: `${clipId(spoken.text)}.mp3` };
+  if (recording) return { ...clip, source: 'recording', hash: digest(fs.readFileSync(recording)), recording };
+  return {
+    ...clip,
+    source: 'voice',
+    hash: digest(JSON.stringify([EDITION, bitrateOf(spoken.text), planOf(spoken.text)])),
+  };
+}
+
+export function failure({ text, where, recording }: SpokenText & { recording?: string }, error: unknown): string {
+  const place = recording ? `recordings/${path.basename(recording)}` : where;
+  return `${place}: "${text}": ${error instanceof Error ? error.message : error}`;
+}
+
+/** The clips that these texts need, and what is wrong with the texts or the recordings' names. */
+export function ordersFor(texts: SpokenText[], recordings: string): { orders: Order[]; problems: string[] } {
+  const ids = new Map(texts.map(({ text }) => [text, clipId(text)]));
+  const { fileOf, problems } = matchRecordings(fs.readdirSync(recordings), ids);
+  const orders = texts.flatMap((spoken) => {
+    const file = fileOf.get(spoken.text);
+    try {
+      return orderOf(spoken, file && path.join(recordings, file));
+    } catch (error) {
+      problems.push(failure(spoken, error));
+      return [];
+    }
+  });
+  return { orders, problems };
+}
+
+/** What a teacher should record first: the letters, their lone syllables, the words, then the rest. */
+export function worthRecording(orders: Order[]): Order[] {
+  function rank({ kind, text }: Order): number {
+    if (kind !== 'syllable') return { letter: 0, word: 2, sentence: 4 }[kind];
+    return /^(.[\u064E-\u0650][اوي]?|آ)$/.test(text) ? 1 : 3;
+  }
+  return orders.filter(({ source }) => source === 'voice').sort((a, b) => rank(a) - rank(b));
+}

@@ -1,0 +1,18 @@
+// One single-threaded copy of the model, which answers each text from its parent with an MP3.
+import { encodeMp3 } from '../sounds/codec';
+import { loadKokoro } from './kokoro';
+import { bitrateOf } from './orders';
+import { speak } from './speak';
+import type { Reply } from './studio';
+
+const model = loadKokoro(process.argv[2]);
+
+process.on('message', async (text: string) => {
+  let reply: Reply;
+  try {
+    reply = { mp3: await encodeMp3(await speak(text, await model), bitrateOf(text)) };
+  } catch (error) {
+    reply = { error: String(error) };
+  }
+  process.send?.(reply);
+});
