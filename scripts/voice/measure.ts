@@ -50,10 +50,11 @@ function heldFor({ wave, segments }: Take, index: number, floorDb = -Infinity): 
   return count * STEP_MS;
 }
 
-/** Read a third of the way into the last vowel: past the consonant, and before the voice fades. */
+/** F1 and F2 of the last vowel. A weak formant that is missed reads too high, so the lowest of three moments is taken. */
 function vowelFormants({ wave, segments }: Take): number[] {
   const { from, to } = segments[segments.length - 1];
-  return formantsAt(wave, MARGIN + from + (to - from) / 3);
+  const readings = [0.2, 0.35, 0.5].map((share) => formantsAt(wave, Math.round(MARGIN + from + (to - from) * share)));
+  return [0, 1].map((order) => Math.min(...readings.map((formants) => formants[order])));
 }
 
 function audibility({ wave }: Take, from: number, to: number): number {

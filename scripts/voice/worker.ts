@@ -12,7 +12,7 @@ process.on('message', async (text: string) => {
   try {
     reply = { mp3: await encodeMp3(await speak(text, await model), bitrateOf(text)) };
   } catch (error) {
-    reply = { error: String(error) };
+    reply = { error: (error as Error).message };
   }
   process.send?.(reply);
 });
