@@ -44,6 +44,23 @@ test('check 3: five of ten fruits fill half the ring, which a restart keeps', as
   await expectCard(app, fruits[4]);
 });
 
+test('one quick flick turns exactly one card, each way, to both ends', async ({ app, page }) => {
+  const days = content('topics/weekdays');
+  await open(app, 'weekdays');
+  await expectCard(app, days[0]);
+  for (const day of days.slice(1)) {
+    await app.swipeToNext();
+    await page.waitForTimeout(800);
+    await expectCard(app, day);
+  }
+  await expect(app.id('card-exercise')).toBeInViewport({ ratio: 0.99 });
+  for (const day of days.slice(0, -1).reverse()) {
+    await swipeBack(app);
+    await page.waitForTimeout(800);
+    await expectCard(app, day);
+  }
+});
+
 test('flicking past ten cards marks none of them', async ({ app, page }) => {
   const animals = content('topics/animals');
   await open(app, 'animals');
@@ -108,7 +125,7 @@ test('the last card offers an exercise that is played by ear', async ({ app }) =
 
 test('a preposition moves again on a tap', async ({ app, page }) => {
   await open(app, 'prepositions');
-  const actor = app.id('card-motion').first().locator('> [style*="translateX"]').first();
+  const actor = app.id('card-motion').last().locator('> [style*="translateX"]').first();
   const restingStyle = async () => {
     await page.waitForTimeout(2000);
     return actor.getAttribute('style');

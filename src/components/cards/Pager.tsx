@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef, useState, type JSX, type Ref } from 'react';
+import { useImperativeHandle, useLayoutEffect, useMemo, useRef, useState, type JSX, type Ref } from 'react';
 import { FlatList, I18nManager, Platform, type ViewStyle, type ViewToken } from 'react-native';
 import type { Item } from '../../contracts/topic';
 import { space } from '../../theme';
@@ -25,28 +25,35 @@ const AT_REST = { itemVisiblePercentThreshold: 92 };
 /** Pages that are swiped, the next one to the left. They are tracked by id, since phones may mirror indexes. */
 export function Pager({ items, firstIndex, width, renderPage, onSettle, ref }: PagerProps): JSX.Element {
   const list = useRef<FlatList<Item>>(null);
-  const [initialIndex] = useState(firstIndex);
-  const [onViewable] = useState(
-    () =>
-      ({ viewableItems }: { viewableItems: ViewToken<Item>[] }) =>
-        onSettle(viewableItems[0]?.item.id ?? null),
-  );
-  useImperativeHandle(ref, () => ({ show: (index) => list.current?.scrollToIndex({ index, animated: false }) }));
-  // The list mirrors its offsets by this flag alone. Where it is off, as in a browser, it runs left to right, inverted.
+  // The list mirrors its offsets by this flag alone. Where it is off, as in a browser, the pages are reversed instead.
+  // `inverted` won't do: Chromium sends a quick flick on a flipped list back to the page that it left.
   const { isRTL } = I18nManager;
+  const pages = useMemo(() => (isRTL ? items : [...items].reverse()), [isRTL, items]);
+  const placeOf = (index: number): number => (isRTL ? index : items.length - 1 - index);
+  // Dropped once the list has got there, since a browser's list draws nothing new at offset 0 while it is set.
+  const [opening, setOpening] = useState<number | undefined>(placeOf(firstIndex));
+  const [onViewable] = useState(() => ({ viewableItems }: { viewableItems: ViewToken<Item>[] }) => {
+    setOpening(undefined);
+    onSettle(viewableItems[0]?.item.id ?? null);
+  });
+  const scrollTo = (index: number): void => list.current?.scrollToIndex({ index, animated: false });
+  useImperativeHandle(ref, () => ({ show: (index) => scrollTo(placeOf(index)) }));
+  // The list would wait for its layout, and show a blank frame meanwhile.
+  useLayoutEffect(() => {
+    if (!isRTL && opening) scrollTo(opening);
+  }, [isRTL, opening]);
   return (
     <Direction dir={isRTL ? 'rtl' : 'ltr'} style={{ flex: 1 }}>
       <FlatList
         ref={list}
         testID="card-list"
-        data={items}
+        data={pages}
         horizontal
         pagingEnabled
-        inverted={!isRTL}
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={16}
-        initialScrollIndex={initialIndex}
-        initialNumToRender={1}
+        initialScrollIndex={opening}
+        initialNumToRender={opening === undefined ? 0 : 1}
         maxToRenderPerBatch={2}
         windowSize={5}
         removeClippedSubviews={false}
