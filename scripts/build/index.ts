@@ -6,7 +6,7 @@ import { clipFiles, soundFiles } from '../content/media';
 import { composePictures } from '../content/pictures';
 import { report } from '../content/report';
 import { inProject } from '../paths';
-import { pictureFile } from '../pictures/render';
+import { pictureFile } from '../pictures/files';
 import { PLATFORMS, exportApp, type Platform } from './expo';
 import { filesUnder, megabytes } from './files';
 import { finishWeb } from './web';

@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import type { TopicSummary } from '../../src/contracts/topic';
 import { inProject } from '../paths';
-import { pictureFile } from '../pictures/render';
+import { pictureFile } from '../pictures/files';
 import type { Content } from './load';
 import { clipFiles, soundFiles } from './media';
 import { contentFiles } from './read';

@@ -4,7 +4,7 @@ import { createElement as h, type ReactNode } from 'react';
 import { renderToStaticMarkup } from 'react-dom/server';
 import type { Entry } from '../../src/contracts/topic';
 import { inProject } from '../paths';
-import { pictureFile } from '../pictures/render';
+import { pictureFile } from '../pictures/files';
 import { loadContent } from './load';
 import { clipFiles, soundFiles } from './media';
 

@@ -3,17 +3,12 @@ import fs from 'node:fs';
 import { availableParallelism } from 'node:os';
 import pLimit from 'p-limit';
 import { inProject } from '../paths';
+import { PICTURES_FOLDER, pictureFile } from './files';
 import { raster } from './raster';
 
 const WIDTH = 640;
 const WEBP = { quality: 72, alphaQuality: 80, effort: 3 };
-const FOLDER = 'assets/pictures';
 const RENDERED = inProject('.cache/pictures.json');
-
-/** Android keeps only these characters of an asset's name. */
-export function pictureFile(image: string): string {
-  return `${FOLDER}/${image.replace('/', '__').replaceAll('-', '_')}.webp`;
-}
 
 function fingerprint(svg: string): string {
   return createHash('sha1')
@@ -23,7 +18,7 @@ function fingerprint(svg: string): string {
 
 /** Renders the pictures whose SVG has changed since the last run. */
 export async function renderPictures(svgs: Map<string, string>): Promise<void> {
-  fs.mkdirSync(inProject(FOLDER), { recursive: true });
+  fs.mkdirSync(inProject(PICTURES_FOLDER), { recursive: true });
   fs.mkdirSync(inProject('.cache'), { recursive: true });
   const rendered: Record<string, string> = fs.existsSync(RENDERED) ? JSON.parse(fs.readFileSync(RENDERED, 'utf8')) : {};
   const due = [...svgs].filter(

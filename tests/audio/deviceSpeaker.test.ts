@@ -5,7 +5,7 @@ const mockPlayers = [];
 jest.mock('expo-audio', () => ({
   setAudioModeAsync: jest.fn(),
   createAudioPlayer: () => {
-    const listeners = new Set<(status: object) => void>();
+    const listeners = new Set<any>();
     const player = {
       playing: false,
       rate: 1,

@@ -5,7 +5,7 @@ import { syllablesOf } from '../../src/arabic/syllables';
 import { clipsOf, slowWordOf } from '../../src/rules/cards';
 import { clipFiles, soundFiles } from '../../scripts/content/media';
 import { wordKey } from '../../scripts/content/vocabulary';
-import { pictureFile } from '../../scripts/pictures/render';
+import { pictureFile } from '../../scripts/pictures/files';
 
 const items = TOPICS.flatMap(({ id }) => itemsOf(id));
 
