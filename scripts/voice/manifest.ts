@@ -10,7 +10,7 @@ export interface Clip {
   hash: string;
 }
 
-export const MANIFEST = 'manifest.json';
+const MANIFEST = 'manifest.json';
 
 export function readManifest(folder: string): Clip[] {
   return (JSON.parse(fs.readFileSync(path.join(folder, MANIFEST), 'utf8')) as { clips: Clip[] }).clips;

@@ -5,7 +5,7 @@ import { TATWEEL, lettersOf, stripMarks } from './marks';
 const JOINER = '\u200D';
 
 /** Gives each piece of a word its own joiners, since Android shapes differently styled pieces apart. */
-export function withJoiners(pieces: readonly string[]): string[] {
+function withJoiners(pieces: readonly string[]): string[] {
   const bare = pieces.map(stripMarks);
   const joinsAt = (cut: number): boolean => joins(bare.slice(0, cut).join('').at(-1), bare.slice(cut).join('').at(0));
   return pieces.map((piece, i) => piece && (joinsAt(i) ? JOINER : '') + piece + (joinsAt(i + 1) ? JOINER : ''));

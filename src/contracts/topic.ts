@@ -10,7 +10,7 @@ const layerSchema = v.strictObject({
   path: v.optional(v.pipe(v.array(placeSchema), v.minLength(2))),
 });
 
-export const itemSchema = v.strictObject({
+const itemSchema = v.strictObject({
   id: slugSchema,
   wordAr: textSchema,
   /** An English gloss for editors, never shown. */

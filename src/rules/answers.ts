@@ -4,7 +4,7 @@ import { shuffled, type Random } from './random';
 /** The chosen option's id, or the ids of arranged tiles in reading order. */
 export type Answer = string | readonly string[];
 
-export function isArrangement(question: Question): question is ArrangeQuestion {
+function isArrangement(question: Question): question is ArrangeQuestion {
   return Array.isArray(question.answer);
 }
 

@@ -1,6 +1,6 @@
 import type { GateRecord } from '../contracts/records';
 
-export const LOCK_MS = 30_000;
+const LOCK_MS = 30_000;
 const TRIES = 3;
 
 export const CLEAR_GATE: GateRecord = { wrongInARow: 0, lockedAt: null };

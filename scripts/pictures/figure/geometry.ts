@@ -2,7 +2,7 @@ export type Point = readonly [x: number, y: number];
 
 export const add = (a: Point, b: Point): Point => [a[0] + b[0], a[1] + b[1]];
 export const times = (a: Point, factor: number): Point => [a[0] * factor, a[1] * factor];
-export const minus = (a: Point, b: Point): Point => add(a, times(b, -1));
+const minus = (a: Point, b: Point): Point => add(a, times(b, -1));
 export const dot = (a: Point, b: Point): number => a[0] * b[0] + a[1] * b[1];
 export const distance = (a: Point, b: Point): number => Math.hypot(...minus(a, b));
 export const between = (a: Point, b: Point, share: number): Point => add(a, times(minus(b, a), share));
