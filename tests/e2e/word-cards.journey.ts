@@ -93,6 +93,15 @@ test('arrows, arrow keys and the picture all speak the card that shows', async (
   await expect.poll(async () => (await app.heard()).slice(before)).toEqual([fruits[2].wordAr]);
 });
 
+test('arrows that outrun the drawing of cards still land on the right one', async ({ app, page }) => {
+  const animals = content('topics/animals');
+  await open(app, 'animals');
+  await expectCard(app, animals[0]);
+  for (let press = 0; press < 60; press++) await page.keyboard.press('ArrowLeft');
+  await page.waitForTimeout(1500);
+  await expectCard(app, animals[60]);
+});
+
 test('the overview jumps to any card, and a turn of the screen keeps it', async ({ app, page }) => {
   const target = content('topics/animals')[16];
   await open(app, 'animals');

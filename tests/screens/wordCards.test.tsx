@@ -37,6 +37,13 @@ test('a card speaks when shown, and is seen after one unbroken second', async ()
   expect(seen()).toEqual(['apple']);
 });
 
+test('a late report of the card that was left does not undo an arrow', async () => {
+  await open('fruits');
+  press('card-next');
+  settle(fruits[0]);
+  expect(speaker.playing).toBe(fruits[1].wordAr);
+});
+
 test('time in the background does not count', async () => {
   await open('fruits');
   await wait(500);

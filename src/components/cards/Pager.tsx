@@ -1,8 +1,18 @@
-import { useImperativeHandle, useLayoutEffect, useMemo, useRef, useState, type JSX, type Ref } from 'react';
+import {
+  useCallback,
+  useImperativeHandle,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type JSX,
+  type Ref,
+} from 'react';
 import { FlatList, I18nManager, Platform, type ViewStyle, type ViewToken } from 'react-native';
 import type { Item } from '../../contracts/topic';
 import { space } from '../../theme';
 import { Direction } from '../Direction';
+import { SnapPoints } from './SnapPoints';
 
 export interface PagerHandle {
   show: (index: number) => void;
@@ -18,8 +28,7 @@ interface PagerProps {
   ref: Ref<PagerHandle>;
 }
 
-const ONE_PAGE_A_FLICK =
-  Platform.OS === 'web' ? ({ scrollSnapAlign: 'start', scrollSnapStop: 'always' } as ViewStyle) : null;
+const SNAPPING = { scrollSnapType: 'x mandatory' } as ViewStyle;
 const AT_REST = { itemVisiblePercentThreshold: 92 };
 
 /** Pages that are swiped, the next one to the left. They are tracked by id, since phones may mirror indexes. */
@@ -32,16 +41,30 @@ export function Pager({ items, firstIndex, width, renderPage, onSettle, ref }: P
   const placeOf = (index: number): number => (isRTL ? index : items.length - 1 - index);
   // Dropped once the list has got there, since a browser's list draws nothing new at offset 0 while it is set.
   const [opening, setOpening] = useState<number | undefined>(placeOf(firstIndex));
-  const [onViewable] = useState(() => ({ viewableItems }: { viewableItems: ViewToken<Item>[] }) => {
-    setOpening(undefined);
-    onSettle(viewableItems[0]?.item.id ?? null);
-  });
+  // Between a jump and its scroll event, the list still reports the page that was left.
+  const jumping = useRef(false);
+  const onViewable = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken<Item>[] }) => {
+      setOpening(undefined);
+      if (!jumping.current) onSettle(viewableItems[0]?.item.id ?? null);
+    },
+    [onSettle],
+  );
   const scrollTo = (index: number): void => list.current?.scrollToIndex({ index, animated: false });
-  useImperativeHandle(ref, () => ({ show: (index) => scrollTo(placeOf(index)) }));
+  useImperativeHandle(ref, () => ({
+    show: (index) => {
+      jumping.current = true;
+      scrollTo(placeOf(index));
+    },
+  }));
   // The list would wait for its layout, and show a blank frame meanwhile.
   useLayoutEffect(() => {
     if (!isRTL && opening) scrollTo(opening);
   }, [isRTL, opening]);
+  const paging =
+    Platform.OS === 'web'
+      ? { style: SNAPPING, ListHeaderComponent: <SnapPoints count={items.length} width={width} /> }
+      : { pagingEnabled: true };
   return (
     <Direction dir={isRTL ? 'rtl' : 'ltr'} style={{ flex: 1 }}>
       <FlatList
@@ -49,9 +72,10 @@ export function Pager({ items, firstIndex, width, renderPage, onSettle, ref }: P
         testID="card-list"
         data={pages}
         horizontal
-        pagingEnabled
+        {...paging}
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={16}
+        onScroll={() => (jumping.current = false)}
         initialScrollIndex={opening}
         initialNumToRender={opening === undefined ? 0 : 1}
         maxToRenderPerBatch={2}
@@ -61,7 +85,7 @@ export function Pager({ items, firstIndex, width, renderPage, onSettle, ref }: P
         viewabilityConfig={AT_REST}
         onViewableItemsChanged={onViewable}
         renderItem={({ item }) => (
-          <Direction dir="rtl" style={[{ width, alignItems: 'center', paddingTop: space.md }, ONE_PAGE_A_FLICK]}>
+          <Direction dir="rtl" style={{ width, alignItems: 'center', paddingTop: space.md }}>
             {renderPage(item)}
           </Direction>
         )}
