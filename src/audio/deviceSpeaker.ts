@@ -9,6 +9,8 @@ const EFFECTS = 2;
 let players: AudioPlayer[] | undefined;
 let voice = 0;
 let turn = 0;
+/** The clip that waits, unplayed, in the voice that is not in use. */
+let cued: string | undefined;
 let listener: { remove: () => void } | undefined;
 
 /** Also called after the volume reader starts, since that sets its own audio category on iOS. */
@@ -29,12 +31,21 @@ function playerAt(index: number): AudioPlayer {
   return players[index];
 }
 
-function start(player: AudioPlayer, clip: string, rate: number): boolean {
+function load(player: AudioPlayer, clip: string): boolean {
   const asset = clipAsset(clip);
   if (asset === undefined) return false;
+  player.pause();
+  player.replace(asset);
+  return true;
+}
+
+function cue(clip: string): void {
+  if (clip !== cued && load(playerAt(1 - voice), clip)) cued = clip;
+}
+
+function start(player: AudioPlayer, clip: string, rate: number, isLoaded = false): boolean {
   try {
-    player.pause();
-    player.replace(asset);
+    if (!isLoaded && !load(player, clip)) return false;
     player.setPlaybackRate(rate, 'high');
     player.play();
     return true;
@@ -68,14 +79,19 @@ function play(clip: string, rate: number, onEnd: (ending: Ending) => void): void
   }
   // Two voices take turns, so that a late event from the last clip can't end this one.
   voice = 1 - voice;
-  listener = playerAt(voice).addListener('playbackStatusUpdate', ({ error, didJustFinish }) => {
+  const player = playerAt(voice);
+  // A cue that has not loaded is loaded again, since its error may have come before anyone listened.
+  const isLoaded = clip === cued && player.isLoaded;
+  cued = undefined;
+  listener = player.addListener('playbackStatusUpdate', ({ error, didJustFinish }) => {
     if (error || didJustFinish) end(error ? 'failed' : 'finished');
   });
-  if (!start(playerAt(voice), clip, rate)) end('failed');
+  if (!start(player, clip, rate, isLoaded)) end('failed');
 }
 
 export const deviceSpeaker: Speaker = {
   prepare: () => void playerAt(EFFECTS),
+  cue,
   play,
   stop,
   playEffect: (clip) => void start(playerAt(EFFECTS), clip, 1),

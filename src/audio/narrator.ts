@@ -89,6 +89,11 @@ export function say(clips: string | readonly string[], options: SayOptions = {})
   };
 }
 
+/** Readies the clip that is likely to be said next. Any other clip said first takes its place. */
+export function cue(clip: string): void {
+  if (useNarration.getState().soundOn) deviceSpeaker.cue(clip);
+}
+
 export function chime(effect: Effect): void {
   if (useNarration.getState().soundOn) deviceSpeaker.playEffect(`effect-${effect}`);
 }

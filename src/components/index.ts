@@ -9,6 +9,7 @@ export { Hero } from './Hero';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { Label } from './Label';
+export { Later } from './Later';
 export { CARD, Centre, Column, Row } from './layout';
 export { FORM_ORDER, LetterForms } from './LetterForms';
 export { OFFLINE_STATUS_HEIGHT, OfflineStatus } from './OfflineStatus';

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { syllablesOf } from '../arabic/syllables';
-import { say } from '../audio/narrator';
+import { cue, say } from '../audio/narrator';
 import type { Span } from '../contracts/face';
 import type { Item } from '../contracts/topic';
 import { clipsOf, slowWordOf } from '../rules/cards';
@@ -15,13 +15,21 @@ export interface CardVoice {
   saySlowly: () => void;
 }
 
+/** Long enough for this card to have been drawn and begun to speak. */
+const CUE_AFTER_MS = 300;
+
 /** Speaks a card when it settles and on request, and falls silent when it moves. */
-export function useCardVoice(item: Item, settled: boolean): CardVoice {
+export function useCardVoice(item: Item, settled: boolean, next?: Item): CardVoice {
   const [lit, setLit] = useState<Span>();
   const [replays, setReplays] = useState(0);
   const stopRequested = useRef<() => void>(undefined);
   useEffect(() => () => stopRequested.current?.(), [item, settled]);
   useAutoSay(settled ? item.id : null, clipsOf(item));
+  useEffect(() => {
+    if (!next || !settled) return;
+    const timer = setTimeout(() => cue(clipsOf(next)[0]), CUE_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [next, settled, replays]);
 
   const replay = (): void => {
     stopRequested.current = say(clipsOf(item));

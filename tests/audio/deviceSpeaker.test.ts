@@ -1,5 +1,9 @@
-import { labels } from '../../src/content/shell';
-import { loadMedia } from '../../src/content/media';
+import fc from 'fast-check';
+
+jest.mock('../../src/content/media', () => ({
+  isMediaLoaded: () => true,
+  clipAsset: (clip) => (clip === 'no such clip' ? undefined : clip),
+}));
 
 const mockPlayers = [];
 jest.mock('expo-audio', () => ({
@@ -9,9 +13,10 @@ jest.mock('expo-audio', () => ({
     const player = {
       playing: false,
       rate: 1,
-      replace: () => (player.rate = 1),
+      replace: (source) => Object.assign(player, { source, rate: 1, isLoaded: false, plays: 0 }),
       setPlaybackRate: (rate) => (player.rate = rate),
-      play: () => (player.playing = true),
+      plays: 0,
+      play: () => Object.assign(player, { playing: true, plays: player.plays + 1 }),
       pause: () => (player.playing = false),
       addListener: (_event, listener) => (listeners.add(listener), { remove: () => listeners.delete(listener) }),
       emit: (status) => [...listeners].forEach((listener) => listener(status)),
@@ -23,9 +28,8 @@ jest.mock('expo-audio', () => ({
 
 const { deviceSpeaker } = jest.requireActual('../../src/audio/deviceSpeaker');
 const sounding = () => mockPlayers.filter(({ playing }) => playing);
-const clip = labels.app.name;
-
-beforeAll(loadMedia);
+const clip = 'word';
+const finishLoading = () => mockPlayers.forEach((player) => (player.isLoaded = true));
 
 test('any number of clips share three players, and one sounds at a time, at its rate', () => {
   for (let i = 0; i < 100; i++) deviceSpeaker.play(clip, 1.2, jest.fn());
@@ -52,6 +56,37 @@ test('an unknown clip and a bad file both fail without throwing', () => {
   deviceSpeaker.play(clip, 1, onEnd);
   sounding()[0].emit({ error: 'Source error' });
   expect(onEnd.mock.calls).toEqual([['failed'], ['failed']]);
+});
+
+test('a cued clip starts without loading again, unless it never loaded', () => {
+  deviceSpeaker.cue('next');
+  finishLoading();
+  deviceSpeaker.play('next', 0.8, jest.fn());
+  expect(sounding()).toMatchObject([{ source: 'next', isLoaded: true, rate: 0.8 }]);
+
+  deviceSpeaker.cue('broken');
+  const replace = jest.spyOn(
+    mockPlayers.find(({ source }) => source === 'broken'),
+    'replace',
+  );
+  deviceSpeaker.play('broken', 1, jest.fn());
+  expect(replace.mock.calls).toEqual([['broken']]);
+});
+
+test('whatever is cued, what sounds is the clip last asked for, from its start', () => {
+  const step = fc.tuple(fc.constantFrom('play', 'cue', 'load', 'stop'), fc.constantFrom('a', 'b', 'no such clip'));
+  const property = fc.property(fc.array(step, { maxLength: 40, size: 'max' }), (steps) => {
+    deviceSpeaker.stop();
+    let expected = [];
+    for (const [act, source] of steps) {
+      if (act === 'load') finishLoading();
+      else deviceSpeaker[act](source, 1, () => undefined);
+      if (act === 'stop' || act === 'play') expected = [];
+      if (act === 'play' && source !== 'no such clip') expected = [{ source, plays: 1 }];
+      expect(sounding()).toMatchObject(expected);
+    }
+  });
+  fc.assert(property, { seed: 7, numRuns: 200 });
 });
 
 test('an effect does not stop the narration', () => {

@@ -37,6 +37,12 @@ test('a card speaks when shown, and is seen after one unbroken second', async ()
   expect(seen()).toEqual(['apple']);
 });
 
+test("the next card's clip is readied, but not played, while this one speaks", async () => {
+  await open('fruits');
+  await wait(500);
+  expect([speaker.cued, speaker.played]).toEqual([fruits[1].wordAr, [fruits[0].wordAr]]);
+});
+
 test('a late report of the card that was left does not undo an arrow', async () => {
   await open('fruits');
   press('card-next');

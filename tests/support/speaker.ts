@@ -5,7 +5,11 @@ export const speaker = {
   effects: [] as string[],
   playing: undefined as string | undefined,
   onEnd: undefined as ((ending: string) => void) | undefined,
+  cued: undefined as string | undefined,
   prepare() {},
+  cue(clip) {
+    this.cued = clip;
+  },
   play(clip, rate, onEnd) {
     this.played.push(clip);
     this.rates.push(rate);
@@ -24,6 +28,6 @@ export const speaker = {
   },
   reset() {
     this.stop();
-    Object.assign(this, { played: [], rates: [], effects: [] });
+    Object.assign(this, { played: [], rates: [], effects: [], cued: undefined });
   },
 };

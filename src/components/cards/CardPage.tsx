@@ -1,24 +1,41 @@
-import { memo, type JSX } from 'react';
+import { createContext, memo, use, type JSX } from 'react';
 import { View } from 'react-native';
 import { labels } from '../../content/shell';
 import { useProgress } from '../../state/progress';
 import { TOUCH, space } from '../../theme';
 import { Badge } from '../Badge';
 import { Button } from '../Button';
+import { Later } from '../Later';
 import { CARD } from '../layout';
 import type { CardProps } from './card';
 import { LetterCard } from './LetterCard';
 import { WordCard } from './WordCard';
 
-interface CardPageProps extends CardProps {
+type Speaking = Pick<CardProps, 'replays' | 'lit' | 'onReplay'>;
+
+interface CardPageProps extends Omit<CardProps, keyof Speaking> {
   /** Given to the last card only. */
   onExercise?: () => void;
 }
 
 const PADDING = 12;
+const SILENT: Speaking = { replays: null, onReplay: () => undefined };
+
+/** The card in view. A context, so that a turn or a spoken syllable redraws that card and not the list. */
+export const Showing = createContext<Speaking & { itemId?: string }>(SILENT);
 
 /** One page of the deck. Here `width` and `height` are the whole page's. */
-export const CardPage = memo(function CardPage({ onExercise, ...card }: CardPageProps): JSX.Element {
+export function CardPage(page: CardPageProps): JSX.Element {
+  const { itemId, ...speaking } = use(Showing);
+  const inView = itemId === page.item.id;
+  return (
+    <Later now={inView}>
+      <Card {...page} {...(inView ? speaking : SILENT)} />
+    </Later>
+  );
+}
+
+const Card = memo(function Card({ onExercise, ...card }: CardPageProps & Speaking): JSX.Element {
   const { item } = card;
   const seen = useProgress((progress) => Boolean(progress.seen[item.id]));
   const inside = {

@@ -12,7 +12,7 @@ import { TOUCH, space, tints } from '../../theme';
 import { Cheer } from '../Cheer';
 import { ProgressBar } from '../ProgressBar';
 import { CardControls } from './CardControls';
-import { CardPage } from './CardPage';
+import { CardPage, Showing } from './CardPage';
 import { Pager, type PagerHandle } from './Pager';
 import { TopicFinished } from './TopicFinished';
 
@@ -27,7 +27,6 @@ interface DeckProps {
 
 /** The progress bar, and the air around the card that its shadow needs. */
 const TRIM = space.sm + 2 * space.md;
-const NO_REPLAY = (): void => undefined;
 
 export function Deck({ topic, items, firstId, onTurn, onExercise, onTrace }: DeckProps): JSX.Element {
   const page = usePage();
@@ -36,7 +35,7 @@ export function Deck({ topic, items, firstId, onTurn, onExercise, onTrace }: Dec
   const [settled, setSettled] = useState(true);
   const index = topic.itemIds.indexOf(currentId);
   const item = items[index];
-  const voice = useCardVoice(item, settled);
+  const voice = useCardVoice(item, settled, items[index + 1]);
   const cheer = useSeenTimer(topic, settled ? currentId : null);
   const seen = useProgress((progress) => seenCount(topic.itemIds, progress.seen));
 
@@ -59,17 +58,19 @@ export function Deck({ topic, items, firstId, onTurn, onExercise, onTrace }: Dec
 
   const tint = tints[topic.group];
   const buttonSize = page.roomy ? 88 : TOUCH;
-  const card = { tint, width: page.width, height: page.height - buttonSize - TRIM };
-  const pageWidth = page.width + 2 * space.md;
-  const renderPage = (shown: Item): JSX.Element => (
-    <CardPage
-      {...card}
-      {...(shown === item
-        ? { replays: voice.replays, lit: voice.lit, onReplay: voice.replay }
-        : { replays: null, onReplay: NO_REPLAY })}
-      item={shown}
-      onExercise={shown === items.at(-1) ? onExercise : undefined}
-    />
+  const [width, height] = [page.width, page.height - buttonSize - TRIM];
+  const pageWidth = width + 2 * space.md;
+  const renderPage = useCallback(
+    (shown: Item) => (
+      <CardPage
+        item={shown}
+        tint={tint}
+        width={width}
+        height={height}
+        onExercise={shown === items.at(-1) ? onExercise : undefined}
+      />
+    ),
+    [items, tint, width, height, onExercise],
   );
   const glyph = item.letter?.glyph;
 
@@ -84,15 +85,17 @@ export function Deck({ topic, items, firstId, onTurn, onExercise, onTrace }: Dec
           colour={tint.deep}
         />
       </View>
-      <Pager
-        key={pageWidth}
-        ref={pager}
-        items={items}
-        firstIndex={index}
-        width={pageWidth}
-        renderPage={renderPage}
-        onSettle={onSettle}
-      />
+      <Showing value={{ itemId: currentId, replays: voice.replays, lit: voice.lit, onReplay: voice.replay }}>
+        <Pager
+          key={pageWidth}
+          ref={pager}
+          items={items}
+          firstIndex={index}
+          width={pageWidth}
+          renderPage={renderPage}
+          onSettle={onSettle}
+        />
+      </Showing>
       <View style={{ paddingHorizontal: space.md, paddingBottom: space.md }}>
         <CardControls
           item={item}

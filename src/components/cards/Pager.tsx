@@ -1,4 +1,5 @@
 import {
+  memo,
   useCallback,
   useImperativeHandle,
   useLayoutEffect,
@@ -9,9 +10,11 @@ import {
   type Ref,
 } from 'react';
 import { FlatList, I18nManager, Platform, type ViewStyle, type ViewToken } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import type { Item } from '../../contracts/topic';
 import { space } from '../../theme';
 import { Direction } from '../Direction';
+import { Later } from '../Later';
 import { SnapPoints } from './SnapPoints';
 
 export interface PagerHandle {
@@ -20,6 +23,7 @@ export interface PagerHandle {
 
 interface PagerProps {
   items: readonly Item[];
+  /** Read only as the pager mounts. */
   firstIndex: number;
   width: number;
   renderPage: (item: Item) => JSX.Element;
@@ -31,8 +35,31 @@ interface PagerProps {
 const SNAPPING = { scrollSnapType: 'x mandatory' } as ViewStyle;
 const AT_REST = { itemVisiblePercentThreshold: 92 };
 
+const Page = memo(function Page({
+  item,
+  width,
+  renderPage,
+}: Pick<PagerProps, 'width' | 'renderPage'> & { item: Item }): JSX.Element {
+  return (
+    <Direction dir="rtl" style={{ width, alignItems: 'center', paddingTop: space.md }}>
+      {renderPage(item)}
+    </Direction>
+  );
+});
+
+function sameButForFirstIndex(before: PagerProps, after: PagerProps): boolean {
+  return shallow({ ...before, firstIndex: after.firstIndex }, after);
+}
+
 /** Pages that are swiped, the next one to the left. They are tracked by id, since phones may mirror indexes. */
-export function Pager({ items, firstIndex, width, renderPage, onSettle, ref }: PagerProps): JSX.Element {
+export const Pager = memo(function Pager({
+  items,
+  firstIndex,
+  width,
+  renderPage,
+  onSettle,
+  ref,
+}: PagerProps): JSX.Element {
   const list = useRef<FlatList<Item>>(null);
   // The list mirrors its offsets by this flag alone. Where it is off, as in a browser, the pages are reversed instead.
   // `inverted` won't do: Chromium sends a quick flick on a flipped list back to the page that it left.
@@ -63,7 +90,14 @@ export function Pager({ items, firstIndex, width, renderPage, onSettle, ref }: P
   }, [isRTL, opening]);
   const paging =
     Platform.OS === 'web'
-      ? { style: SNAPPING, ListHeaderComponent: <SnapPoints count={items.length} width={width} /> }
+      ? {
+          style: SNAPPING,
+          ListHeaderComponent: (
+            <Later>
+              <SnapPoints count={items.length} width={width} />
+            </Later>
+          ),
+        }
       : { pagingEnabled: true };
   return (
     <Direction dir={isRTL ? 'rtl' : 'ltr'} style={{ flex: 1 }}>
@@ -84,12 +118,8 @@ export function Pager({ items, firstIndex, width, renderPage, onSettle, ref }: P
         getItemLayout={(_, index) => ({ length: width, offset: width * index, index })}
         viewabilityConfig={AT_REST}
         onViewableItemsChanged={onViewable}
-        renderItem={({ item }) => (
-          <Direction dir="rtl" style={{ width, alignItems: 'center', paddingTop: space.md }}>
-            {renderPage(item)}
-          </Direction>
-        )}
+        renderItem={({ item }) => <Page item={item} width={width} renderPage={renderPage} />}
       />
     </Direction>
   );
-}
+}, sameButForFirstIndex);
