@@ -1,5 +1,5 @@
 import type { JSX } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { stripMarks } from '../arabic/marks';
 import type { Face } from '../contracts/face';
 import { useDigits } from '../hooks/useDigits';
@@ -31,7 +31,7 @@ export function FaceView({ face, width, height = width }: FaceViewProps): JSX.El
   const ink = INK[number !== undefined ? 'digits' : stripMarks(label) === label ? 'bare' : 'marked'];
   const size = Math.min(ink.largest, (textHeight / ink.ems) * (number !== undefined && !image ? 0.7 : 1));
   return (
-    <View style={{ width, height, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' }}>
+    <View style={[styles.box, { width, height }]}>
       {image && count !== undefined && <Counters image={image} count={count} width={width} height={pictureHeight} />}
       {image && count === undefined && <Picture image={image} size={Math.min(width, pictureHeight)} />}
       {text ? (
@@ -42,3 +42,7 @@ export function FaceView({ face, width, height = width }: FaceViewProps): JSX.El
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  box: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+});

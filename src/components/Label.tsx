@@ -1,5 +1,5 @@
 import type { JSX } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import { colours, fonts, textSizes } from '../theme';
 import { scaledSize } from './textScale';
 
@@ -21,14 +21,11 @@ export function Label({
   ...props
 }: LabelProps): JSX.Element {
   const fontSize = scaledSize(textSizes[size], maxFontSizeMultiplier);
-  const type = {
-    fontFamily: fonts.label.family,
-    fontSize,
-    lineHeight: fontSize * fonts.label.lineHeight,
-    color: colour,
-    paddingHorizontal: 2,
-    writingDirection: 'rtl',
-    textAlign: start ? 'auto' : 'center',
-  } as const;
-  return <Text allowFontScaling={false} {...props} style={[type, style]} />;
+  const type = { fontSize, lineHeight: fontSize * fonts.label.lineHeight, color: colour };
+  return <Text allowFontScaling={false} {...props} style={[styles.label, !start && styles.centred, type, style]} />;
 }
+
+const styles = StyleSheet.create({
+  label: { fontFamily: fonts.label.family, paddingHorizontal: 2, writingDirection: 'rtl' },
+  centred: { textAlign: 'center' },
+});

@@ -1,5 +1,5 @@
 import type { JSX } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import { splitAround } from '../arabic/joining';
 import { widthInEms } from '../arabic/width';
 import type { Span } from '../contracts/face';
@@ -32,21 +32,22 @@ export function TaughtText({
   const fontSize = fitWidth ? Math.min(size, Math.floor(fitWidth / ems)) : scaledSize(size, 1.3);
   const [before, inside, after] = lit ? splitAround(text, lit) : [text];
   const type = {
-    fontFamily: fonts.taught.family,
     fontSize,
     lineHeight: fontSize * fonts.taught.lineHeight,
     // A phone drops a line that is taller than the box offered to it.
     minHeight: fontSize * fonts.taught.lineHeight,
     minWidth: fitWidth ? fontSize * ems : '100%',
     color: colour,
-    textAlign: 'center',
-    writingDirection: 'rtl',
   } as const;
   return (
-    <Text allowFontScaling={false} {...props} style={[type, style]}>
+    <Text allowFontScaling={false} {...props} style={[styles.taught, type, style]}>
       {before}
       {inside ? <Text style={{ color: colours.lit }}>{inside}</Text> : null}
       {after}
     </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  taught: { fontFamily: fonts.taught.family, textAlign: 'center', writingDirection: 'rtl' },
+});

@@ -1,5 +1,5 @@
 import type { JSX, ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { say } from '../audio/narrator';
 import { TOUCH } from '../theme';
 
@@ -13,15 +13,6 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   children?: ReactNode;
 }
 
-const TARGET = {
-  minWidth: TOUCH,
-  minHeight: TOUCH,
-  alignItems: 'center',
-  justifyContent: 'center',
-  userSelect: 'none',
-} as const;
-const PRESSED = { opacity: 0.85, transform: [{ scale: 0.96 }] };
-const DISABLED = { opacity: 0.4 };
 /** Longer than a small child's ordinary tap. */
 const HOLD_MS = 700;
 
@@ -40,7 +31,13 @@ export function Touchable({ label, speaks = 'hold', onPress, style, disabled, ..
       onLongPress={speaks === 'never' ? undefined : () => say(label)}
       delayLongPress={HOLD_MS}
       {...props}
-      style={({ pressed }) => [TARGET, style, pressed && PRESSED, disabled && DISABLED]}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  target: { minWidth: TOUCH, minHeight: TOUCH, alignItems: 'center', justifyContent: 'center', userSelect: 'none' },
+  pressed: { opacity: 0.85, transform: [{ scale: 0.96 }] },
+  disabled: { opacity: 0.4 },
+});

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
 import { colours, radii, softShadow, space } from '../theme';
 
@@ -20,5 +21,7 @@ export const Centre = styled.View`
   justify-content: center;
 `;
 
-/** A plain object, since styled-components rewrites `box-shadow` into properties that only iOS draws. */
-export const CARD = { backgroundColor: colours.surface, borderRadius: radii.lg, boxShadow: softShadow } as const;
+/** Not a styled view, since styled-components rewrites `box-shadow` into properties that only iOS draws. */
+export const { CARD } = StyleSheet.create({
+  CARD: { backgroundColor: colours.surface, borderRadius: radii.lg, boxShadow: softShadow },
+});

@@ -17,6 +17,8 @@ export interface ReportRow {
   stars?: Stars;
 }
 
+const ITEM_IDS = TOPICS.flatMap((topic) => topic.itemIds);
+
 type WordTest = (record: WordRecord | undefined) => boolean;
 
 /** A known word that was missed last time is listed only for practice. */
@@ -54,8 +56,7 @@ export function reportRows(part: ReportPart, progress: Progress): ReportRow[] {
 
 /** The figure beside a part's name: the share of all cards seen, or its number of rows. It reads no topic's words. */
 export function reportFigure(part: ReportPart, progress: Progress): number | string {
-  const itemIds = TOPICS.flatMap((topic) => topic.itemIds);
-  if (part === 'topics') return `${ringPercent(itemIds, progress.seen)}%`;
-  if (part === 'known' || part === 'toPractise') return itemIds.filter((id) => WORD_TESTS[part](progress.words[id])).length;
+  if (part === 'topics') return `${ringPercent(ITEM_IDS, progress.seen)}%`;
+  if (part === 'known' || part === 'toPractise') return ITEM_IDS.filter((id) => WORD_TESTS[part](progress.words[id])).length;
   return reportRows(part, progress).length;
 }

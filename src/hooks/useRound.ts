@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { startTransition, useEffect, useEffectEvent, useState } from 'react';
 import { chime } from '../audio/narrator';
 import { itemsOf } from '../content/topics';
 import type { Game } from '../contracts/game';
@@ -33,6 +33,8 @@ export function useRound(game: Game, { promptOf, flightMs, pops }: RoundStyle): 
   const inFront = useInFront();
   const [turns] = useState(() => dealTurns(game, itemsOf, MOST_TURNS, Math.random));
   const [round, setRound] = useState(NEW_ROUND);
+  // A transition is drawn in slices, between the frames of whatever is moving.
+  const change: typeof setRound = (next) => startTransition(() => setRound(next));
   const { target, choices } = turns[round.turn];
   const prompt = promptOf(turns[round.turn]);
 
@@ -47,7 +49,7 @@ export function useRound(game: Game, { promptOf, flightMs, pops }: RoundStyle): 
     if (next.phase === 'missed') feedback('wrong');
     if (next.phase === 'hit') feedback('right');
     if (next.phase === 'hit' && pops) chime('pop');
-    setRound(next);
+    change(next);
   });
   useEffect(() => {
     if (round.phase === 'asking' || !inFront) return;
@@ -60,5 +62,5 @@ export function useRound(game: Game, { promptOf, flightMs, pops }: RoundStyle): 
     recordGame(game.id, hits);
     return hits;
   };
-  return { round, turns, prompt, finish, pick: (choiceId) => setRound((now) => shoot(now, choiceId)) };
+  return { round, turns, prompt, finish, pick: (choiceId) => change((now) => shoot(now, choiceId)) };
 }

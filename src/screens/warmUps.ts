@@ -1,6 +1,6 @@
 import { FlatList } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { deviceSpeaker } from '../audio/deviceSpeaker';
 import { Deck } from '../components/cards/Deck';
 import { TopicTile } from '../components/topics/TopicTile';
@@ -13,6 +13,6 @@ export const WARM_UPS: (() => unknown)[] = [
   () => deviceSpeaker.prepare(),
   () => [TOPICS, TopicTile, Deck, FlatList],
   () => [LESSONS, GUIDES],
-  () => Animated.View,
-  () => Gesture.Pan(),
+  () => [Animated.View, useAnimatedStyle, withTiming],
+  () => [Gesture.Pan(), GestureDetector, GestureHandlerRootView],
 ];

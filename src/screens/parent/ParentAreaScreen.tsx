@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useState, type JSX } from 'react';
-import { Button, Column, OfflineStatus, Screen } from '../../components';
+import { Button, Column, Later, OfflineStatus, Screen } from '../../components';
 import { ChildTabs } from '../../components/parent/ChildTabs';
 import { ConfirmButton } from '../../components/parent/ConfirmButton';
 import { DeleteButton } from '../../components/parent/DeleteButton';
@@ -38,36 +38,40 @@ export function ParentAreaScreen({ navigation }: ScreenProps<'ParentArea'>): JSX
             childId={child.id}
             onOpen={(part) => navigation.navigate('Report', { childId: child.id, part })}
           />
-          <Column>
-            <Button
-              testID="profile-edit"
-              variant="secondary"
-              icon="pencil"
-              label={labels.parent.edit}
-              onPress={() => navigation.navigate('EditProfile', { childId: child.id })}
-            />
-            <ConfirmButton
-              testID="profile-reset"
-              icon="again"
-              action={labels.parent.reset}
-              effect={labels.parent.resetEffect}
-              child={child}
-              onConfirm={() => resetProgress(child.id)}
-            />
-            <DeleteButton child={child} onDeleted={() => profiles.length === 1 && closeGate()} />
-          </Column>
+          <Later>
+            <Column>
+              <Button
+                testID="profile-edit"
+                variant="secondary"
+                icon="pencil"
+                label={labels.parent.edit}
+                onPress={() => navigation.navigate('EditProfile', { childId: child.id })}
+              />
+              <ConfirmButton
+                testID="profile-reset"
+                icon="again"
+                action={labels.parent.reset}
+                effect={labels.parent.resetEffect}
+                child={child}
+                onConfirm={() => resetProgress(child.id)}
+              />
+              <DeleteButton child={child} onDeleted={() => profiles.length === 1 && closeGate()} />
+            </Column>
+          </Later>
         </>
       )}
-      <SettingsSection />
-      <OfflineStatus />
-      <Section>
-        <Line
-          testID="parent-about"
-          label={labels.parent.about}
-          icon="next"
-          onPress={() => navigation.navigate('About')}
-        />
-      </Section>
+      <Later>
+        <SettingsSection />
+        <OfflineStatus />
+        <Section>
+          <Line
+            testID="parent-about"
+            label={labels.parent.about}
+            icon="next"
+            onPress={() => navigation.navigate('About')}
+          />
+        </Section>
+      </Later>
     </Screen>
   );
 }
