@@ -31,6 +31,11 @@ function repeats(cards: Card[], what: string, keyOf: (item: Item) => string | un
   });
 }
 
+function strayExample({ item: { letter }, where }: Card): string[] {
+  if (!letter || letter.exampleAr.startsWith(letter.soundAr)) return [];
+  return [`${where} > letter: ${letter.exampleAr} does not start with the sound ${letter.soundAr}`];
+}
+
 /** Repeats and broken links. `drawingOf` gives a picture's SVG, so that a copy under a new name is caught too. */
 export function vocabularyProblems(topics: Topic[], drawingOf: (image: string) => string | undefined): string[] {
   const cards = cardsOf(topics);
@@ -39,6 +44,7 @@ export function vocabularyProblems(topics: Topic[], drawingOf: (image: string) =
     ...repeats(cards, 'id', ({ id }) => id),
     ...repeats(cards, 'word', ({ letter, wordAr }) => (letter ? letter.glyph : wordKey(wordAr))),
     ...repeats(cards, 'picture', (item) => (borrowsPicture(item) ? undefined : drawingOf(item.image))),
+    ...cards.flatMap(strayExample),
     ...cards.flatMap(({ topic, item, where }) =>
       (item.alike ?? [])
         .filter((id) => id === item.id || !topic.items.some((other) => other.id === id))

@@ -1,5 +1,6 @@
+import { lettersOf } from '../../../src/arabic/marks';
 import type { Exercise } from '../../../src/contracts/exercise';
-import type { Lesson } from '../../../src/contracts/lesson';
+import type { Lesson, Slide } from '../../../src/contracts/lesson';
 
 const LESSON_COUNTS = { 'level 1': 46, 'level 2': 20, 'level 3': 11, manners: 7, islam: 3 };
 const EXERCISE_COUNTS = { general: 19, 'level 2': 40, 'level 3': 50 };
@@ -17,11 +18,22 @@ function repeated(values: string[]): string[] {
   return values.filter((value, index) => values.indexOf(value) < index);
 }
 
+/** A word that lights the letter just sounded must give it the same vowel. */
+function strayExamples({ examples = [] }: Slide): string[] {
+  return examples.slice(1).flatMap(({ label = '', lit }, before) => {
+    const sound = examples[before].label ?? '';
+    const [[said, more], [shown]] = [sound, lit ? label.slice(...lit) : ''].map(lettersOf);
+    const strays = said?.marks && !more && shown?.letter === said.letter && shown.marks !== said.marks;
+    return strays ? `${label} follows the sound ${sound} but lights another` : [];
+  });
+}
+
 function lessonProblems({ id, slides, exerciseIds }: Lesson, known: Set<string>): string[] {
   const steps = slides.flatMap(({ step }) => step ?? []);
   return [
     ...(slides.length < MIN_SLIDES ? [`it needs at least ${MIN_SLIDES} slides`] : []),
     ...(steps.some((step, index) => step !== index + 1) ? ['its steps must count up from 1'] : []),
+    ...slides.flatMap(strayExamples),
     ...exerciseIds.filter((other) => !known.has(other)).map((other) => `there is no exercise "${other}"`),
   ].map((cause) => `content/lessons: ${id}: ${cause}`);
 }

@@ -51,6 +51,7 @@ test.each([
   [(item, { items }) => (item.image = items[1].image), /banana: its picture is also that of .*apple/],
   [(item) => (item.id = 'banana'), /banana: its id is also/],
   [(item) => (item.alike = ['quince']), /"quince" is not another item/],
+  [(item) => (item.letter = { glyph: 'ت', soundAr: 'تَ', exampleAr: item.wordAr }), /does not start with the sound تَ/],
 ])('repeats and broken links are found (%#)', (change, message) => {
   expect(vocabularyProblems([JSON.parse(edited(change))], (image) => image).join('\n')).toMatch(message);
 });

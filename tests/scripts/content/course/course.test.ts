@@ -85,6 +85,16 @@ test('a doubled letter closes one syllable and opens the next', () => {
   expect(writtenSyllables('تُفَّاحَة'.normalize('NFC'))).toEqual(['تُفْ', 'فَا', 'حَة']);
 });
 
+test.each([
+  ['ضَ', 1],
+  ['ضِ', 0],
+  ['ض', 0],
+])('%s before a word that lights ضِ is reported %i times', (sound, count) => {
+  const slides = [{ ...lessons[0].slides[0], examples: [{ label: sound }, { label: 'ضِفْدَع', lit: [0, 2] as const }] }];
+  const problems = syllabusProblems([{ ...lessons[0], slides }], exercises);
+  expect(problems.filter((problem) => problem.includes('lights another'))).toHaveLength(count);
+});
+
 test('an exercise copied under a new title, and a lesson that loses its slides, are reported', () => {
   const copy = { ...exercises[0], id: 'copy', titleAr: 'نُسْخَة', questions: [...exercises[0].questions].reverse() };
   const problems = syllabusProblems([{ ...lessons[0], slides: [] }, ...lessons.slice(1)], [...exercises, copy]);
