@@ -14,11 +14,14 @@ interface FaceViewProps {
 }
 
 const TEXT_SHARE = 0.38;
-/** The height that ink needs, and the largest size worth drawing. A line's box is taller, and overhangs unseen. */
+/**
+ * The height that ink needs, how far below the line's centre it hangs, and the largest size worth drawing.
+ * A line's box is taller, and overhangs unseen.
+ */
 const INK = {
-  digits: { ems: 0.85, largest: 170 },
-  bare: { ems: 1.55, largest: 96 },
-  marked: { ems: 1.9, largest: 84 },
+  digits: { ems: 0.85, sag: 0, largest: 170 },
+  bare: { ems: 1.65, sag: 0.1, largest: 96 },
+  marked: { ems: 1.9, sag: 0, largest: 84 },
 };
 
 /** Draws a picture, things to count, a digit, a letter or a word, or a picture over its word, inside a box. */
@@ -36,7 +39,7 @@ export function FaceView({ face, width, height = width }: FaceViewProps): JSX.El
       {image && count === undefined && <Picture image={image} size={Math.min(width, pictureHeight)} />}
       {text ? (
         <View style={{ height: textHeight, justifyContent: 'center' }}>
-          <TaughtText text={text} lit={lit} size={size} fitWidth={width} />
+          <TaughtText text={text} lit={lit} size={size} fitWidth={width} style={{ top: -ink.sag * size }} />
         </View>
       ) : null}
     </View>

@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { widthInEms } from '../../src/arabic/width';
 import { TOUR, approach, returnHome } from '../../scripts/browser/tour';
 import { content, expect, test, type App } from './support/app';
+import { spilledTexts } from './support/ink';
 
 const SIZES = [
   { width: 360, height: 640 },
@@ -22,6 +23,7 @@ async function inspect({ page }: App, name: string, withAxe: boolean) {
   expect
     .soft(await page.evaluate(() => document.documentElement.scrollWidth <= innerWidth), `width of ${name}`)
     .toBe(true);
+  expect.soft(await spilledTexts(page), `letters on ${name}`).toEqual([]);
   if (!withAxe) return;
   const { violations } = await new AxeBuilder({ page })
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
@@ -57,6 +59,22 @@ for (const viewport of SIZES) {
     }
   });
 }
+
+test('every letter lies whole on its card, at every size and in a wide window', async ({ app, page }) => {
+  await app.startAs();
+  await app.tap('home-topics', 'topic-alphabet');
+  for (const viewport of [...SIZES, { width: 1180, height: 820 }]) {
+    await page.setViewportSize(viewport);
+    await app.tap('card-overview', 'overview-alif');
+    const spilled = new Set();
+    for (const { wordAr } of content('topics/alphabet')) {
+      await expect(app.id('card-word')).toHaveText(wordAr);
+      for (const text of await spilledTexts(page)) spilled.add(text);
+      await page.keyboard.press('ArrowLeft');
+    }
+    expect.soft([...spilled], `${viewport.width} wide`).toEqual([]);
+  }
+});
 
 test('every word fits the one line that is reckoned for it, with room for its marks', async ({ app }) => {
   const words = content('topics').flatMap(({ id }) =>

@@ -11,6 +11,9 @@ import { Touchable } from '../Touchable';
 import type { CardProps } from './card';
 import { Stage } from './Stage';
 
+/** The height that holds the deepest tail, as of ج, under a centred line. */
+const GLYPH_EMS = 1.8;
+
 /** The letter beside its example's picture; its name, sound and example; and its four forms. */
 export function LetterCard({ letter, ...card }: CardProps & { letter: NonNullable<Item['letter']> }): JSX.Element {
   const { item, tint, width, height, replays, lit } = card;
@@ -24,7 +27,7 @@ export function LetterCard({ letter, ...card }: CardProps & { letter: NonNullabl
       <Stage {...card} height={stageHeight}>
         <TaughtText
           text={letter.glyph}
-          size={half * 0.95}
+          size={Math.min(half * 0.95, stageHeight / GLYPH_EMS)}
           fitWidth={width / 2}
           colour={tint.deep}
           style={{ width: width / 2 - space.md }}
