@@ -1,9 +1,12 @@
 import fc from 'fast-check';
+import { loadMedia } from '../../src/content/media';
+import { labels } from '../../src/content/shell';
 
-jest.mock('../../src/content/media', () => ({
-  isMediaLoaded: () => true,
-  clipAsset: (clip) => (clip === 'no such clip' ? undefined : clip),
-}));
+// Every asset is 1 in Jest, so a clip found in the real table stands for its own file.
+jest.mock('../../src/content/media', () => {
+  const media = jest.requireActual('../../src/content/media');
+  return { ...media, clipAsset: (clip) => media.clipAsset(clip) && clip };
+});
 
 const mockPlayers = [];
 jest.mock('expo-audio', () => ({
@@ -28,8 +31,10 @@ jest.mock('expo-audio', () => ({
 
 const { deviceSpeaker } = jest.requireActual('../../src/audio/deviceSpeaker');
 const sounding = () => mockPlayers.filter(({ playing }) => playing);
-const clip = 'word';
+const { name: clip, next, back: broken } = labels.app;
 const finishLoading = () => mockPlayers.forEach((player) => (player.isLoaded = true));
+
+beforeAll(loadMedia);
 
 test('any number of clips share three players, and one sounds at a time, at its rate', () => {
   for (let i = 0; i < 100; i++) deviceSpeaker.play(clip, 1.2, jest.fn());
@@ -59,22 +64,22 @@ test('an unknown clip and a bad file both fail without throwing', () => {
 });
 
 test('a cued clip starts without loading again, unless it never loaded', () => {
-  deviceSpeaker.cue('next');
+  deviceSpeaker.cue(next);
   finishLoading();
-  deviceSpeaker.play('next', 0.8, jest.fn());
-  expect(sounding()).toMatchObject([{ source: 'next', isLoaded: true, rate: 0.8 }]);
+  deviceSpeaker.play(next, 0.8, jest.fn());
+  expect(sounding()).toMatchObject([{ source: next, isLoaded: true, rate: 0.8 }]);
 
-  deviceSpeaker.cue('broken');
+  deviceSpeaker.cue(broken);
   const replace = jest.spyOn(
-    mockPlayers.find(({ source }) => source === 'broken'),
+    mockPlayers.find(({ source }) => source === broken),
     'replace',
   );
-  deviceSpeaker.play('broken', 1, jest.fn());
-  expect(replace.mock.calls).toEqual([['broken']]);
+  deviceSpeaker.play(broken, 1, jest.fn());
+  expect(replace.mock.calls).toEqual([[broken]]);
 });
 
 test('whatever is cued, what sounds is the clip last asked for, from its start', () => {
-  const step = fc.tuple(fc.constantFrom('play', 'cue', 'load', 'stop'), fc.constantFrom('a', 'b', 'no such clip'));
+  const step = fc.tuple(fc.constantFrom('play', 'cue', 'load', 'stop'), fc.constantFrom(clip, next, 'no such clip'));
   const property = fc.property(fc.array(step, { maxLength: 40, size: 'max' }), (steps) => {
     deviceSpeaker.stop();
     let expected = [];
