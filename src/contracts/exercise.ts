@@ -1,7 +1,10 @@
+import type { Tested } from './answer';
 import type { Face } from './face';
 
 export interface Option extends Face {
   id: string;
+  /** The word or letter that it stands for, so that a miss can say what was taken for what. */
+  itemId?: string;
 }
 
 interface Asked {
@@ -10,8 +13,8 @@ interface Asked {
   subject?: Face;
   /** Shuffled when asked, except the bins of `classify`. */
   options: Option[];
-  /** The word whose record this question feeds. */
-  itemId?: string;
+  /** Set only where the question can't be answered without that skill. */
+  tests?: Tested;
 }
 
 /**

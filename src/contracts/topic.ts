@@ -17,6 +17,8 @@ const itemSchema = v.strictObject({
   en: textSchema,
   /** On a number card, the thing that is counted. On a letter card, the example word's picture. */
   image: imageSchema,
+  /** Three to five easy words that hold the word. A card that is itself a sentence has none. */
+  sentenceAr: v.optional(textSchema),
   /** A common regional name. */
   alsoAr: v.optional(textSchema),
   /** Items of this topic that a child could fairly pick for this word; the link holds both ways. */

@@ -56,7 +56,7 @@ export function useRun(exerciseId: string, ask: () => readonly Question[]): RunC
   const answer = (given: Answer): void => {
     if (run.solved) return;
     const next = afterTry(run, question, given);
-    if (question.itemId && !run.misses.length) recordAnswer(question.itemId, next.solved);
+    if (question.tests && !run.misses.length) recordAnswer(question.tests.itemId, next.solved);
     if (next.solved && run.index === questions.length - 1) {
       setEarned(recordExercise(exerciseId, next.rightFirstTries, questions.length).stars);
     }

@@ -64,7 +64,7 @@ export function topicQuestions(
       subject: { sayAr: item.wordAr },
       options: [item, ...distractors].map(optionOf),
       answer: item.id,
-      itemId: item.id,
+      tests: { itemId: item.id, skill: item.letter ? 'name' : 'hear' },
     };
   });
 }

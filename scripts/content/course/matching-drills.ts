@@ -8,7 +8,7 @@ import { parseWord, type Word } from './notation';
 import type { MatchingDrill } from './schema';
 
 /** A question's faces, the right one first. */
-type Asking = Pick<PickQuestion, 'subject' | 'itemId'> & { faces: Face[] };
+type Asking = Pick<PickQuestion, 'subject' | 'tests'> & { faces: Face[] };
 
 const silent = (label: string): Face => ({ label });
 
@@ -50,7 +50,7 @@ function picture(lexicon: Lexicon, row: Word[], isRiddle: boolean): Asking {
   const alike = others.find((other) => key.alike?.includes(other.id) || other.alike?.includes(key.id));
   if (alike) fail(`a child could fairly pick ${alike.wordAr} too`);
   const faces = row.map((word) => pictured(lexicon, word));
-  return isRiddle ? { faces } : { subject: named(lexicon, key.wordAr), itemId: key.id, faces };
+  return isRiddle ? { faces } : { subject: named(lexicon, key.wordAr), tests: { itemId: key.id, skill: 'hear' }, faces };
 }
 
 function asking(lexicon: Lexicon, { drill, promptAr }: MatchingDrill, row: Word[]): Asking {
