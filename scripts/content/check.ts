@@ -10,7 +10,10 @@ import { recordingProblems, unusedArt } from './unused';
 import { cardsOf, vocabularyProblems } from './vocabulary';
 
 async function main(): Promise<void> {
-  const { values, positionals: filters } = parseArgs({ allowPositionals: true, options: { 'no-speech': { type: 'boolean' } } });
+  const { values, positionals: filters } = parseArgs({
+    allowPositionals: true,
+    options: { 'no-speech': { type: 'boolean' } },
+  });
   const problems: string[] = [];
   const content = loadContent(problems);
   const pictures = composePictures(content, problems);
@@ -19,7 +22,7 @@ async function main(): Promise<void> {
     ...vocabularyProblems(content.topics, (image) => pictures.get(image)?.svg),
     ...unusedArt([...pictures.values()]),
     ...recordingProblems(content),
-...(ledger ? ledgerProblems(currentIds(content), ledger) : []),
+    ...(ledger ? ledgerProblems(currentIds(content), ledger) : []),
   );
   if (!values['no-speech']) problems.push(...(await speechProblems(spokenTexts(content))));
 

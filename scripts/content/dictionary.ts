@@ -16,14 +16,23 @@ function comparable(word: string): string {
 function pastForms(word: string): string[] {
   const stem = /^[يأت][\u064E\u064F]/.test(word) ? stripMarks(word).slice(1) : '';
   if (!stem) return [];
-  const stems = [stem, stem.replace(/[وي](.)$/, 'ا$1'), stem.replace(/[وي]$/, 'ى'), stem.replace(/[وي]$/, 'ا'), stem.replace(/ى$/, 'ي')];
+  const stems = [
+    stem,
+    stem.replace(/[وي](.)$/, 'ا$1'),
+    stem.replace(/[وي]$/, 'ى'),
+    stem.replace(/[وي]$/, 'ا'),
+    stem.replace(/ى$/, 'ي'),
+  ];
   return stems.flatMap((form) => ['', 'ا', 'أ', 'و'].map((prefix) => prefix + form));
 }
 
 const [file, ...only] = process.argv.slice(2);
 if (!file) throw new Error('Usage: npm run dictionary -- HEADWORDS.tsv [TOPIC...]');
 const headwords = new Map<string, string[]>();
-for (const [bare, vowelled] of fs.readFileSync(file, 'utf8').split('\n').map((line) => line.split('\t'))) {
+for (const [bare, vowelled] of fs
+  .readFileSync(file, 'utf8')
+  .split('\n')
+  .map((line) => line.split('\t'))) {
   if (vowelled) headwords.set(bare, [...(headwords.get(bare) ?? []), vowelled]);
 }
 
@@ -34,9 +43,14 @@ for (const { topic, item } of cardsOf(loadContent([]).topics)) {
   const ranks = item.wordAr.split(' ').map((word) => {
     const entries = headwords.get(stripMarks(wordKey(word))) ?? [];
     if (entries.some((entry) => comparable(entry) === comparable(word))) return 0;
-    const pasts = word.endsWith('\u064F') || /[وىي]$/.test(word) ? pastForms(word).flatMap((form) => headwords.get(form) ?? []) : [];
+    const pasts =
+      word.endsWith('\u064F') || /[وىي]$/.test(word)
+        ? pastForms(word).flatMap((form) => headwords.get(form) ?? [])
+        : [];
     const rank = pasts.length ? 1 : entries.length ? 3 : 2;
-    console.log([VERDICTS[rank], `${topic.id}/${item.id}`, word, [...new Set([...entries, ...pasts])].join(' ')].join('\t'));
+    console.log(
+      [VERDICTS[rank], `${topic.id}/${item.id}`, word, [...new Set([...entries, ...pasts])].join(' ')].join('\t'),
+    );
     return rank;
   });
   counts[VERDICTS[Math.max(...ranks)]]++;

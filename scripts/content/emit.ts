@@ -33,7 +33,10 @@ export function emit({ labels, pictures, topics, ...rest }: Content, images: str
   const write = (name: string, text: string): void => writeIfChanged(path.join(root, OUT, name), text);
   const inShell = new Set(Object.values(pictures).flatMap(Object.values));
   const files = (names: string[]): [string, string][] => names.map((image) => [image, pictureFile(image)]);
-  const summaries = topics.map(({ items, ...topic }): TopicSummary => ({ ...topic, itemIds: items.map(({ id }) => id) }));
+  const summaries = topics.map(({ items, ...topic }): TopicSummary => ({
+    ...topic,
+    itemIds: items.map(({ id }) => id),
+  }));
 
   write(
     'shell.ts',
@@ -46,7 +49,14 @@ export function emit({ labels, pictures, topics, ...rest }: Content, images: str
     lazyTable('images', 'number', files(images.filter((image) => !inShell.has(image)))) +
       lazyTable('clips', 'number', [...clipFiles(), ...soundFiles()]),
   );
-  write('items.ts', lazyTable('itemsByTopic', 'unknown', topics.map(({ id }) => [id, `${OUT}/topics/${id}.json`])));
+  write(
+    'items.ts',
+    lazyTable(
+      'itemsByTopic',
+      'unknown',
+      topics.map(({ id }) => [id, `${OUT}/topics/${id}.json`]),
+    ),
+  );
   for (const { id, items } of topics) write(`topics/${id}.json`, JSON.stringify(items.map(({ en, ...item }) => item)));
   for (const [kind, value] of Object.entries({ ...rest, topics: summaries, licences: licences() })) {
     write(`${kind}.json`, JSON.stringify(value));

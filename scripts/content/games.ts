@@ -7,7 +7,18 @@ import { readContent } from './read';
 const FILE = 'content/games.json';
 
 /** A topic joins this list only once somebody has made sure that it holds no flag, person or sacred thing. */
-const FIT_FOR_TARGETS = ['alphabet', 'numbers', 'fruits', 'vegetables', 'foods', 'animals', 'transport', 'colours', 'body-parts', 'clothes'];
+const FIT_FOR_TARGETS = [
+  'alphabet',
+  'numbers',
+  'fruits',
+  'vegetables',
+  'foods',
+  'animals',
+  'transport',
+  'colours',
+  'body-parts',
+  'clothes',
+];
 
 function gameProblems(game: Game, itemsOf: ItemsOf): string[] {
   const pools = [...new Set(game.poolTopicIds)].map((topicId) => ({ topicId, items: poolOf(game, topicId, itemsOf) }));

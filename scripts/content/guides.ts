@@ -10,7 +10,10 @@ const FILE = 'content/guides.json';
 
 const POINT = String.raw`-?\d+,-?\d+`;
 const CURVE = `${POINT}( ${POINT})+`;
-const strokeSchema = v.pipe(v.string(), v.regex(new RegExp(`^${CURVE}( \\| ${CURVE})*$`), 'write it as "x,y x,y | x,y x,y"'));
+const strokeSchema = v.pipe(
+  v.string(),
+  v.regex(new RegExp(`^${CURVE}( \\| ${CURVE})*$`), 'write it as "x,y x,y | x,y x,y"'),
+);
 const pointSchema = v.pipe(v.string(), v.regex(new RegExp(`^${POINT}$`), 'write it as "x,y"'));
 const guidesSchema = v.strictObject({
   shapes: v.record(v.string(), v.pipe(v.array(strokeSchema), v.nonEmpty())),

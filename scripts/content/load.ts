@@ -42,8 +42,12 @@ function loadTopics(problems: string[]): Topic[] {
 export function loadContent(problems: string[]): Content {
   const topics = loadTopics(problems);
   return {
-    labels: loadCatalogue('content/labels', (file) => readContent(file, v.record(v.string(), textSchema), problems, () => true)),
-    pictures: loadCatalogue('content/pictures', (file) => readContent(file, v.record(v.string(), imageSchema), problems)),
+    labels: loadCatalogue('content/labels', (file) =>
+      readContent(file, v.record(v.string(), textSchema), problems, () => true),
+    ),
+    pictures: loadCatalogue('content/pictures', (file) =>
+      readContent(file, v.record(v.string(), imageSchema), problems),
+    ),
     topics,
     ...loadCourse(topics, problems),
     guides: loadGuides(problems),
@@ -55,7 +59,11 @@ export function loadContent(problems: string[]): Content {
 export function contentFields({ labels, pictures, topics, ...rest }: Content): Field[] {
   const catalogue = (folder: string, areas: Catalogue, key: string): Field[] =>
     Object.entries(areas).flatMap(([area, entries]) =>
-      Object.entries(entries).map(([name, value]) => ({ key, value, where: `content/${folder}/${area}.json: ${name}` })),
+      Object.entries(entries).map(([name, value]) => ({
+        key,
+        value,
+        where: `content/${folder}/${area}.json: ${name}`,
+      })),
     );
   const inFile = (file: string, value: unknown): Field[] =>
     fieldsOf(value).map((field) => ({ ...field, where: `${file}: ${field.where}` }));

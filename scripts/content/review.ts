@@ -31,17 +31,27 @@ function card({ id, en, image, wordAr, alsoAr, letter, extraSound }: Entry): Rea
     'article',
     { key: id },
     h('img', { src: `../${pictureFile(image)}`, alt: '', width: 180, height: 180, loading: 'lazy' }),
-    texts.map((text, key) => text && h('button', { key, 'data-clip': `../${clips.get(text)}`, disabled: !clips.has(text) }, text)),
+    texts.map(
+      (text, key) =>
+        text && h('button', { key, 'data-clip': `../${clips.get(text)}`, disabled: !clips.has(text) }, text),
+    ),
     h('div', { dir: 'ltr' }, `${en} (${id})`),
   );
 }
 
 const { topics } = loadContent([]);
 const body = [
-  h('nav', null, topics.map(({ id, titleAr }) => h('a', { key: id, href: `#${id}` }, titleAr))),
+  h(
+    'nav',
+    null,
+    topics.map(({ id, titleAr }) => h('a', { key: id, href: `#${id}` }, titleAr)),
+  ),
   ...topics.flatMap(({ id, titleAr, items }) => [h('h2', { id }, titleAr), h('section', null, items.map(card))]),
 ];
 const head = `<meta charset="utf-8"><title>Vocabulary review</title><style>${STYLE}</style><script>${SCRIPT}</script>`;
 fs.mkdirSync(inProject('dist'), { recursive: true });
-fs.writeFileSync(inProject(PAGE), `<!doctype html><html lang="ar" dir="rtl">${head}${renderToStaticMarkup(h('body', null, ...body))}</html>`);
+fs.writeFileSync(
+  inProject(PAGE),
+  `<!doctype html><html lang="ar" dir="rtl">${head}${renderToStaticMarkup(h('body', null, ...body))}</html>`,
+);
 console.log(`Open ${PAGE} in a browser.`);

@@ -29,11 +29,15 @@ function soundProblem(wave: Wave, { text, source }: Order): string | undefined {
     return `has an implausible length: ${(wave.length / RATE).toFixed(2)} s where about ${(planned / RATE).toFixed(2)} s is expected`;
   }
   if (Math.abs(loudness - LOUDNESS) > LOUDNESS_SPREAD_DB) return `is at ${loudness.toFixed(1)} dBFS, not ${LOUDNESS}`;
-  return peakOf(wave.subarray(0, ms(LONGEST_LEAD_MS))) < SILENCE ? `starts with over ${LONGEST_LEAD_MS} ms of silence` : undefined;
+  return peakOf(wave.subarray(0, ms(LONGEST_LEAD_MS))) < SILENCE
+    ? `starts with over ${LONGEST_LEAD_MS} ms of silence`
+    : undefined;
 }
 
 function soundsAlike(one: string, other: string): boolean {
-  const [first, second] = [one, other].map((text) => planOf(text).flatMap(({ segments }) => segments.map(({ sound, to }) => sound + to)));
+  const [first, second] = [one, other].map((text) =>
+    planOf(text).flatMap(({ segments }) => segments.map(({ sound, to }) => sound + to)),
+  );
   return first.join() === second.join();
 }
 
@@ -52,7 +56,10 @@ export async function speechProblems(texts: SpokenText[], folders = FOLDERS): Pr
     size += bytes.length;
     const twin = textWithBytes.get(bytes.toString('latin1'));
     textWithBytes.set(bytes.toString('latin1'), order.text);
-    const problem = twin && !soundsAlike(twin, order.text) ? `is the same as that of "${twin}"` : soundProblem(await decodeMp3(bytes), order);
+    const problem =
+      twin && !soundsAlike(twin, order.text)
+        ? `is the same as that of "${twin}"`
+        : soundProblem(await decodeMp3(bytes), order);
     if (problem) throw new Error(`its clip ${order.file} ${problem}`);
   }
 
@@ -61,7 +68,9 @@ export async function speechProblems(texts: SpokenText[], folders = FOLDERS): Pr
   const unused = [...clips.values()].filter(({ text }) => !spoken.has(text)).map(({ file }) => file);
   return [
     ...problems,
-    ...[...unused, ...strayFiles(folders.speech, [...clips.values()])].map((file) => `assets/speech/${file}: no text uses it; ${REMAKE}`),
+    ...[...unused, ...strayFiles(folders.speech, [...clips.values()])].map(
+      (file) => `assets/speech/${file}: no text uses it; ${REMAKE}`,
+    ),
     ...(size > BUDGET_BYTES ? [`assets/speech: ${size} bytes is over the budget of ${BUDGET_BYTES}`] : []),
   ];
 }

@@ -18,13 +18,21 @@ function kindOf(text: string, key: string): SpokenText['kind'] {
 
 /** Every text that the app can say, once each. A text with wrong marks is left to the content check. */
 export function spokenTexts(content: Content = loadContent([])): SpokenText[] {
-  const letters = new Set(content.topics.flatMap(({ items }) => items.flatMap((item) => (item.letter ? item.wordAr : []))));
+  const letters = new Set(
+    content.topics.flatMap(({ items }) => items.flatMap((item) => (item.letter ? item.wordAr : []))),
+  );
   const fields = contentFields(content).filter((field) => isSpoken(field) && !vowellingProblems(field.value).length);
   const all: SpokenText[] = [
-    ...fields.map(({ key, value: text, where }) => ({ text, kind: letters.has(text) ? 'letter' : kindOf(text, key), where })),
+    ...fields.map(({ key, value: text, where }) => ({
+      text,
+      kind: letters.has(text) ? 'letter' : kindOf(text, key),
+      where,
+    })),
     ...fields
       .filter(({ key }) => key === 'wordAr' || key === 'exampleAr')
-      .flatMap(({ value, where }) => syllablesOf(value).map(({ spoken }): SpokenText => ({ text: spoken, kind: 'syllable', where }))),
+      .flatMap(({ value, where }) =>
+        syllablesOf(value).map(({ spoken }): SpokenText => ({ text: spoken, kind: 'syllable', where })),
+      ),
   ];
   const first = new Map<string, SpokenText>();
   for (const entry of all) if (!first.has(entry.text)) first.set(entry.text, entry);

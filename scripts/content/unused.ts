@@ -20,7 +20,9 @@ export function unusedArt(pictures: Composition[]): string[] {
 /** Animal recordings and cards must match one to one. */
 export function recordingProblems({ topics }: Content): string[] {
   const recordings = soundFiles().filter(([name]) => name.startsWith('animal-'));
-  const wanted = cardsOf(topics).flatMap(({ item, where }) => (item.extraSound ? { name: `animal-${item.extraSound}`, where } : []));
+  const wanted = cardsOf(topics).flatMap(({ item, where }) =>
+    item.extraSound ? { name: `animal-${item.extraSound}`, where } : [],
+  );
   return [
     ...wanted
       .filter(({ name }) => !recordings.some(([have]) => have === name))

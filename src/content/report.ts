@@ -34,16 +34,27 @@ function wordRow({ id, wordAr, image }: Item): ReportRow {
 function exerciseRows({ exercises }: Progress): ReportRow[] {
   const quizzes = TOPICS.map(({ id, titleAr, icon }) => ({ id: quizId(id), titleAr, image: icon }));
   const others = EXERCISES.map(({ id, titleAr, cover }) => ({ id, titleAr, image: cover.image }));
-  return [...quizzes, ...others].filter(({ id }) => exercises[id]).map((row) => ({ ...row, stars: exercises[row.id]?.bestStars }));
+  return [...quizzes, ...others]
+    .filter(({ id }) => exercises[id])
+    .map((row) => ({ ...row, stars: exercises[row.id]?.bestStars }));
 }
 
 /** A child's saved progress, joined to the content that it names. */
 export function reportRows(part: ReportPart, progress: Progress): ReportRow[] {
   switch (part) {
     case 'topics':
-      return TOPICS.map(({ id, titleAr, icon, itemIds }) => ({ id, titleAr, image: icon, percent: ringPercent(itemIds, progress.seen) }));
+      return TOPICS.map(({ id, titleAr, icon, itemIds }) => ({
+        id,
+        titleAr,
+        image: icon,
+        percent: ringPercent(itemIds, progress.seen),
+      }));
     case 'lessons':
-      return LESSONS.filter(({ id }) => progress.lessons[id]?.state === 'done').map(({ id, titleAr, cover }) => ({ id, titleAr, image: cover.image }));
+      return LESSONS.filter(({ id }) => progress.lessons[id]?.state === 'done').map(({ id, titleAr, cover }) => ({
+        id,
+        titleAr,
+        image: cover.image,
+      }));
     case 'exercises':
       return exerciseRows(progress);
     default: {
@@ -57,6 +68,7 @@ export function reportRows(part: ReportPart, progress: Progress): ReportRow[] {
 /** The figure beside a part's name: the share of all cards seen, or its number of rows. It reads no topic's words. */
 export function reportFigure(part: ReportPart, progress: Progress): number | string {
   if (part === 'topics') return `${ringPercent(ITEM_IDS, progress.seen)}%`;
-  if (part === 'known' || part === 'toPractise') return ITEM_IDS.filter((id) => WORD_TESTS[part](progress.words[id])).length;
+  if (part === 'known' || part === 'toPractise')
+    return ITEM_IDS.filter((id) => WORD_TESTS[part](progress.words[id])).length;
   return reportRows(part, progress).length;
 }

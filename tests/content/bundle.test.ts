@@ -12,7 +12,9 @@ const items = TOPICS.flatMap(({ id }) => itemsOf(id));
 test('41 topics hold the 28 letters and at least 1,100 distinct words', () => {
   expect(TOPICS.map(({ order }) => order)).toEqual(Array.from({ length: 41 }, (_, i) => i + 1));
   expect(items.filter(({ letter }) => letter)).toHaveLength(28);
-  expect(new Set(items.filter(({ letter }) => !letter).map(({ wordAr }) => wordKey(wordAr))).size).toBeGreaterThanOrEqual(1100);
+  expect(
+    new Set(items.filter(({ letter }) => !letter).map(({ wordAr }) => wordKey(wordAr))).size,
+  ).toBeGreaterThanOrEqual(1100);
 });
 
 test.each([
@@ -31,16 +33,29 @@ test('every animal sound has a recording, and every preposition moves', () => {
 });
 
 test('every label has its spoken twin', () => {
-  expect(Object.values(labels).flatMap(Object.values).filter((text) => !clips[text])).toEqual([]);
+  expect(
+    Object.values(labels)
+      .flatMap(Object.values)
+      .filter((text) => !clips[text]),
+  ).toEqual([]);
 });
 
 test('everything a card says has a clip, syllables included', () => {
-  const said = items.flatMap((item) => [...clipsOf(item), ...syllablesOf(slowWordOf(item)).map(({ spoken }) => spoken)]);
+  const said = items.flatMap((item) => [
+    ...clipsOf(item),
+    ...syllablesOf(slowWordOf(item)).map(({ spoken }) => spoken),
+  ]);
   expect(said.filter((text) => !clips[text])).toEqual([]);
 });
 
 test('asset names stay distinct once Android flattens them', () => {
   const files = [...Object.keys(images).map(pictureFile), ...[...clipFiles(), ...soundFiles()].map(([, file]) => file)];
-  const flattened = files.map((file) => file.replace(/\.\w+$/, '').toLowerCase().replaceAll('/', '_').replace(/[^a-z0-9_]/g, ''));
+  const flattened = files.map((file) =>
+    file
+      .replace(/\.\w+$/, '')
+      .toLowerCase()
+      .replaceAll('/', '_')
+      .replace(/[^a-z0-9_]/g, ''),
+  );
   expect(new Set(flattened).size).toBe(files.length);
 });

@@ -11,7 +11,8 @@ import type { ExerciseSource } from './schema';
 import { spellingQuestion } from './spelling-drills';
 
 /** Words that are never cut into tiles, misspelt or offered as a wrong choice. */
-const SACRED = /(?:^|[ .،؟!:])[وفبكل]?(?:ال|ل)?(?:لله|الله|إله|رب|رحمن|قرآن|مصحف|محمد|نبي|رسول|كعبة|صلاة|مسجد)ا?(?:$|[ .،؟!:])/;
+const SACRED =
+  /(?:^|[ .،؟!:])[وفبكل]?(?:ال|ل)?(?:لله|الله|إله|رب|رحمن|قرآن|مصحف|محمد|نبي|رسول|كعبة|صلاة|مسجد)ا?(?:$|[ .،؟!:])/;
 /** These flags carry sacred words. */
 const SACRED_FLAGS = ['flag/sa', 'flag/iq'];
 
@@ -57,7 +58,9 @@ function questionsOf(
 /** With no cover of its own, an exercise shows one of its pictures or answers that its neighbours do not. */
 function defaultCover(questions: Question[], taken: Set<string>): Face {
   const pictures = questions.flatMap(({ subject }) => (subject?.image ? { image: subject.image } : []));
-  const answers = questions.map(({ options, answer }) => ({ label: options.find(({ id }) => id === [answer].flat()[0])?.label }));
+  const answers = questions.map(({ options, answer }) => ({
+    label: options.find(({ id }) => id === [answer].flat()[0])?.label,
+  }));
   const cover = [...pictures, ...answers].find((face) => !taken.has(shown(face))) ?? fail('it needs a cover');
   taken.add(shown(cover));
   return cover;

@@ -27,15 +27,23 @@ function loadLetters(lexicon: Lexicon, topics: Topic[], problems: string[]): Les
   const source = readContent(file, schema.lettersSchema, problems);
   if (!source) return [];
   const cards = new Map(topics.flatMap(({ items }) => items).map((item) => [item.id, item]));
-  return compileEach(source.letters, ({ id }) => `${file}: ${id}`, problems, (letter) =>
-    letterLesson(lexicon, source.template, letter, cards.get(letter.id)),
+  return compileEach(
+    source.letters,
+    ({ id }) => `${file}: ${id}`,
+    problems,
+    (letter) => letterLesson(lexicon, source.template, letter, cards.get(letter.id)),
   );
 }
 
 function loadRuleLessons(lexicon: Lexicon, level: number, problems: string[]): LessonBody[] {
   const file = `content/lessons/level-${level}.json`;
   const sources = readContent(file, schema.levelSchema, problems) ?? [];
-  return compileEach(sources, ({ id }) => `${file}: ${id}`, problems, (source) => ruleLesson(lexicon, source));
+  return compileEach(
+    sources,
+    ({ id }) => `${file}: ${id}`,
+    problems,
+    (source) => ruleLesson(lexicon, source),
+  );
 }
 
 function inLevel(level: Lesson['level'], bodies: LessonBody[]): Lesson[] {

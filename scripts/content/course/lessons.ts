@@ -30,13 +30,11 @@ function exampleOf(lexicon: Lexicon, entry: string, { split, hear }: Partial<Sli
 }
 
 export function ruleLesson(lexicon: Lexicon, source: LevelSource[number]): LessonBody {
-  const slides = source.slides.map(
-    (slide): Slide => ({
-      textAr: slide.textAr,
-      letterForms: slide.forms ? formsOf(slide.forms) : undefined,
-      examples: slide.examples?.map((entry) => exampleOf(lexicon, entry, slide)),
-    }),
-  );
+  const slides = source.slides.map((slide): Slide => ({
+    textAr: slide.textAr,
+    letterForms: slide.forms ? formsOf(slide.forms) : undefined,
+    examples: slide.examples?.map((entry) => exampleOf(lexicon, entry, slide)),
+  }));
   return { ...source, cover: coverOf(lexicon, source.cover), slides, exerciseIds: source.exerciseIds ?? [] };
 }
 

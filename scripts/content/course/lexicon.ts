@@ -21,9 +21,7 @@ export interface Lexicon {
 
 /** A noun without its particle, article and case ending. A last fatha stays, since ذَهَبَ is not ذَهَب. */
 function headword(text: string): string {
-  const noun = text
-    .replace(/^(?:بِ|كَ|وَ|فَ|لِ)ا?(?=لْ|ل.\p{M}\u0651)/u, 'ا')
-    .replace(/\u064B(\u0651?)ا$/, '\u064C$1');
+  const noun = text.replace(/^(?:بِ|كَ|وَ|فَ|لِ)ا?(?=لْ|ل.\p{M}\u0651)/u, 'ا').replace(/\u064B(\u0651?)ا$/, '\u064C$1');
   return /^ال|[\u064B-\u064D\u064F]\u0651?$/.test(noun) ? wordKey(noun) : noun;
 }
 

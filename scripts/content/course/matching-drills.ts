@@ -50,7 +50,9 @@ function picture(lexicon: Lexicon, row: Word[], isRiddle: boolean): Asking {
   const alike = others.find((other) => key.alike?.includes(other.id) || other.alike?.includes(key.id));
   if (alike) fail(`a child could fairly pick ${alike.wordAr} too`);
   const faces = row.map((word) => pictured(lexicon, word));
-  return isRiddle ? { faces } : { subject: named(lexicon, key.wordAr), tests: { itemId: key.id, skill: 'hear' }, faces };
+  return isRiddle
+    ? { faces }
+    : { subject: named(lexicon, key.wordAr), tests: { itemId: key.id, skill: 'hear' }, faces };
 }
 
 function asking(lexicon: Lexicon, { drill, promptAr }: MatchingDrill, row: Word[]): Asking {

@@ -28,7 +28,11 @@ function readWord(context: Context, { choices, rule }: SpellingDrill, entry: str
   return { ...word, wrongs };
 }
 
-function tilesOf({ lexicon }: Context, by: SpellingDrill['by'], { text, wrongs }: Word): [right: Face[], spare: Face[]] {
+function tilesOf(
+  { lexicon }: Context,
+  by: SpellingDrill['by'],
+  { text, wrongs }: Word,
+): [right: Face[], spare: Face[]] {
   const split = { letter: letterTiles, syllable: writtenSyllables, word: (all: string) => all.split(' ') };
   const labels = split[by ?? 'letter'](text);
   if (labels.join(by === 'word' ? ' ' : '') !== text) fail('its tiles do not spell it');

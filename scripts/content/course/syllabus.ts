@@ -49,7 +49,9 @@ function exerciseProblems(exercises: Exercise[]): string[] {
   const asked = exercises.map(fingerprints);
   return exercises.flatMap(({ id, level, questions }, index) => {
     const own = new Set(asked[index]);
-    const twin = asked.findIndex((other, at) => at !== index && other.filter((one) => own.has(one)).length * 2 >= own.size);
+    const twin = asked.findIndex(
+      (other, at) => at !== index && other.filter((one) => own.has(one)).length * 2 >= own.size,
+    );
     const isSized = questions.length >= MIN_QUESTIONS && questions.length <= MAX_QUESTIONS;
     return [
       ...(isSized ? [] : [`it needs ${MIN_QUESTIONS} to ${MAX_QUESTIONS} questions`]),
@@ -70,7 +72,9 @@ export function syllabusProblems(lessons: Lesson[], exercises: Exercise[]): stri
     ...countProblems('content/exercises', EXERCISE_COUNTS, exerciseGroups),
     ...repeated(lessons.map(({ id }) => id)).map((id) => `content/lessons: ${id}: two lessons have this id`),
     ...repeated(exerciseIds).map((id) => `content/exercises: ${id}: two exercises have this id`),
-    ...repeated(exercises.map(({ titleAr }) => titleAr)).map((title) => `content/exercises: two have the title ${title}`),
+    ...repeated(exercises.map(({ titleAr }) => titleAr)).map(
+      (title) => `content/exercises: two have the title ${title}`,
+    ),
     ...lessons.flatMap((lesson) => lessonProblems(lesson, new Set(exerciseIds))),
     ...exerciseProblems(exercises),
   ];

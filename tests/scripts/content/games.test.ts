@@ -9,7 +9,9 @@ const topics = TOPICS.map((topic) => ({ ...topic, items: itemsOf(topic.id) })) a
 const problemsOf = (changes) => checkGames([{ ...gameById('balloons'), ...changes }], topics);
 
 test.each(['arab-countries', 'currencies', 'places', 'jobs', 'no-such-topic'])('%s is refused as a pool', (topicId) => {
-  expect(problemsOf({ poolTopicIds: [topicId] })).toContainEqual(expect.stringContaining(`"${topicId}" is not a topic`));
+  expect(problemsOf({ poolTopicIds: [topicId] })).toContainEqual(
+    expect.stringContaining(`"${topicId}" is not a topic`),
+  );
 });
 
 test('an unknown item and a pool too small to choose from are named', () => {

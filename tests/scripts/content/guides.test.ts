@@ -5,7 +5,9 @@ import { TATWEEL } from '../../../src/arabic/marks';
 import type { LetterGuide, Point } from '../../../src/contracts/guide';
 import { distance, isDot, nearTo } from '../../../src/rules/tracingGeometry';
 
-const FONT = require.resolve('@expo-google-fonts/noto-sans-arabic/package.json').replace('package.json', '100Thin/NotoSansArabic_100Thin.ttf');
+const FONT = require
+  .resolve('@expo-google-fonts/noto-sans-arabic/package.json')
+  .replace('package.json', '100Thin/NotoSansArabic_100Thin.ttf');
 const UNITS_PER_PIXEL = 10;
 const TOP = -900;
 
@@ -21,7 +23,10 @@ function inkOf(text: string): Point[] {
   const ink: Point[] = [];
   for (let pixel = 0; pixel < pixels.length / 4; pixel++) {
     if (pixels[4 * pixel + 3] < 128) continue;
-    ink.push({ x: ((pixel % width) + 0.5) * UNITS_PER_PIXEL, y: (Math.floor(pixel / width) + 0.5) * UNITS_PER_PIXEL + TOP });
+    ink.push({
+      x: ((pixel % width) + 0.5) * UNITS_PER_PIXEL,
+      y: (Math.floor(pixel / width) + 0.5) * UNITS_PER_PIXEL + TOP,
+    });
   }
   return ink;
 }
@@ -45,7 +50,8 @@ test.each(onFont)('$letter $form lies on its glyph, and covers it', ({ letter, f
   // Guides take in only the near part of a joining line.
   const xs = strokes.flat().map(({ x }) => x);
   const isSpareJoin = ({ x, y }: Point) =>
-    Math.abs(y) < 30 && ((text.endsWith(TATWEEL) && x < Math.min(...xs)) || (text.startsWith(TATWEEL) && x > Math.max(...xs)));
+    Math.abs(y) < 30 &&
+    ((text.endsWith(TATWEEL) && x < Math.min(...xs)) || (text.startsWith(TATWEEL) && x > Math.max(...xs)));
   const [onLine, onDot] = [nearTo(strokes, 45), nearTo(strokes.filter(isDot), 75)];
   expect(ink.filter((pixel) => !isSpareJoin(pixel) && !onLine(pixel) && !onDot(pixel))).toEqual([]);
 });
@@ -55,7 +61,9 @@ test('guides keep a margin, put the body before the dots, and leave room between
     expect(strokes.flat().every(({ x, y }) => Math.max(Math.abs(x - 0.5), Math.abs(y - 0.5)) < 0.4)).toBe(true);
     expect(strokes.map((stroke) => (isDot(stroke) ? '.' : '~')).join('')).toMatch(/^~{1,2}\.{0,3}$/);
     const starts = strokes.map(([start]) => start);
-    expect(starts.every((start, index) => starts.slice(0, index).every((other) => distance(start, other) > 0.08))).toBe(true);
+    expect(starts.every((start, index) => starts.slice(0, index).every((other) => distance(start, other) > 0.08))).toBe(
+      true,
+    );
   }
 });
 

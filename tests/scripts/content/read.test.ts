@@ -60,6 +60,10 @@ test('a released id may leave only by being retired, and never comes back', () =
   const released = ['item/a', 'item/b'];
   expect(ledgerProblems(['item/a'], { released, retired: ['item/b'] })).toEqual([]);
   expect(ledgerProblems(['item/a'], { released, retired: [] })).toEqual([expect.stringMatching(/item\/b.*vanished/)]);
-  expect(ledgerProblems(released, { released, retired: ['item/b'] })).toEqual([expect.stringMatching(/item\/b.*may not be used again/)]);
-  expect(ledgerProblems([...released, 'item/c'], { released, retired: [] })).toEqual([expect.stringMatching(/item\/c.*new/)]);
+  expect(ledgerProblems(released, { released, retired: ['item/b'] })).toEqual([
+    expect.stringMatching(/item\/b.*may not be used again/),
+  ]);
+  expect(ledgerProblems([...released, 'item/c'], { released, retired: [] })).toEqual([
+    expect.stringMatching(/item\/c.*new/),
+  ]);
 });

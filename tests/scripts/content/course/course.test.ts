@@ -13,7 +13,12 @@ const context = { lexicon: createLexicon(topics, glossary), rules, prompts };
 
 function compile(drill: object) {
   const problems: string[] = [];
-  const source = { id: 'trial', titleAr: 'قَلَم', cover: 'ق', drills: [JSON.parse(JSON.stringify(drill).normalize('NFC'))] };
+  const source = {
+    id: 'trial',
+    titleAr: 'قَلَم',
+    cover: 'ق',
+    drills: [JSON.parse(JSON.stringify(drill).normalize('NFC'))],
+  };
   const [{ questions }] = compileExercises(context, [source], null, 'trial.json', problems);
   return { questions, problems };
 }
@@ -26,7 +31,9 @@ describe('the bundled course', () => {
   });
 
   test('gives the six non-joiners their true forms', () => {
-    const forms = lessons.flatMap(({ letter, slides }) => (letter ? slides.flatMap((slide) => slide.letterForms ?? []) : []));
+    const forms = lessons.flatMap(({ letter, slides }) =>
+      letter ? slides.flatMap((slide) => slide.letterForms ?? []) : [],
+    );
     expect(forms).toHaveLength(28);
     const apart = forms.filter(({ isolated, initial, medial, final }) => initial === isolated && medial === final);
     expect(apart.map(({ isolated }) => isolated).join('')).toBe('ادذرزو');
@@ -38,7 +45,10 @@ describe('the bundled course', () => {
     for (const question of questions) {
       if (question.type !== 'missing-letter') throw new Error(question.type);
       const { before, after, options, answer, subject } = question;
-      expect(subject).toEqual({ image: expect.any(String), sayAr: before + options.find(({ id }) => id === answer)!.label + after });
+      expect(subject).toEqual({
+        image: expect.any(String),
+        sayAr: before + options.find(({ id }) => id === answer)!.label + after,
+      });
     }
   });
 
@@ -77,7 +87,10 @@ describe('a drill', () => {
     [{ drill: 'odd', rule: 'topic', rows: [['قَلَم', 'أَسَد', 'فِيل', 'سَيَّارَة']] }, 'must differ'],
     [{ drill: 'shared', rows: [['قَمَر', 'قَلَم']] }, 'they share 2'],
   ])('%j is refused', (drill, cause) => {
-    expect(compile(drill)).toEqual({ questions: [], problems: [expect.stringMatching(new RegExp(`^trial.json: trial > .*${cause}`))] });
+    expect(compile(drill)).toEqual({
+      questions: [],
+      problems: [expect.stringMatching(new RegExp(`^trial.json: trial > .*${cause}`))],
+    });
   });
 });
 
