@@ -1,6 +1,6 @@
 // Checks all content, with no model: npm run check -- [--no-speech] [FILTER...]
 import { parseArgs } from 'node:util';
-import { currentIds, ledgerProblems, readLedger } from './ids';
+import { currentIds, idProblems, readRecordedIds } from './ids';
 import { loadContent } from './load';
 import { composePictures } from './pictures';
 import { report } from './report';
@@ -17,12 +17,12 @@ async function main(): Promise<void> {
   const problems: string[] = [];
   const content = loadContent(problems);
   const pictures = composePictures(content, problems);
-  const ledger = readLedger(problems);
+  const recorded = readRecordedIds(problems);
   problems.push(
     ...vocabularyProblems(content.topics, (image) => pictures.get(image)?.svg),
     ...unusedArt([...pictures.values()]),
     ...recordingProblems(content),
-    ...(ledger ? ledgerProblems(currentIds(content), ledger) : []),
+    ...(recorded ? idProblems(currentIds(content), recorded) : []),
   );
   if (!values['no-speech']) problems.push(...(await speechProblems(spokenTexts(content))));
 

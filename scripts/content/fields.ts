@@ -1,9 +1,13 @@
-export interface Field {
+/** One string of the content, and where it stands. */
+export interface ContentString {
+  /** The name of the field that holds it. */
   key: string;
   value: string;
   /** The way to it, naming each entry by its id where it has one. */
   where: string;
 }
+
+export type Field = ContentString;
 
 export function entryName(entry: unknown, key: string | number): string {
   const id = (entry as { id?: unknown } | null | undefined)?.id;
@@ -11,7 +15,7 @@ export function entryName(entry: unknown, key: string | number): string {
 }
 
 /** Every string in a piece of content. A string in a list belongs to the list's field. */
-export function fieldsOf(value: unknown, where = '', key = ''): Field[] {
+export function fieldsOf(value: unknown, where = '', key = ''): ContentString[] {
   if (typeof value === 'string') return [{ key, value, where }];
   if (typeof value !== 'object' || value === null) return [];
   const into = (name: string): string => (where ? `${where} > ${name}` : name);
@@ -20,10 +24,10 @@ export function fieldsOf(value: unknown, where = '', key = ''): Field[] {
     : Object.entries(value).flatMap(([name, entry]) => fieldsOf(entry, into(name), name));
 }
 
-export function isSpoken({ key }: Pick<Field, 'key'>): boolean {
+export function isSpoken({ key }: Pick<ContentString, 'key'>): boolean {
   return key.endsWith('Ar');
 }
 
-export function isPicture({ key }: Field): boolean {
+export function isPicture({ key }: ContentString): boolean {
   return key === 'image' || key === 'icon';
 }

@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import * as v from 'valibot';
 import { vowellingProblems } from '../../src/arabic/vowelling';
 import { inProject } from '../paths';
-import { entryName, fieldsOf, isSpoken, type Field } from './fields';
+import { entryName, fieldsOf, isSpoken, type ContentString } from './fields';
 
 /** Marks typed in any order, stray spaces and pasted direction marks all give the same text. */
 function tidy(_key: string, value: unknown): unknown {
@@ -32,7 +32,7 @@ export function readContent<Schema extends v.GenericSchema>(
   file: string,
   schema: Schema,
   problems: string[],
-  isVowelled: (field: Field) => boolean = isSpoken,
+  isVowelled: (field: ContentString) => boolean = isSpoken,
 ): v.InferOutput<Schema> | undefined {
   let data: unknown;
   try {

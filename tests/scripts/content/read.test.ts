@@ -2,7 +2,7 @@
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import { ledgerProblems } from '../../../scripts/content/ids';
+import { idProblems } from '../../../scripts/content/ids';
 import { readContent } from '../../../scripts/content/read';
 import { vocabularyProblems } from '../../../scripts/content/vocabulary';
 import { topicSchema } from '../../../src/contracts/topic';
@@ -58,12 +58,12 @@ test.each([
 
 test('a released id may leave only by being retired, and never comes back', () => {
   const released = ['item/a', 'item/b'];
-  expect(ledgerProblems(['item/a'], { released, retired: ['item/b'] })).toEqual([]);
-  expect(ledgerProblems(['item/a'], { released, retired: [] })).toEqual([expect.stringMatching(/item\/b.*vanished/)]);
-  expect(ledgerProblems(released, { released, retired: ['item/b'] })).toEqual([
+  expect(idProblems(['item/a'], { released, retired: ['item/b'] })).toEqual([]);
+  expect(idProblems(['item/a'], { released, retired: [] })).toEqual([expect.stringMatching(/item\/b.*vanished/)]);
+  expect(idProblems(released, { released, retired: ['item/b'] })).toEqual([
     expect.stringMatching(/item\/b.*may not be used again/),
   ]);
-  expect(ledgerProblems([...released, 'item/c'], { released, retired: [] })).toEqual([
+  expect(idProblems([...released, 'item/c'], { released, retired: [] })).toEqual([
     expect.stringMatching(/item\/c.*new/),
   ]);
 });
