@@ -1,5 +1,5 @@
 import { lettersOf } from '../../src/arabic/marks';
-import { syllablesOf } from '../../src/arabic/syllables';
+import { piecesOf } from '../../src/arabic/rude';
 import { vowellingProblems } from '../../src/arabic/vowelling';
 import { isSpoken } from './fields';
 import { contentFields, loadContent, type Content } from './load';
@@ -31,7 +31,7 @@ export function spokenTexts(content: Content = loadContent([])): SpokenText[] {
     ...fields
       .filter(({ key }) => key === 'wordAr' || key === 'exampleAr')
       .flatMap(({ value, where }) =>
-        syllablesOf(value).map(({ spoken }): SpokenText => ({ text: spoken, kind: 'syllable', where })),
+        piecesOf(value).map(({ spoken }): SpokenText => ({ text: spoken, kind: 'syllable', where })),
       ),
   ];
   const first = new Map<string, SpokenText>();

@@ -3,6 +3,8 @@ import { joins } from './letters';
 import { TATWEEL, lettersOf, stripMarks } from './marks';
 
 const JOINER = '\u200D';
+/** A dotted ring, since a question mark or dots could be the very thing that is missing. */
+const GAP = ' \u25CC ';
 
 /** Gives each piece of a word its own joiners, since Android shapes differently styled pieces apart. */
 function withJoiners(pieces: readonly string[]): string[] {
@@ -23,8 +25,22 @@ export function splitAround(text: string, [from, to]: Span): string[] {
   return withJoiners([text.slice(0, start), text.slice(start, end), text.slice(end)]);
 }
 
-/** A word with a question mark for one letter. Its neighbours keep the forms they have in the whole word. */
+/** A letter form without the strokes that join it, ready to stand in a word. */
+export function withoutJoins(form: string): string {
+  return form.replaceAll(TATWEEL, '');
+}
+
+function joinedForms(before: string, piece: string, after: string): string[] {
+  return withJoiners([before, withoutJoins(piece), after]).map((form) => form.replaceAll(JOINER, TATWEEL));
+}
+
+/** The form that a letter or syllable would take in a gap: بَـ at the start of بَقَرَة. */
+export function formInGap(before: string, piece: string, after: string): string {
+  return joinedForms(before, piece, after)[1];
+}
+
+/** A text with an empty place for one piece. Its neighbours keep the forms they have in the whole text. */
 export function withGap(before: string, missing: string, after: string): string[] {
-  const [head, , tail] = withJoiners([before, missing, after]).map((piece) => piece.replaceAll(JOINER, TATWEEL));
-  return [head, ' ؟ ', tail];
+  const [head, , tail] = joinedForms(before, missing, after);
+  return [head, GAP, tail];
 }

@@ -1,3 +1,4 @@
+import type { Span } from '../contracts/face';
 import { DAMMA, FATHA, KASRA, SHADDA, SUKUN } from './marks';
 import { HEAVY_LAM, isLong, isVowel } from './phones';
 import type { Phone, Sound } from './phones';
@@ -5,9 +6,11 @@ import { soundsOf } from './sounds';
 
 export interface Syllable {
   /** Offsets in the NFC text: whole letters with their marks. A doubled letter belongs to both its syllables. */
-  span: readonly [number, number];
+  span: Span;
   /** The one vowelled spelling of this sound, so that equal sounds share a clip. */
   spoken: string;
+  /** As a tile shows it. A doubled letter is written twice, closing one syllable and opening the next. */
+  written: string;
 }
 
 const SPELLING: Record<string, { mark: string; long: string; openingHamza: string; closingHamza: string }> = {
@@ -28,18 +31,27 @@ function spell([onset, vowel, ...coda]: Sound[]): string {
   return open + (coda[0] === 'ء' ? closingHamza : coda[0]) + SUKUN + coda.slice(1).join('');
 }
 
-function syllable(phones: Phone[]): Syllable {
-  return {
-    span: [phones[0].start, Math.max(...phones.map(({ end }) => end))],
-    spoken: spell(phones.map(({ sound }) => (sound === HEAVY_LAM ? 'ل' : sound))),
-  };
+function spanOf(phones: Phone[]): Span {
+  return [phones[0].start, Math.max(...phones.map(({ end }) => end))];
+}
+
+function write(text: string, [start, end]: Span, previous?: Span, next?: Span): string {
+  const own = text.slice(start, end);
+  const opened = previous && previous[1] > start ? own.replace(SHADDA, '') : own;
+  return next && next[0] < end ? opened.replace(/[\u064B-\u0652]+$/, SUKUN) : opened;
 }
 
 /** Every syllable opens with one consonant, so one may run across words: فِي الْبَيْت starts with فِلْ. */
 export function syllablesOf(text: string): Syllable[] {
-  return soundsOf(text).flatMap(({ words }) => {
+  const groups = soundsOf(text).flatMap(({ words }) => {
     const phones = words.flat();
     const onsets = phones.flatMap((_, index) => (isVowel(phones[index + 1]?.sound) ? [index] : []));
-    return onsets.map((from, order) => syllable(phones.slice(from, onsets[order + 1])));
+    return onsets.map((from, order) => phones.slice(from, onsets[order + 1]));
   });
+  const spans = groups.map(spanOf);
+  return groups.map((phones, index) => ({
+    span: spans[index],
+    spoken: spell(phones.map(({ sound }) => (sound === HEAVY_LAM ? 'ل' : sound))),
+    written: write(text.normalize('NFC'), spans[index], spans[index - 1], spans[index + 1]),
+  }));
 }

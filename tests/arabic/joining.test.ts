@@ -1,5 +1,5 @@
 import { styleDigits } from '../../src/arabic/digits';
-import { splitAround, withGap } from '../../src/arabic/joining';
+import { formInGap, splitAround, withGap } from '../../src/arabic/joining';
 import { ALPHABET, formsOf } from '../../src/arabic/letters';
 
 const shown = (pieces) => pieces.map((piece) => piece.replaceAll('\u200D', '-'));
@@ -16,9 +16,23 @@ test('lam-alif is never cut in two', () => {
 });
 
 test('the letters around a gap keep their forms', () => {
-  expect(withGap('نَ', 'حْ', 'لَة')).toEqual(['نَـ', ' ؟ ', 'ـلَة']);
-  expect(withGap('قِ', 'رْ', 'د')).toEqual(['قِـ', ' ؟ ', 'د']);
-  expect(withGap('', 'كَ', 'لْب')).toEqual(['', ' ؟ ', 'ـلْب']);
+  expect(withGap('نَ', 'حْ', 'لَة')).toEqual(['نَـ', ' ◌ ', 'ـلَة']);
+  expect(withGap('قِ', 'رْ', 'د')).toEqual(['قِـ', ' ◌ ', 'د']);
+  expect(withGap('', 'كَ', 'لْب')).toEqual(['', ' ◌ ', 'ـلْب']);
+});
+
+test.each([
+  ['', 'بَ', 'قَرَة', 'بَـ'],
+  ['ثَ', 'عْ', 'لَب', 'ـعْـ'],
+  ['أَرْنَ', 'ب', '', 'ـب'],
+  ['أَ', 'سَ', 'د', 'سَـ'],
+  ['قِ', 'رْ', 'د', 'ـرْ'],
+  ['خَرُو', 'ف', '', 'ف'],
+  ['دِفْ', 'ء', '', 'ء'],
+  ['', 'هِيَ', ' بِنْتٌ', 'هِيَ'],
+])('between "%s", %s and "%s" the choice is offered as %s', (before, piece, after, form) => {
+  expect(formInGap(before, piece, after)).toBe(form);
+  expect(withGap(before, form, after)).toEqual(withGap(before, piece, after));
 });
 
 test('six letters never join onward, which leaves 100 shapes', () => {

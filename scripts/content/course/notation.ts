@@ -1,5 +1,5 @@
-import { SHADDA, SUKUN, lettersOf } from '../../../src/arabic/marks';
-import { syllablesOf } from '../../../src/arabic/syllables';
+import { lettersOf } from '../../../src/arabic/marks';
+import { piecesOf } from '../../../src/arabic/rude';
 import { fail } from './faults';
 
 /** A word as an author writes it: `before[focus|wrong|wrong]after @picture*count`. All but the word is optional. */
@@ -35,12 +35,7 @@ export function letterTiles(text: string): string[] {
   return lettersOf(text).map(({ letter, marks }) => letter + marks);
 }
 
-/** A doubled letter is written twice, closing one syllable and opening the next. */
 export function writtenSyllables(text: string): string[] {
-  const spans = syllablesOf(text).map(({ span }) => span);
-  return spans.map(([start, end], index) => {
-    let written = text.slice(start, end);
-    if (index > 0 && spans[index - 1][1] > start) written = written.replace(SHADDA, '');
-    return spans[index + 1]?.[0] < end ? written.replace(/\p{M}+$/u, SUKUN) : written;
-  });
+  const pieces = piecesOf(text);
+  return pieces.length ? pieces.map(({ written }) => written) : fail(`a syllable of ${text} is rude alone`);
 }
