@@ -25,8 +25,8 @@ document.onclick = ({ target }) => { if (target.dataset.clip) { player.src = tar
 
 const clips = new Map([...clipFiles(), ...soundFiles()]);
 
-function card({ id, en, image, wordAr, alsoAr, letter, extraSound }: Entry): ReactNode {
-  const texts = [wordAr, alsoAr, letter?.soundAr, letter?.exampleAr, extraSound && `animal-${extraSound}`];
+function card({ id, en, image, wordAr, alsoAr, sentenceAr, letter, extraSound }: Entry): ReactNode {
+  const texts = [wordAr, alsoAr, sentenceAr, letter?.soundAr, letter?.exampleAr, extraSound && `animal-${extraSound}`];
   return h(
     'article',
     { key: id },

@@ -1,4 +1,7 @@
+import { spanOfWord } from '../../src/arabic/findWord';
 import type { Item, Topic } from '../../src/contracts/topic';
+
+const SENTENCE_WORDS = { least: 3, most: 5 };
 
 interface Card {
   topic: Topic;
@@ -36,7 +39,18 @@ function strayExample({ item: { letter }, where }: Card): string[] {
   return [`${where} > letter: ${letter.exampleAr} does not start with the sound ${letter.soundAr}`];
 }
 
-/** Repeats and broken links. `drawingOf` gives a picture's SVG, so that a copy under a new name is caught too. */
+function sentenceProblems({ item: { wordAr, sentenceAr }, where }: Card): string[] {
+  if (!sentenceAr) return [];
+  const { least, most } = SENTENCE_WORDS;
+  const words = sentenceAr.split(' ').length;
+  return [
+    !spanOfWord(wordAr, sentenceAr) && `it does not hold ${wordAr} with the same inner vowels`,
+    (words < least || words > most) && `it has ${words} words, and needs ${least} to ${most}`,
+    !/[.!؟]$/.test(sentenceAr) && 'it must end with a full stop, an exclamation mark or a question mark',
+  ].flatMap((problem) => (problem ? `${where} > sentenceAr: ${problem}` : []));
+}
+
+/** Repeats, broken links and faulty sentences. `drawingOf` gives a picture's SVG, so that a renamed copy is caught. */
 export function vocabularyProblems(topics: Topic[], drawingOf: (image: string) => string | undefined): string[] {
   const cards = cardsOf(topics);
   const borrowsPicture = (item: Item): boolean => Boolean(item.letter ?? item.extraSound) || item.number !== undefined;
@@ -44,6 +58,8 @@ export function vocabularyProblems(topics: Topic[], drawingOf: (image: string) =
     ...repeats(cards, 'id', ({ id }) => id),
     ...repeats(cards, 'word', ({ letter, wordAr }) => (letter ? letter.glyph : wordKey(wordAr))),
     ...repeats(cards, 'picture', (item) => (borrowsPicture(item) ? undefined : drawingOf(item.image))),
+    ...repeats(cards, 'sentence', ({ sentenceAr }) => sentenceAr),
+    ...cards.flatMap(sentenceProblems),
     ...cards.flatMap(strayExample),
     ...cards.flatMap(({ topic, item, where }) =>
       (item.alike ?? [])
