@@ -22,7 +22,7 @@ const zones = LAYERS.flatMap((layer, index) =>
       layer.map((folder) => ({
         target: `./src/${folder}`,
         from: `./src/${above}`,
-        except: above === 'navigation' && folder === 'screens' ? ['./types.ts'] : [],
+        except: above === 'navigation' && folder === 'screens' ? ['./routes.ts'] : [],
       })),
     ),
 );

@@ -3,11 +3,11 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type JSX } from 'react';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { Direction } from './components';
-import { labels } from './content/shell';
+import { labels } from './content/labels';
 import { useLabelFont } from './hooks/useLabelFont';
 import { useNarratorSettings } from './hooks/useNarratorSettings';
 import { RootNavigator } from './navigation/RootNavigator';
-import { SavedDataGuard } from './screens/parent/SavedDataGuard';
+import { SavedDataGuard } from './screens/startup/SavedDataGuard';
 import { openSavedDataOnce } from './state/savedData';
 
 const TITLE = { formatter: (): string => labels.app.name };

@@ -28,10 +28,10 @@ function licences(): { name: string; text: string }[] {
   }));
 }
 
-/** Writes what the app imports. The first screen loads only shell.ts. */
+/** Writes what the app imports. The first screen loads only labels.ts. */
 export function emit({ labels, pictures, topics, ...rest }: Content, images: string[], root = inProject()): void {
   const write = (name: string, text: string): void => writeIfChanged(path.join(root, OUT, name), text);
-  const inShell = new Set(Object.values(pictures).flatMap(Object.values));
+  const inInterface = new Set(Object.values(pictures).flatMap(Object.values));
   const files = (names: string[]): [string, string][] => names.map((image) => [image, pictureFile(image)]);
   const summaries = topics.map(({ items, ...topic }): TopicSummary => ({
     ...topic,
@@ -39,14 +39,14 @@ export function emit({ labels, pictures, topics, ...rest }: Content, images: str
   }));
 
   write(
-    'shell.ts',
+    'labels.ts',
     `export const labels = ${JSON.stringify(labels, null, 1)};\n` +
       `export const pictures = ${JSON.stringify(pictures, null, 1)};\n` +
-      lazyTable('shellImages', 'number', files(images.filter((image) => inShell.has(image)))),
+      lazyTable('interfaceImages', 'number', files(images.filter((image) => inInterface.has(image)))),
   );
   write(
     'media.ts',
-    lazyTable('images', 'number', files(images.filter((image) => !inShell.has(image)))) +
+    lazyTable('images', 'number', files(images.filter((image) => !inInterface.has(image)))) +
       lazyTable('clips', 'number', [...clipFiles(), ...soundFiles()]),
   );
   write(

@@ -1,8 +1,9 @@
 import * as v from 'valibot';
-import { ALPHABET, formsOf, joins } from '../../src/arabic/letters';
+import { formsOf, joins } from '../../src/arabic/letters';
 import { TATWEEL } from '../../src/arabic/marks';
 import type { LetterGuide, Point, Stroke } from '../../src/contracts/guide';
 import type { LetterForm } from '../../src/contracts/lesson';
+import { LETTERS, LETTER_IDS } from '../../src/contracts/letter';
 import { distance, isDot, lengthOf, resample } from '../../src/rules/tracingGeometry';
 import { readContent } from './read';
 
@@ -62,8 +63,9 @@ function smooth(knots: Point[]): Stroke {
 export function readGuides(problems: string[]): LetterGuide[] {
   const source = readContent(FILE, guidesSchema, problems);
   if (!source) return [];
-  return ALPHABET.flatMap((letter) =>
-    (Object.keys(formsOf(letter)) as LetterForm[]).flatMap((form, position) => {
+  return LETTER_IDS.flatMap((letterId) =>
+    (Object.keys(formsOf(LETTERS[letterId])) as LetterForm[]).flatMap((form, position) => {
+      const letter = LETTERS[letterId];
       // A letter that never joins onward lists two shapes: the one that stands alone, and the one that joins back.
       const slot = joins(letter, TATWEEL) ? position : Math.floor(position / 2);
       const { shapes = [], dots } = source.letters[letter] ?? {};
@@ -77,7 +79,7 @@ export function readGuides(problems: string[]): LetterGuide[] {
         const [centre, { x, y }] = [pointOf(dots!.at[slot]), pointOf(offset)];
         return [{ x: centre.x + x, y: centre.y + y }];
       });
-      return { letter, form, strokes: [...lines, ...marks] };
+      return { letterId, form, strokes: [...lines, ...marks] };
     }),
   );
 }

@@ -6,11 +6,14 @@ import type { Game } from '../../src/contracts/game';
 import type { LetterGuide } from '../../src/contracts/guide';
 import type { Lesson } from '../../src/contracts/lesson';
 import { topicSchema, type Topic } from '../../src/contracts/topic';
+import type { ConfusedSounds } from '../../src/rules/confusedSounds';
+import { loadConfusedSounds } from './confusedSounds';
 import { loadCourse } from './course';
-import { fieldsOf, type Field } from './fields';
+import { fieldsOf, type ContentString } from './fields';
 import { loadGames } from './games';
 import { loadGuides } from './guides';
 import { contentFiles, readContent } from './read';
+import { loadWordOrder } from './wordOrder';
 
 /** Area, then key, then the label's text or the picture's name. */
 export type Catalogue = Record<string, Record<string, string>>;
@@ -23,6 +26,8 @@ export interface Content {
   exercises: Exercise[];
   guides: LetterGuide[];
   games: Game[];
+  wordOrder: string[][];
+  confusedSounds: ConfusedSounds;
 }
 
 function loadCatalogue(folder: string, read: (file: string) => Record<string, string> | undefined): Catalogue {
@@ -52,12 +57,14 @@ export function loadContent(problems: string[]): Content {
     ...loadCourse(topics, problems),
     guides: loadGuides(problems),
     games: loadGames(topics, problems),
+    wordOrder: loadWordOrder(topics, problems),
+    confusedSounds: loadConfusedSounds(problems),
   };
 }
 
 /** Every string of the content, with labels counted as spoken fields and interface pictures as images. */
-export function contentFields({ labels, pictures, topics, ...rest }: Content): Field[] {
-  const catalogue = (folder: string, areas: Catalogue, key: string): Field[] =>
+export function contentFields({ labels, pictures, topics, ...rest }: Content): ContentString[] {
+  const catalogue = (folder: string, areas: Catalogue, key: string): ContentString[] =>
     Object.entries(areas).flatMap(([area, entries]) =>
       Object.entries(entries).map(([name, value]) => ({
         key,
@@ -65,7 +72,7 @@ export function contentFields({ labels, pictures, topics, ...rest }: Content): F
         where: `content/${folder}/${area}.json: ${name}`,
       })),
     );
-  const inFile = (file: string, value: unknown): Field[] =>
+  const inFile = (file: string, value: unknown): ContentString[] =>
     fieldsOf(value).map((field) => ({ ...field, where: `${file}: ${field.where}` }));
   return [
     ...topics.flatMap((topic) => inFile(`content/topics/${topic.id}.json`, topic)),

@@ -1,7 +1,8 @@
 import type { LetterForms } from '../contracts/lesson';
+import { LETTERS } from '../contracts/letter';
 import { TATWEEL } from './marks';
 
-export const ALPHABET: readonly string[] = [...'ابتثجحخدذرزسشصضطظعغفقكلمنهوي'];
+export const ALPHABET: readonly string[] = Object.values(LETTERS);
 
 const SUN_LETTERS = new Set('تثدذرزسشصضطظلن');
 const JOINS_ONWARD = new Set(`بتثجحخسشصضطظعغفقكلمنهيئ${TATWEEL}`);

@@ -1,6 +1,6 @@
 import type { JSX } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
-import { pictures } from '../content/shell';
+import { pictures } from '../content/labels';
 import { usePlayhead } from '../hooks/usePlayhead';
 import { Picture } from './Picture';
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { stopFlings } from '../hooks/stopFlings';
+import { stopFlings } from './stopFlings';
 import type { Point } from '../hooks/useDropZones';
 
 interface DraggableProps {

@@ -1,6 +1,6 @@
 import type { JSX } from 'react';
 import styled from 'styled-components/native';
-import { labels } from '../content/shell';
+import { labels } from '../content/labels';
 import type { LetterForm, LetterForms as Forms } from '../contracts/lesson';
 import { colours, radii, space } from '../theme';
 import { FaceView } from './FaceView';

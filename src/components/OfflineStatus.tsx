@@ -1,7 +1,7 @@
 import type { JSX } from 'react';
 import { View } from 'react-native';
-import { labels } from '../content/shell';
-import { useCachedPercent } from '../hooks/useCachedPercent';
+import { labels } from '../content/labels';
+import { useCachedPercent } from '../offline/offlineCache';
 import { colours } from '../theme';
 import { Label } from './Label';
 import { ProgressBar } from './ProgressBar';

@@ -1,5 +1,5 @@
 import { useEffect, type JSX, type ReactNode } from 'react';
-import { labels, pictures } from '../content/shell';
+import { labels, pictures } from '../content/labels';
 import { feedback } from '../hooks/feedback';
 import { useAutoSay } from '../hooks/useAutoSay';
 import { Button } from './Button';

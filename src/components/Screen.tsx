@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { hush } from '../audio/narrator';
-import { labels } from '../content/shell';
+import { labels } from '../content/labels';
 import { HEADER_HEIGHT } from '../hooks/usePage';
 import { PAGE_WIDTH, TOUCH, colours, space } from '../theme';
 import { IconButton } from './IconButton';

@@ -1,6 +1,6 @@
 import type { JSX } from 'react';
 import { say, useNarration } from '../audio/narrator';
-import { labels } from '../content/shell';
+import { labels } from '../content/labels';
 import { IconButton, type IconButtonProps } from './IconButton';
 
 interface SpeakButtonProps extends Partial<IconButtonProps> {

@@ -1,7 +1,7 @@
 import type { JSX } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { labels } from '../content/shell';
+import { labels } from '../content/labels';
 import { colours } from '../theme';
 import { starAt } from './Icon';
 

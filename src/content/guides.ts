@@ -1,17 +1,17 @@
-import { ALPHABET } from '../arabic/letters';
 import type { LetterGuide } from '../contracts/guide';
 import type { LetterForm } from '../contracts/lesson';
+import type { LetterId } from '../contracts/letter';
 import guides from './generated/guides.json';
-import { itemsOf } from './topics';
+import { itemById } from './topics';
 
 export const GUIDES = guides as LetterGuide[];
 
-export function guideOf(letter: string, form: LetterForm): LetterGuide {
-  const guide = GUIDES.find((each) => each.letter === letter && each.form === form);
-  if (!guide) throw new Error(`There is no guide for the ${form} form of "${letter}"`);
+export function guideOf(letterId: LetterId, form: LetterForm): LetterGuide {
+  const guide = GUIDES.find((each) => each.letterId === letterId && each.form === form);
+  if (!guide) throw new Error(`There is no guide for the ${form} form of "${letterId}"`);
   return guide;
 }
 
-export function letterName(letter: string): string {
-  return itemsOf('alphabet')[ALPHABET.indexOf(letter)].wordAr;
+export function letterName(letterId: LetterId): string {
+  return itemById(letterId).wordAr;
 }

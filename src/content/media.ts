@@ -1,4 +1,4 @@
-import { shellImages } from './generated/shell';
+import { interfaceImages } from './generated/labels';
 
 let media: typeof import('./generated/media') | undefined;
 
@@ -12,7 +12,7 @@ export async function loadMedia(): Promise<void> {
 }
 
 export function imageAsset(image: string): number | undefined {
-  return (shellImages[image] ?? media?.images[image])?.();
+  return (interfaceImages[image] ?? media?.images[image])?.();
 }
 
 /** A clip is named by the text it says, or like `effect-right` or `animal-lion`. */

@@ -1,8 +1,10 @@
+import type { MemoryRecord } from '../contracts/memory';
 import type { Item } from '../contracts/topic';
-import type { Progress, Stars, WordRecord } from '../contracts/records';
+import type { Progress, Stars } from '../contracts/records';
 import { quizId } from '../rules/quiz';
 import { ringPercent } from '../rules/rings';
-import { isKnown } from '../rules/wordRecord';
+import { dayOf } from '../rules/days';
+import { byEar, isKnown, recordOf } from '../rules/memory';
 import { EXERCISES, LESSONS } from './course';
 import { itemsOf, TOPICS } from './topics';
 
@@ -19,12 +21,11 @@ export interface ReportRow {
 
 const ITEM_IDS = TOPICS.flatMap((topic) => topic.itemIds);
 
-type WordTest = (record: WordRecord | undefined) => boolean;
+type WordTest = (record: MemoryRecord | undefined) => boolean;
 
-/** A known word that was missed last time is listed only for practice. */
 const WORD_TESTS: Record<'known' | 'toPractise', WordTest> = {
-  known: (record) => isKnown(record) && !record?.missed,
-  toPractise: (record) => record?.missed === true,
+  known: (record) => isKnown(record, dayOf(new Date())),
+  toPractise: (record) => record?.missedOn !== undefined && record.run === 0,
 };
 
 function wordRow({ id, wordAr, image }: Item): ReportRow {
@@ -58,7 +59,7 @@ export function reportRows(part: ReportPart, progress: Progress): ReportRow[] {
     case 'exercises':
       return exerciseRows(progress);
     default: {
-      const listed = (id: string): boolean => WORD_TESTS[part](progress.words[id]);
+      const listed = (id: string): boolean => WORD_TESTS[part](recordOf(progress.memory, byEar(id)));
       const items = TOPICS.filter(({ itemIds }) => itemIds.some(listed)).flatMap(({ id }) => itemsOf(id));
       return items.filter(({ id }) => listed(id)).map(wordRow);
     }
@@ -69,6 +70,6 @@ export function reportRows(part: ReportPart, progress: Progress): ReportRow[] {
 export function reportFigure(part: ReportPart, progress: Progress): number | string {
   if (part === 'topics') return `${ringPercent(ITEM_IDS, progress.seen)}%`;
   if (part === 'known' || part === 'toPractise')
-    return ITEM_IDS.filter((id) => WORD_TESTS[part](progress.words[id])).length;
+    return ITEM_IDS.filter((id) => WORD_TESTS[part](recordOf(progress.memory, byEar(id)))).length;
   return reportRows(part, progress).length;
 }

@@ -11,6 +11,8 @@ interface Asked {
   promptAr: string;
   /** What the question is about: shown above the options, and spoken after the prompt. */
   subject?: Face;
+  /** Said once it is solved, in place of the subject. */
+  solvedAr?: string;
   /** Shuffled when asked, except the bins of `classify`. */
   options: Option[];
   /** Set only where the question can't be answered without that skill. */

@@ -1,4 +1,5 @@
 import type { LetterForm } from './lesson';
+import type { LetterId } from './letter';
 
 export interface Point {
   x: number;
@@ -10,7 +11,7 @@ export type Stroke = Point[];
 
 /** Strokes in the order and direction of writing, on a unit square whose y grows downwards. */
 export interface LetterGuide {
-  letter: string;
+  letterId: LetterId;
   form: LetterForm;
   strokes: Stroke[];
 }

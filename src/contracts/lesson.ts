@@ -1,4 +1,5 @@
 import type { Face } from './face';
+import type { LetterId } from './letter';
 
 export type LetterForm = 'isolated' | 'initial' | 'medial' | 'final';
 export type LetterForms = Record<LetterForm, string>;
@@ -22,7 +23,7 @@ export interface Lesson {
   /** Its row in a list: a picture or a large letter. */
   cover: Face;
   /** The letter that the lesson teaches, which its summary offers to trace. */
-  letter?: string;
+  letterId?: LetterId;
   slides: Slide[];
   exerciseIds: string[];
 }

@@ -1,3 +1,5 @@
+import type { Day, DayRecord, Memory } from './memory';
+
 export type Stars = 0 | 1 | 2 | 3;
 export type GameId = 'balloons' | 'ball' | 'cannon' | 'kitchen' | 'body';
 export type Numerals = 'arabic' | 'western';
@@ -33,15 +35,6 @@ export interface CrashEntry {
   message: string;
 }
 
-export interface WordRecord {
-  /** When the word was last asked, in ISO form. */
-  askedAt: string;
-  /** The first try was wrong that time. */
-  missed: boolean;
-  /** The first two local days (YYYY-MM-DD) on which the first try was right. */
-  rightDays: string[];
-}
-
 /** A lesson with no record is new. */
 export interface LessonProgress {
   state: 'started' | 'done';
@@ -61,12 +54,18 @@ export type ById<Value, Id extends string = string> = Readonly<Partial<Record<Id
 export interface Progress {
   /** Item id to when it was first seen. */
   seen: ById<string>;
-  words: ById<WordRecord>;
+  /** Topic id to the card that the child left it on. */
+  places: ById<string>;
+  memory: Memory;
+  /** The last few weeks, by day. */
+  days: ById<DayRecord>;
+  /** A stop on the letter path to the day when it was passed. */
+  path: ById<Day>;
   /** Topic id to when finishing it was celebrated. */
   celebrated: ById<string>;
   lessons: ById<LessonProgress>;
   exercises: ById<ExerciseResult>;
-  /** `traceId(letter, form)` to the best stars. */
+  /** `traceId(letterId, form)` to the best stars. */
   traces: ById<Stars>;
   /** The most first-try hits in one round. */
   games: ById<number, GameId>;
@@ -85,10 +84,3 @@ export interface DeviceRecords {
 
 export type Records = DeviceRecords & Progress;
 export type RecordKind = keyof Records;
-
-/** What one finished exercise, trace or game earned. */
-export interface Award {
-  stars: Stars;
-  /** How far the child's star total rose. */
-  gained: number;
-}

@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 import { Animated, Easing, Platform } from 'react-native';
-import { useCalmMotion } from './useCalmMotion';
+import { useReducedMotion } from './useReducedMotion';
 
 /** Runs from 0 to 1 each time `take` changes. It rests at 1 while `take` is null, or motion is reduced. */
 export function usePlayhead(take: string | number | null, duration: number): Animated.Value {
-  const calm = useCalmMotion();
-  const still = calm || take === null;
+  const reducedMotion = useReducedMotion();
+  const still = reducedMotion || take === null;
   const [playhead] = useState(() => new Animated.Value(still ? 1 : 0));
   useEffect(() => {
     playhead.setValue(still ? 1 : 0);

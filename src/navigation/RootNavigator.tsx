@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type JSX } from 'react';
 import { hush } from '../audio/narrator';
-import { useCalmMotion } from '../hooks/useCalmMotion';
+import { useReducedMotion } from '../hooks/useReducedMotion';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { NewProfileScreen } from '../screens/profiles/NewProfileScreen';
 import { PickerScreen } from '../screens/profiles/PickerScreen';
@@ -11,43 +11,26 @@ import { useActiveChild, useProfiles } from '../state/profiles';
 import { colours } from '../theme';
 import { preloadSections } from './sectionLoader';
 import { SectionScreen } from './SectionScreen';
-import type { Routes } from './types';
+import { sectionsOf, type Routes, type StackName } from './routes';
 
 const Stack = createNativeStackNavigator<Routes>();
-
-const CHILD_ROUTES: (keyof Routes)[] = [
-  'Topics',
-  'WordCards',
-  'TopicQuiz',
-  'Foundation',
-  'Lessons',
-  'Lesson',
-  'Exercises',
-  'Exercise',
-  'Board',
-  'Trace',
-  'Games',
-  'Game',
-  'Gate',
-];
-const PARENT_ROUTES: (keyof Routes)[] = ['ParentArea', 'Report', 'EditProfile', 'About'];
 
 /** Android's back button must silence a screen as the app's own does. */
 const LISTENERS = { beforeRemove: () => hush() };
 
-function sections(names: (keyof Routes)[]): JSX.Element[] {
-  return names.map((name) => <Stack.Screen key={name} name={name} component={SectionScreen} />);
+function sections(stack: StackName): JSX.Element[] {
+  return sectionsOf(stack).map((name) => <Stack.Screen key={name} name={name} component={SectionScreen} />);
 }
 
 /** State picks the stack, so the parent's routes do not exist until the gate is passed. */
 export function RootNavigator(): JSX.Element {
   const [hasProfiles, hasChild, gateOpen] = [useProfiles().length > 0, Boolean(useActiveChild()), useGateOpen()];
-  const calm = useCalmMotion();
+  const reducedMotion = useReducedMotion();
   useEffect(() => preloadSections(), []);
 
   const stack = (): JSX.Element | JSX.Element[] => {
-    if (gateOpen) return sections(PARENT_ROUTES);
-    if (hasChild) return [<Stack.Screen key="Home" name="Home" component={HomeScreen} />, ...sections(CHILD_ROUTES)];
+    if (gateOpen) return sections('parent');
+    if (hasChild) return [<Stack.Screen key="Home" name="Home" component={HomeScreen} />, ...sections('child')];
     return (
       <Stack.Group navigationKey={hasProfiles ? 'picker' : 'welcome'}>
         {hasProfiles ? (
@@ -63,7 +46,7 @@ export function RootNavigator(): JSX.Element {
   const screenOptions = {
     headerShown: false,
     gestureEnabled: false,
-    animation: calm ? 'none' : 'fade',
+    animation: reducedMotion ? 'none' : 'fade',
     animationDuration: 150,
     contentStyle: { backgroundColor: colours.ground },
   } as const;

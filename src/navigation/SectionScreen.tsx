@@ -1,14 +1,14 @@
 import { useEffect, useState, type ComponentType, type JSX } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Centre, Screen } from '../components';
-import { labels } from '../content/shell';
+import { labels } from '../content/labels';
 import { colours } from '../theme';
-import { loadSections, useSections, type Sections } from './sectionLoader';
-import type { Routes, ScreenProps } from './types';
+import { loadSections, useSections } from './sectionLoader';
+import type { ScreenProps, SectionName, SectionScreens } from './routes';
 
 /** Not React.lazy, which holds its fallback for 300 ms even when the chunk has arrived. */
-export function SectionScreen(props: ScreenProps<keyof Routes>): JSX.Element {
-  const screens = useSections();
+export function SectionScreen<Name extends SectionName>(props: ScreenProps<Name>): JSX.Element {
+  const screens: SectionScreens | null = useSections();
   const [error, setError] = useState<unknown>();
   useEffect(() => {
     if (!screens) loadSections().catch(setError);
@@ -23,6 +23,7 @@ export function SectionScreen(props: ScreenProps<keyof Routes>): JSX.Element {
       </Screen>
     );
   }
-  const Loaded = screens[props.route.name as keyof Sections & keyof Routes] as ComponentType<typeof props>;
+  const name: Name = props.route.name;
+  const Loaded: ComponentType<ScreenProps<Name>> = screens[name];
   return <Loaded {...props} />;
 }

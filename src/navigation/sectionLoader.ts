@@ -2,7 +2,7 @@ import { ScheherazadeNew_500Medium } from '@expo-google-fonts/scheherazade-new/5
 import { loadAsync } from 'expo-font';
 import { create } from 'zustand';
 import { loadMedia } from '../content/media';
-import { startCaching } from '../hooks/useCachedPercent';
+import { startCaching } from '../offline/offlineCache';
 import { fonts } from '../theme';
 
 export type Sections = typeof import('../screens/sections');

@@ -1,9 +1,12 @@
+import type { Tested } from '../contracts/answer';
 import type { Option, PickQuestion } from '../contracts/exercise';
+import type { Day } from '../contracts/memory';
 import type { Progress } from '../contracts/records';
 import type { Item } from '../contracts/topic';
 import { faceOf } from './cards';
+import { soundAlike, type ConfusedSounds } from './confusedSounds';
+import { byEar, dueAmong, recordOf } from './memory';
 import { shuffled, type Random } from './random';
-import { inAskingOrder } from './wordRecord';
 
 const FEWEST_QUESTIONS = 5;
 const MOST_QUESTIONS = 10;
@@ -13,7 +16,10 @@ export interface QuizSource {
   items: readonly Item[];
   showWords?: boolean;
   promptAr: string;
+  confusedSounds: ConfusedSounds;
 }
+
+type Learner = Pick<Progress, 'seen' | 'memory'>;
 
 export function quizId(topicId: string): string {
   return `topic-${topicId}`;
@@ -24,47 +30,39 @@ export function areAlike(a: Item, b: Item): boolean {
   return a.id === b.id || Boolean(a.alike?.includes(b.id) || b.alike?.includes(a.id));
 }
 
-/** The seen words that most need asking, topped up with the first unseen ones. */
-export function wordsToAsk(
-  items: readonly Item[],
-  { seen, words }: Pick<Progress, 'seen' | 'words'>,
-  random: Random,
-): Item[] {
-  const ids = items.map(({ id }) => id);
-  // A top-up word that was missed comes back even if its card is still unseen.
-  const due = shuffled(
-    ids.filter((id) => seen[id] || words[id]?.missed),
-    random,
-  );
-  const others = inAskingOrder(
-    ids.filter((id) => !due.includes(id)),
-    words,
-  );
-  const pool = [...due, ...others.slice(0, Math.max(0, FEWEST_QUESTIONS - due.length))];
-  return inAskingOrder(pool, words)
-    .slice(0, MOST_QUESTIONS)
-    .map((id) => items[ids.indexOf(id)]);
+/** Up to half are due words. Then come seen words, the longest unasked first, topped up with the first unseen ones. */
+export function wordsToAsk(items: readonly Item[], { seen, memory }: Learner, today: Day, random: Random): Item[] {
+  const things = items.map((item) => ({ ...byEar(item.id), item }));
+  const askedOn = (thing: Tested): Day => recordOf(memory, thing)?.askedOn ?? 0;
+  const missedToday = (thing: Tested): boolean => recordOf(memory, thing)?.missedOn === today;
+  const longestUnasked = (list: typeof things): typeof things => list.sort((a, b) => askedOn(a) - askedOn(b));
+
+  const mixed = shuffled(things, random);
+  const due = [...dueAmong(mixed, memory, today), ...mixed.filter(missedToday)];
+  const met = longestUnasked(mixed.filter(({ itemId }) => seen[itemId]));
+  const wanted = new Set([...due.slice(0, MOST_QUESTIONS / 2), ...met, ...due]);
+  const count = Math.min(Math.max(wanted.size, FEWEST_QUESTIONS), MOST_QUESTIONS);
+  return [...new Set([...wanted, ...longestUnasked(things)])].slice(0, count).map(({ item }) => item);
 }
 
-/** Hear the word and tap its picture among four. */
-export function topicQuestions(
-  { items, showWords, promptAr }: QuizSource,
-  progress: Pick<Progress, 'seen' | 'words'>,
-  random: Random,
-): PickQuestion[] {
-  const optionOf = (item: Item): Option => ({ id: item.id, ...faceOf(item), ...(showWords && { label: item.wordAr }) });
-  return wordsToAsk(items, progress, random).map((item) => {
-    const distractors = shuffled(
-      items.filter((other) => !areAlike(item, other)),
-      random,
-    ).slice(0, OPTIONS - 1);
-    return {
-      type: 'choose-one',
-      promptAr,
-      subject: { sayAr: item.wordAr },
-      options: [item, ...distractors].map(optionOf),
-      answer: item.id,
-      tests: { itemId: item.id, skill: item.letter ? 'name' : 'hear' },
-    };
+/** Hear the word and tap its picture among four of its topic. */
+export function hearQuestion(item: Item, source: QuizSource, random: Random): PickQuestion {
+  const { items, showWords, promptAr, confusedSounds } = source;
+  const optionOf = (shown: Item): Option => ({
+    id: shown.id,
+    itemId: shown.id,
+    ...faceOf(shown),
+    ...(showWords && { label: shown.wordAr }),
   });
+  const others = items.filter(
+    (other) => !areAlike(item, other) && !soundAlike(item.wordAr, other.wordAr, confusedSounds),
+  );
+  return {
+    type: 'choose-one',
+    promptAr,
+    subject: { sayAr: item.wordAr },
+    options: [item, ...shuffled(others, random).slice(0, OPTIONS - 1)].map(optionOf),
+    answer: item.id,
+    tests: byEar(item.id),
+  };
 }

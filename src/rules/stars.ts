@@ -1,4 +1,5 @@
 import type { LetterForm } from '../contracts/lesson';
+import type { LetterId } from '../contracts/letter';
 import type { ExerciseResult, Progress, Stars } from '../contracts/records';
 
 /** `thresholds` are the least values that earn one, two and three stars. */
@@ -27,8 +28,8 @@ export function afterAttempt(result: ExerciseResult | undefined, score: number):
   };
 }
 
-export function traceId(letter: string, form: LetterForm): string {
-  return `${letter}:${form}`;
+export function traceId(letterId: LetterId, form: LetterForm): string {
+  return `${letterId}:${form}`;
 }
 
 /** Summed afresh from the best results, so that no replay or repeated write can inflate it. */

@@ -14,7 +14,7 @@ export { ParentAreaScreen as ParentArea } from './parent/ParentAreaScreen';
 export { ReportScreen as Report } from './parent/ReportScreen';
 export { AboutScreen as About } from './parent/AboutScreen';
 export { EditProfileScreen as EditProfile } from './profiles/EditProfileScreen';
-export { RecoveryScreen as Recovery } from './parent/RecoveryScreen';
+export { RecoveryScreen as Recovery } from './startup/RecoveryScreen';
 export { GamesScreen as Games } from './games/GamesScreen';
 export { GameScreen as Game } from './games/GameScreen';
 export { WARM_UPS } from './warmUps';

@@ -1,5 +1,5 @@
 import { createCrashReporter } from '../crash/crashReporter';
-import { ledger } from './savedData';
+import { persistence } from './savedData';
 import { changeSettings, getSettings } from './settings';
 import { useSaved } from './store';
 
@@ -7,6 +7,6 @@ export const crashReporter = createCrashReporter({
   // Until the profiles are loaded, there is no knowing which names to hide.
   isOn: () => useSaved.getState().status === 'ready' && getSettings().crashReports,
   turn: (crashReports) => changeSettings({ crashReports }),
-  edit: (change) => ledger().change({ kind: 'crashes' }, change),
+  edit: (change) => persistence().change({ kind: 'crashes' }, change),
   childNames: () => useSaved.getState().profiles.map(({ name }) => name),
 });

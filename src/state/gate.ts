@@ -1,6 +1,6 @@
 import type { GateRecord } from '../contracts/records';
 import { afterWrongAnswer, CLEAR_GATE, lockLeftByClock, type GateQuestion } from '../rules/gate';
-import { ledger } from './savedData';
+import { persistence } from './savedData';
 import { useSaved } from './store';
 
 /** When each lock ends on the monotonic clock, which setting the time of day can't move. */
@@ -18,7 +18,7 @@ export function answerGate({ factors: [a, b] }: GateQuestion, choice: number): b
   if (lockLeftMs() > 0) return false;
   const right = choice === a * b;
   const now = Date.now();
-  ledger().change({ kind: 'gate' }, (gate) => (right ? CLEAR_GATE : afterWrongAnswer(gate, now)));
+  persistence().change({ kind: 'gate' }, (gate) => (right ? CLEAR_GATE : afterWrongAnswer(gate, now)));
   // Fixes the deadline of a lock that has just begun.
   lockLeftMs();
   useSaved.setState({ gateOpen: right });

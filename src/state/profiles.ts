@@ -1,7 +1,7 @@
 import type { ChildProfile, ProfileDraft } from '../contracts/records';
 import { MAX_PROFILES, nameProblem, tidyName, type NameProblem } from '../rules/names';
-import { childSlots } from '../storage/recordKinds';
-import { ledger } from './savedData';
+import { childGroups } from '../storage/recordKinds';
+import { persistence } from './savedData';
 import { changeSettings, getSettings } from './settings';
 import { useSaved } from './store';
 
@@ -26,8 +26,8 @@ function siblingsOf(childId: string): ChildProfile[] {
 }
 
 function saveList(profiles: readonly ChildProfile[]): void {
-  ledger().change({ kind: 'profiles' }, () => profiles);
-  ledger().change({ kind: 'profilesCopy' }, () => profiles);
+  persistence().change({ kind: 'profiles' }, () => profiles);
+  persistence().change({ kind: 'profilesCopy' }, () => profiles);
 }
 
 export function addProfile({ name, avatar }: ProfileDraft): ProfileProblem | null {
@@ -47,7 +47,7 @@ export function editProfile(childId: string, { name, avatar }: ProfileDraft): Pr
 }
 
 export function resetProgress(childId: string): void {
-  ledger().erase(childSlots(childId));
+  persistence().erase(childGroups(childId));
 }
 
 export function deleteProfile(childId: string): void {
@@ -58,7 +58,7 @@ export function deleteProfile(childId: string): void {
 
 /** The child becomes active once their progress is in memory. */
 export async function chooseChild(childId: string): Promise<void> {
-  await ledger().load(childSlots(childId));
+  await persistence().load(childGroups(childId));
   if (useSaved.getState().profiles.some(({ id }) => id === childId)) changeSettings({ activeChildId: childId });
 }
 

@@ -1,8 +1,12 @@
+import type { FirstTry, Tested } from '../contracts/answer';
 import type { LetterForm } from '../contracts/lesson';
-import type { Award, GameId, Progress, Records, Stars } from '../contracts/records';
-import { afterAttempt, betterStars, exerciseStars, gameStars, starTotal, traceId } from '../rules/stars';
-import { afterAnswer } from '../rules/wordRecord';
-import { ledger } from './savedData';
+import type { LetterId } from '../contracts/letter';
+import type { Day, MemoryRecord } from '../contracts/memory';
+import type { GameId, Progress, Records, Stars } from '../contracts/records';
+import { addToDay, dayOf } from '../rules/days';
+import { afterFirstTry, afterMeeting, byEar, memoryId } from '../rules/memory';
+import { afterAttempt, betterStars, traceId } from '../rules/stars';
+import { persistence } from './savedData';
 import { getSettings } from './settings';
 import { progressOf, useSaved } from './store';
 
@@ -16,43 +20,67 @@ export function getProgress(): Progress {
   return progressOf(useSaved.getState(), getSettings().activeChildId);
 }
 
-function change<Kind extends keyof Progress>(
+export function changeProgress<Kind extends keyof Progress>(
   kind: Kind,
   edit: (group: Records[Kind]) => Records[Kind],
   childId = getSettings().activeChildId,
 ): void {
   // A screen's timer may outlive its child, and must not bring a deleted child's key back.
   const child = useSaved.getState().profiles.find(({ id }) => id === childId);
-  if (child) ledger().change({ kind, childId: child.id }, edit);
+  if (child) persistence().change({ kind, childId: child.id }, edit);
 }
 
 function stampOnce(kind: 'seen' | 'celebrated', id: string): void {
   const now = new Date().toISOString();
-  change(kind, (stamps) => (stamps[id] ? stamps : { ...stamps, [id]: now }));
+  changeProgress(kind, (stamps) => (stamps[id] ? stamps : { ...stamps, [id]: now }));
 }
 
-function award(stars: Stars, save: () => void): Award {
-  const before = starTotal(getProgress());
-  save();
-  return { stars, gained: starTotal(getProgress()) - before };
+export function getToday(): Day {
+  return dayOf(new Date());
+}
+
+function changeMemory(tested: Tested, edit: (record?: MemoryRecord) => MemoryRecord | undefined): void {
+  const id = memoryId(tested);
+  changeProgress('memory', (memory) => {
+    const record = edit(memory[id]);
+    return record === memory[id] ? memory : { ...memory, [id]: record };
+  });
+}
+
+/** The child was shown or taught this. */
+export function markMet(tested: Tested): void {
+  const today = getToday();
+  changeMemory(tested, (record) => afterMeeting(record, today));
+}
+
+/** Every activity's first tries end here. */
+export function recordFirstTry(tried: FirstTry): void {
+  const today = getToday();
+  changeMemory(tried, (record) => afterFirstTry(record, tried, today));
+  if (!tried.timed) changeProgress('days', (days) => addToDay(days, today, { tries: 1, right: Number(tried.right) }));
 }
 
 export function markSeen(itemId: string): void {
   stampOnce('seen', itemId);
+  markMet(byEar(itemId));
+}
+
+export function keepPlace(topicId: string, itemId: string): void {
+  changeProgress('places', (places) => (places[topicId] === itemId ? places : { ...places, [topicId]: itemId }));
 }
 
 export function markCelebrated(topicId: string): void {
   stampOnce('celebrated', topicId);
 }
 
-export function recordAnswer(itemId: string, rightFirstTime: boolean): void {
-  const now = new Date();
-  change('words', (words) => ({ ...words, [itemId]: afterAnswer(words[itemId], rightFirstTime, now) }));
+export function passStop(stopId: string): void {
+  const today = getToday();
+  changeProgress('path', (path) => ({ [stopId]: today, ...path }));
 }
 
 /** Starts the lesson. One that is done stays done. */
 export function recordSlide(lessonId: string, lastSlide: number): void {
-  change('lessons', (lessons) => ({
+  changeProgress('lessons', (lessons) => ({
     ...lessons,
     [lessonId]: { state: lessons[lessonId]?.state ?? 'started', lastSlide },
   }));
@@ -60,28 +88,26 @@ export function recordSlide(lessonId: string, lastSlide: number): void {
 
 /** The next visit begins at the first slide again. */
 export function finishLesson(lessonId: string): void {
-  change('lessons', (lessons) => ({ ...lessons, [lessonId]: { state: 'done', lastSlide: 0 } }));
+  changeProgress('lessons', (lessons) => ({ ...lessons, [lessonId]: { state: 'done', lastSlide: 0 } }));
 }
 
-export function recordExercise(exerciseId: string, rightFirstTries: number, questions: number): Award {
+export function recordExercise(exerciseId: string, rightFirstTries: number, questions: number): void {
   const score = rightFirstTries / questions;
-  return award(exerciseStars(score), () =>
-    change('exercises', (results) => ({ ...results, [exerciseId]: afterAttempt(results[exerciseId], score) })),
-  );
+  changeProgress('exercises', (results) => ({ ...results, [exerciseId]: afterAttempt(results[exerciseId], score) }));
 }
 
-export function recordTrace(letter: string, form: LetterForm, stars: Stars): Award {
-  const id = traceId(letter, form);
-  return award(stars, () => change('traces', (traces) => ({ ...traces, [id]: betterStars(traces[id], stars) })));
+export function recordTrace(letterId: LetterId, form: LetterForm, stars: Stars): void {
+  const id = traceId(letterId, form);
+  changeProgress('traces', (traces) => ({ ...traces, [id]: betterStars(traces[id], stars) }));
 }
 
-export function recordGame(gameId: GameId, hits: number): Award {
-  return award(gameStars(hits), () =>
-    change('games', (games) => ({ ...games, [gameId]: Math.max(games[gameId] ?? 0, hits) })),
-  );
+export function recordGame(gameId: GameId, hits: number): void {
+  changeProgress('games', (games) => ({ ...games, [gameId]: Math.max(games[gameId] ?? 0, hits) }));
 }
 
 /** Names its child, because the last seconds are saved while the screen closes and the child may have changed. */
 export function addMinutes(childId: string, minutes: number): void {
-  change('minutes', (total) => total + minutes, childId);
+  changeProgress('minutes', (total) => total + minutes, childId);
+  const today = getToday();
+  changeProgress('days', (days) => addToDay(days, today, { minutes }), childId);
 }

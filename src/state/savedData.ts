@@ -1,14 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { RecordKind } from '../contracts/records';
 import type { KeyValueStore } from '../storage/keyValueStore';
-import { childSlots, deviceSlots, emptyDeviceRecords } from '../storage/recordKinds';
+import { childGroups, deviceGroups, emptyDeviceRecords } from '../storage/recordKinds';
 import { claimStorage } from '../storage/soleTab';
-import { createLedger, type Ledger } from './ledger';
-import { showGroup, useSaved, type LoadStatus } from './store';
+import { createPersistence, type Persistence } from './persistence';
+import { setGroupInMemory, useSaved, type LoadStatus } from './store';
 
-let current: Ledger | undefined;
+let current: Persistence | undefined;
 
-export function ledger(): Ledger {
+export function persistence(): Persistence {
   if (!current) throw new Error('Saved data was used before openSavedData()');
   return current;
 }
@@ -22,19 +22,19 @@ function reconcileProfiles(): void {
   const { profiles, profilesCopy, faults } = useSaved.getState();
   const faulty = (kind: RecordKind): boolean => faults.some((fault) => fault.kind === kind);
   if (faulty('profiles')) {
-    showGroup({ kind: 'profiles' }, profilesCopy);
+    setGroupInMemory({ kind: 'profiles' }, profilesCopy);
   } else if (profiles === emptyDeviceRecords.profiles && profilesCopy.length > 0) {
-    ledger().change({ kind: 'profiles' }, () => profilesCopy);
+    persistence().change({ kind: 'profiles' }, () => profilesCopy);
   } else if (faulty('profilesCopy') || JSON.stringify(profiles) !== JSON.stringify(profilesCopy)) {
-    showGroup({ kind: 'profilesCopy' }, profiles);
-    ledger().overwrite({ kind: 'profilesCopy' });
+    setGroupInMemory({ kind: 'profilesCopy' }, profiles);
+    persistence().overwrite({ kind: 'profilesCopy' });
   }
 }
 
 /** Reads only what the first screen needs: the shared groups, and the progress of an only child. */
 export async function openSavedData(store: KeyValueStore = AsyncStorage): Promise<void> {
   current?.close();
-  const opened = (current = createLedger(store));
+  const opened = (current = createPersistence(store));
   const stillLoading = (): boolean => current === opened && useSaved.getState().status === 'loading';
   useSaved.setState(useSaved.getInitialState());
   claimStorage(() => {
@@ -42,12 +42,12 @@ export async function openSavedData(store: KeyValueStore = AsyncStorage): Promis
     useSaved.setState({ status: 'elsewhere' });
   });
 
-  await opened.load(deviceSlots);
+  await opened.load(deviceGroups);
   if (!stillLoading()) return;
   reconcileProfiles();
   const { profiles, settings } = useSaved.getState();
   const onlyChild = profiles.length === 1 ? profiles[0] : undefined;
-  if (onlyChild) await opened.load(childSlots(onlyChild.id));
+  if (onlyChild) await opened.load(childGroups(onlyChild.id));
   if (!stillLoading()) return;
   useSaved.setState({ status: 'ready', settings: { ...settings, activeChildId: onlyChild?.id ?? null } });
 }
@@ -59,10 +59,10 @@ export function openSavedDataOnce(): void {
 
 /** For after the first screen: reads the other children, one to a task, and clears up after a cut-off deletion. */
 export async function loadTheRest(): Promise<void> {
-  const opened = ledger();
+  const opened = persistence();
   for (const { id } of useSaved.getState().profiles) {
     await new Promise((resume) => setTimeout(resume));
-    await opened.load(childSlots(id));
+    await opened.load(childGroups(id));
   }
   await opened.sweep();
 }
@@ -70,11 +70,11 @@ export async function loadTheRest(): Promise<void> {
 /** Reads again what could not be read, and writes again what could not be written. */
 export async function retrySaving(): Promise<void> {
   const { faults, settings } = useSaved.getState();
-  await ledger().load(faults);
+  await persistence().load(faults);
   // Settings that have only now been read name the last launch's child.
-  showGroup({ kind: 'settings' }, { ...useSaved.getState().settings, activeChildId: settings.activeChildId });
+  setGroupInMemory({ kind: 'settings' }, { ...useSaved.getState().settings, activeChildId: settings.activeChildId });
   reconcileProfiles();
-  await ledger().flush();
+  await persistence().flush();
 }
 
 /** Only for a parent who has confirmed it. A group that merely failed to be read is left alone. */
@@ -84,5 +84,5 @@ export function resetDamaged(): void {
   const copyUnread = faults.some(({ kind, cause }) => kind === 'profilesCopy' && cause === 'unreadable');
   faults
     .filter(({ kind, cause }) => cause === 'damaged' && !(kind === 'profiles' && copyUnread))
-    .forEach((fault) => ledger().overwrite(fault));
+    .forEach((fault) => persistence().overwrite(fault));
 }

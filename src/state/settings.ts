@@ -1,5 +1,5 @@
 import type { Settings } from '../contracts/records';
-import { ledger } from './savedData';
+import { persistence } from './savedData';
 import { useSaved } from './store';
 
 export function useSetting<Name extends keyof Settings>(name: Name): Settings[Name] {
@@ -11,5 +11,5 @@ export function getSettings(): Settings {
 }
 
 export function changeSettings(changes: Partial<Settings>): void {
-  ledger().change({ kind: 'settings' }, (settings) => ({ ...settings, ...changes }));
+  persistence().change({ kind: 'settings' }, (settings) => ({ ...settings, ...changes }));
 }

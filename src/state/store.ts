@@ -1,11 +1,11 @@
 import { create } from 'zustand';
 import type { ById, DeviceRecords, Progress, RecordKind, Records } from '../contracts/records';
-import { emptyDeviceRecords, emptyProgress, type Slot } from '../storage/recordKinds';
+import { emptyDeviceRecords, emptyProgress, type RecordGroup } from '../storage/recordKinds';
 
 /** `newer`: a later release wrote the data. `elsewhere`: another browser tab has taken over. */
 export type LoadStatus = 'loading' | 'ready' | 'newer' | 'elsewhere';
 
-export interface Fault extends Slot {
+export interface Fault extends RecordGroup {
   cause: 'damaged' | 'unreadable';
 }
 
@@ -33,14 +33,14 @@ export function progressOf(state: SavedState, childId: string | null): Progress 
   return (childId !== null && state.progress[childId]) || emptyProgress;
 }
 
-export function groupAt<Kind extends RecordKind>({ kind, childId }: Slot<Kind>): Records[Kind] {
+export function groupAt<Kind extends RecordKind>({ kind, childId }: RecordGroup<Kind>): Records[Kind] {
   const state = useSaved.getState();
   const groups: Partial<Records> = childId === undefined ? state : progressOf(state, childId);
   return groups[kind] as Records[Kind];
 }
 
 /** Changes memory only. */
-export function showGroup({ kind, childId }: Slot, data: unknown): void {
+export function setGroupInMemory({ kind, childId }: RecordGroup, data: unknown): void {
   useSaved.setState((state) =>
     childId === undefined
       ? { [kind]: data }

@@ -1,20 +1,30 @@
 import * as v from 'valibot';
 import type { DeviceRecords, Progress, RecordKind, Records } from '../contracts/records';
+import { GAPS } from '../rules/memory';
 import { AVATAR_COUNT } from '../rules/names';
+import { tracesToLetterIds, wordsToMemory, type Migration } from './migrations';
+import { byId, count, stars, text } from './schemas';
 
-type Table<Groups> = { [Kind in keyof Groups]: { schema: v.GenericSchema<Groups[Kind]>; empty: Groups[Kind] } };
-
-const text = v.string();
-const count = v.pipe(v.number(), v.integer(), v.minValue(0));
-const stars = v.picklist([0, 1, 2, 3]);
-
-/** valibot takes an array for a record, which would let `[]` pass for any group. */
-function byId<Value>(value: v.GenericSchema<Value>): v.GenericSchema<Record<string, Value>> {
-  return v.pipe(
-    v.custom<Record<string, Value>>((input) => !Array.isArray(input)),
-    v.record(text, value),
-  );
+interface KindRules<Data> {
+  schema: v.GenericSchema<unknown, Data>;
+  empty: Data;
+  /** From format 1 onward. A kind's format is one more than its number of migrations. */
+  migrations?: Migration[];
 }
+
+type Table<Groups> = { [Kind in keyof Groups]: KindRules<Groups[Kind]> };
+
+const day = v.number();
+const minutes = v.pipe(v.number(), v.finite(), v.minValue(0));
+const memoryRecord = v.object({
+  step: v.pipe(count, v.maxValue(GAPS.length - 1)),
+  due: v.nullable(day),
+  run: count,
+  askedOn: v.optional(day),
+  missedOn: v.optional(day),
+  everKnown: v.optional(v.literal(true)),
+  mistakenFor: v.optional(text),
+});
 
 const profileList = {
   schema: v.array(
@@ -45,13 +55,16 @@ const deviceKinds: Table<DeviceRecords> = {
 
 const childKinds: Table<Progress> = {
   seen: { schema: byId(text), empty: {} },
-  words: { schema: byId(v.object({ askedAt: text, missed: v.boolean(), rightDays: v.array(text) })), empty: {} },
+  places: { schema: byId(text), empty: {} },
+  memory: { schema: byId(memoryRecord), empty: {}, migrations: [wordsToMemory] },
+  days: { schema: byId(v.object({ minutes, tries: count, right: count })), empty: {} },
+  path: { schema: byId(day), empty: {} },
   celebrated: { schema: byId(text), empty: {} },
   lessons: { schema: byId(v.object({ state: v.picklist(['started', 'done']), lastSlide: count })), empty: {} },
   exercises: { schema: byId(v.object({ bestStars: stars, attempts: count, lastScore: v.number() })), empty: {} },
-  traces: { schema: byId(stars), empty: {} },
+  traces: { schema: byId(stars), empty: {}, migrations: [tracesToLetterIds] },
   games: { schema: byId(count), empty: {} },
-  minutes: { schema: v.pipe(v.number(), v.finite(), v.minValue(0)), empty: 0 },
+  minutes: { schema: minutes, empty: 0 },
 };
 
 /** Every kind of record. Loading, resetting and deleting all walk this table, so none can miss one. */
@@ -66,23 +79,28 @@ export const emptyDeviceRecords = emptyGroups(deviceKinds);
 export const emptyProgress = emptyGroups(childKinds);
 
 /** Where one record group lives. Only a child's groups have a `childId`. */
-export interface Slot<Kind extends RecordKind = RecordKind> {
+export interface RecordGroup<Kind extends RecordKind = RecordKind> {
   kind: Kind;
   childId?: string;
 }
 
-export const deviceSlots: Slot[] = Object.keys(deviceKinds).map((kind) => ({ kind: kind as RecordKind }));
+export const deviceGroups: RecordGroup[] = Object.keys(deviceKinds).map((kind) => ({ kind: kind as RecordKind }));
 
-export function childSlots(childId: string): Slot[] {
+export function childGroups(childId: string): RecordGroup[] {
   return Object.keys(childKinds).map((kind) => ({ kind: kind as RecordKind, childId }));
 }
 
-export function keyOf({ kind, childId }: Slot): string {
-  return childId === undefined ? kind : `${kind}:${childId}`;
+/** The memory keeps the key that it had in format 1, so that one write migrates it. */
+function storedName(kind: string): string {
+  return kind === 'memory' ? 'words' : kind;
+}
+
+export function keyOf({ kind, childId }: RecordGroup): string {
+  return childId === undefined ? kind : `${storedName(kind)}:${childId}`;
 }
 
 /** The child whose group is stored under `key`, if it is a child's key. */
 export function ownerOf(key: string): string | undefined {
   const [kind = '', childId] = key.split(':');
-  return kind in childKinds ? childId : undefined;
+  return Object.keys(childKinds).map(storedName).includes(kind) ? childId : undefined;
 }

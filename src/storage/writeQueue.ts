@@ -1,9 +1,10 @@
 import type { RecordKind } from '../contracts/records';
-import { encode } from './format';
 import type { KeyValueStore } from './keyValueStore';
 
 const RETRY_MS = 5000;
 const REMOVED = Symbol('removed');
+
+type Unsaved = (() => string) | typeof REMOVED;
 
 /**
  * Written first, and nothing follows while they fail. So progress is never stored for a child whom
@@ -12,7 +13,8 @@ const REMOVED = Symbol('removed');
 const LIST_KEYS: readonly string[] = ['profiles', 'profilesCopy'] satisfies RecordKind[];
 
 export interface WriteQueue {
-  put(key: string, data: unknown): void;
+  /** `encode` is called only if the value is still the newest when its turn comes. */
+  put(key: string, encode: () => string): void;
   remove(keys: readonly string[]): void;
   /** Tries now, and says whether everything queued has reached the store. */
   flush(): Promise<boolean>;
@@ -22,12 +24,12 @@ export interface WriteQueue {
 
 /** Keeps the newest unsaved value of each key, and has one call to the store under way at a time. */
 export function createWriteQueue(store: KeyValueStore, onOutcome: (saved: boolean) => void): WriteQueue {
-  const unsaved = new Map<string, unknown>();
+  const unsaved = new Map<string, Unsaved>();
   let draining: Promise<boolean> | null = null;
   let retry: ReturnType<typeof setTimeout> | undefined;
   let closed = false;
 
-  async function attempt(keys: string[], data: unknown, call: () => Promise<void>): Promise<boolean> {
+  async function attempt(keys: string[], data: Unsaved, call: () => Promise<void>): Promise<boolean> {
     if (closed) return false;
     try {
       await call();
@@ -38,19 +40,21 @@ export function createWriteQueue(store: KeyValueStore, onOutcome: (saved: boolea
     return true;
   }
 
-  async function writeBatch(batch: ReadonlyMap<string, unknown>): Promise<boolean> {
-    const write = (key: string): Promise<boolean> =>
-      attempt([key], batch.get(key), () => store.setItem(key, encode(batch.get(key))));
+  async function writeBatch(batch: ReadonlyMap<string, Unsaved>): Promise<boolean> {
+    const write = async (key: string): Promise<boolean> => {
+      const encode = batch.get(key);
+      return typeof encode !== 'function' || attempt([key], encode, () => store.setItem(key, encode()));
+    };
 
     for (const key of LIST_KEYS) {
-      if (batch.has(key) && !(await write(key))) return false;
+      if (!(await write(key))) return false;
     }
     const others = [...batch.keys()].filter((key) => !LIST_KEYS.includes(key));
     const removed = others.filter((key) => batch.get(key) === REMOVED);
     // Removals go before the rest, since they may free the room that it needs.
     let saved = removed.length === 0 || (await attempt(removed, REMOVED, () => store.multiRemove(removed)));
     for (const key of others) {
-      if (batch.get(key) !== REMOVED && !(await write(key))) saved = false;
+      if (!(await write(key))) saved = false;
     }
     return saved;
   }
@@ -73,8 +77,8 @@ export function createWriteQueue(store: KeyValueStore, onOutcome: (saved: boolea
   }
 
   return {
-    put(key, data) {
-      unsaved.set(key, data);
+    put(key, encode) {
+      unsaved.set(key, encode);
       void flush();
     },
     remove(keys) {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { loadMedia } from '../../src/content/media';
-import { labels } from '../../src/content/shell';
+import { labels } from '../../src/content/labels';
 
 // Every asset is 1 in Jest, so a clip found in the real table stands for its own file.
 jest.mock('../../src/content/media', () => {

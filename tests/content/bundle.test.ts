@@ -1,5 +1,5 @@
 import { clips, images } from '../../src/content/generated/media';
-import { labels } from '../../src/content/shell';
+import { labels } from '../../src/content/labels';
 import { TOPICS, itemsOf } from '../../src/content/topics';
 import { syllablesOf } from '../../src/arabic/syllables';
 import { clipsOf, slowWordOf } from '../../src/rules/cards';

@@ -3,7 +3,7 @@ import type { CrashEntry } from '../../src/contracts/records';
 import { createCrashReporter } from '../../src/crash/crashReporter';
 import { scrub } from '../../src/crash/scrub';
 import { crashReporter } from '../../src/state/crashes';
-import { ledger } from '../../src/state/savedData';
+import { persistence } from '../../src/state/savedData';
 import { startWithChild } from '../support/savedData';
 
 function inMemory() {
@@ -34,7 +34,7 @@ it("stores neither a child's name nor their id", async () => {
   const { store, childId } = await startWithChild('Sami');
   crashReporter.enable();
   crashReporter.record(new Error(`No tile for SAMI under seen:${childId}`));
-  await ledger().flush();
+  await persistence().flush();
   expect(JSON.parse(store.values.get('crashes')!).data[0].message).toBe('error: no tile for … under seen: [id]');
 });
 

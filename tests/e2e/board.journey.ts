@@ -1,10 +1,11 @@
+import { letterIdOf } from '../../src/contracts/letter';
 import { content, expect, test, type App, type Point } from './support/app';
 import { confirm, openParentArea, stored } from './support/parent';
 
 /** The guide's strokes, where they lie in the window. */
 async function strokesOf(app: App, letter: string, form: string): Promise<Point[][]> {
   const { x, y, width } = (await app.id('board-canvas').boundingBox())!;
-  const { strokes } = content('guides').find((guide) => guide.letter === letter && guide.form === form);
+  const { strokes } = content('guides').find((guide) => guide.letterId === letterIdOf(letter) && guide.form === form);
   return strokes.map((stroke) => stroke.map((point) => ({ x: x + point.x * width, y: y + point.y * width })));
 }
 
@@ -44,7 +45,7 @@ test('check 5: an accurate trace earns three stars and is saved, and Clear empti
   await expect(app.id('board-done')).toBeDisabled();
   expect([await inkOn(app, 'board-ink'), await inkOn(app, 'board-live')]).toEqual(['', '']);
 
-  await expect.poll(() => saved(app, 'traces')).toContain('"ب:isolated":3');
+  await expect.poll(() => saved(app, 'traces')).toContain('"baa:isolated":3');
   await page.reload();
   await expect(app.id('home-stars')).toHaveText('٣');
   await app.tap('home-board');
@@ -111,7 +112,7 @@ test("a letter's card and its lesson lead to its forms", async ({ app }) => {
   await app.tap('back', 'back');
   await expect(app.id('card-trace')).toBeVisible();
 
-  const lesson = content('lessons').find(({ letter }) => letter === 'ع');
+  const lesson = content('lessons').find(({ letterId }) => letterId === 'ain');
   await app.tap('back', 'back', 'home-foundation', 'level-1', `lesson-${lesson.id}`);
   while (!(await app.id('lesson-trace').isVisible())) await app.tap('slide-next');
   await app.tap('lesson-trace');
@@ -125,7 +126,7 @@ for (const action of ['reset', 'delete']) {
     await trace(app, 'ب', 'isolated');
     await app.tap('back', 'back', 'back');
     await expect.poll(() => saved(app, 'minutes')).toMatch(/0\.\d*[1-9]/);
-    expect(await saved(app, 'traces')).toContain('ب:isolated');
+    expect(await saved(app, 'traces')).toContain('baa:isolated');
 
     await openParentArea(app);
     await app.tap(`profile-${action}`);

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { GAMES, gameById } from '../../src/content/games';
 import { itemsOf } from '../../src/content/topics';
-import { aimedAt, fieldIn, frameFor, spotsOf } from '../../src/rules/gameLayout';
+import { aimedAt, fieldIn, frameFor, spotsOf } from '../../src/components/games/gameLayout';
 import { MOST_TURNS, NEW_ROUND, advance, finalHits, shoot } from '../../src/rules/gameRound';
 import { colouringAfter, dealTurns, isColouring, poolOf } from '../../src/rules/gameTurns';
 import { areAlike } from '../../src/rules/quiz';

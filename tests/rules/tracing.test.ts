@@ -8,13 +8,13 @@ import { seeded } from '../support/random';
 
 type Random = () => number;
 
-const idOf = ({ letter, form }: LetterGuide) => traceId(letter, form);
+const idOf = ({ letterId, form }: LetterGuide) => traceId(letterId, form);
 const failing = (isRight: (guide: LetterGuide) => boolean, guides = GUIDES) =>
   guides.filter((guide) => !isRight(guide)).map(idOf);
 const times = <T>(count: number, make: (index: number) => T) =>
   Array.from({ length: count }, (_, index) => make(index));
 const dotted = GUIDES.filter(({ strokes }) => strokes.some(isDot));
-const baa = guideOf('ب', 'isolated');
+const baa = guideOf('baa', 'isolated');
 
 /** Each axis of each stroke drifts on a slow wave of its own, by up to 5% of the width. */
 function shaky(strokes: Stroke[], random: Random): Stroke[] {
@@ -73,7 +73,7 @@ test.each([
   [0.8, 2],
   [0.9, 3],
 ])('covering %d of alif earns %d', (coverage, stars) => {
-  const alif = guideOf('ا', 'isolated');
+  const alif = guideOf('alif', 'isolated');
   const [top, foot] = [alif.strokes[0][0], alif.strokes[0].at(-1)!];
   const end = { x: 0.5, y: top.y + coverage * (foot.y - top.y) - 0.08 };
   expect(scoreTrace(alif, [[top, end]]).stars).toBe(stars);
@@ -98,7 +98,7 @@ test('a dot may be rubbed in', () => {
 });
 
 test('one tap between two dots serves for only one of them', () => {
-  const taa = guideOf('ت', 'isolated');
+  const taa = guideOf('taa', 'isolated');
   const [body, [right], [left]] = taa.strokes;
   const middle = { x: (right.x + left.x) / 2, y: right.y };
   expect(distance(middle, right)).toBeLessThan(0.08);

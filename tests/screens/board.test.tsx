@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions, StyleSheet } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { guideOf } from '../../src/content/guides';
-import { labels } from '../../src/content/shell';
+import { labels } from '../../src/content/labels';
 import type { Stroke } from '../../src/contracts/guide';
 import { BoardScreen } from '../../src/screens/board/BoardScreen';
 import { TraceScreen } from '../../src/screens/board/TraceScreen';
@@ -13,7 +13,7 @@ import { startWithChild } from '../support/savedData';
 
 const press = (...testIds: string[]) => testIds.forEach((testId) => fireEvent.press(screen.getByTestId(testId)));
 const stars = () => screen.getByTestId('board-stars').props['aria-valuenow'];
-const [body, dot] = guideOf('ب', 'isolated').strokes;
+const [body, dot] = guideOf('baa', 'isolated').strokes;
 
 async function draw(...strokes: Stroke[]) {
   const size = StyleSheet.flatten(screen.getByTestId('board-canvas').props.style).width;
@@ -29,8 +29,8 @@ async function draw(...strokes: Stroke[]) {
   }
 }
 
-async function open(letter: string) {
-  await openScreens({ Board: BoardScreen, Trace: TraceScreen }, { letter });
+async function open(letterId: string) {
+  await openScreens({ Board: BoardScreen, Trace: TraceScreen }, { letterId });
   press('form-isolated');
   await wait(1);
 }
@@ -42,7 +42,7 @@ beforeEach(async () => {
 });
 
 test('a forgotten dot is pointed out, and can be added to the same drawing', async () => {
-  await open('ب');
+  await open('baa');
   await draw(body);
   expect(screen.queryByTestId('board-stars')).toBeNull();
   press('board-done');
@@ -50,12 +50,12 @@ test('a forgotten dot is pointed out, and can be added to the same drawing', asy
   expect(screen.getByTestId('board-message')).toHaveTextContent(labels.board.dots);
   await draw(dot);
   press('board-done');
-  expect([stars(), getProgress().traces]).toEqual([3, { 'ب:isolated': 3 }]);
+  expect([stars(), getProgress().traces]).toEqual([3, { 'baa:isolated': 3 }]);
   expect(screen.getByTestId('cheer')).toBeTruthy();
 });
 
 test('a scribble saves nothing, and the next touch starts again', async () => {
-  await open('ب');
+  await open('baa');
   await draw([0, 1, 0, 1, 0].map((x, row) => ({ x, y: row / 4 })));
   press('board-done');
   expect([stars(), getProgress().traces]).toEqual([0, {}]);
@@ -65,18 +65,18 @@ test('a scribble saves nothing, and the next touch starts again', async () => {
 });
 
 test('a worse try keeps the best stars', async () => {
-  await open('ب');
+  await open('baa');
   await draw(body, dot);
   press('board-done', 'board-draw');
   expect(screen.getByTestId('board-done')).toBeDisabled();
   await draw(body.slice(0, 36));
   press('board-done');
-  expect([stars(), getProgress().traces]).toEqual([1, { 'ب:isolated': 3 }]);
+  expect([stars(), getProgress().traces]).toEqual([1, { 'baa:isolated': 3 }]);
 });
 
 test('the demo plays on opening and on request, and gives way to drawing', async () => {
   const playing = () => screen.queryByTestId('board-pencil') !== null;
-  await open('ب');
+  await open('baa');
   expect(playing()).toBe(true);
   await wait(6000);
   expect(playing()).toBe(false);
@@ -91,18 +91,18 @@ test('the demo plays on opening and on request, and gives way to drawing', async
 
 test('starts are numbered in the chosen numerals, and alif follows yaa', async () => {
   changeSettings({ numerals: 'western' });
-  await open('ي');
+  await open('yaa');
   ['1', '2', '3'].forEach((digit, index) =>
     expect(screen.getAllByTestId('board-start')[index]).toHaveTextContent(digit),
   );
-  await draw(...guideOf('ي', 'isolated').strokes);
+  await draw(...guideOf('yaa', 'isolated').strokes);
   press('board-done', 'board-next');
   // The second half of a double tap on Done must not take the stars away.
   expect(stars()).toBe(3);
   await wait(1000);
   press('board-next');
   await wait(1);
-  await draw(...guideOf('ا', 'isolated').strokes);
+  await draw(...guideOf('alif', 'isolated').strokes);
   press('board-done');
-  expect(getProgress().traces).toEqual({ 'ي:isolated': 3, 'ا:isolated': 3 });
+  expect(getProgress().traces).toEqual({ 'yaa:isolated': 3, 'alif:isolated': 3 });
 });

@@ -4,7 +4,7 @@ import { DeviceEventEmitter, I18nManager, KeyboardAvoidingView, PixelRatio, Styl
 import { say } from '../../src/audio/narrator';
 import { Label, TaughtText } from '../../src/components';
 import { Pager } from '../../src/components/cards/Pager';
-import { labels } from '../../src/content/shell';
+import { labels } from '../../src/content/labels';
 import { itemsOf } from '../../src/content/topics';
 import { RootNavigator } from '../../src/navigation/RootNavigator';
 import { NewProfileScreen } from '../../src/screens/profiles/NewProfileScreen';

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Runner } from '../../src/components/exercise/Runner';
 import EXERCISES from '../../src/content/generated/exercises.json';
-import { labels } from '../../src/content/shell';
+import { labels } from '../../src/content/labels';
 import { itemsOf } from '../../src/content/topics';
 import { starTotal } from '../../src/rules/stars';
 import { ExerciseScreen } from '../../src/screens/exercises/ExerciseScreen';

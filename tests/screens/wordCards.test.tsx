@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
-import { labels } from '../../src/content/shell';
+import { labels } from '../../src/content/labels';
 import { itemsOf } from '../../src/content/topics';
 import { WordCardsScreen } from '../../src/screens/topics/WordCardsScreen';
 import { getProgress, markSeen } from '../../src/state/progress';

@@ -1,15 +1,15 @@
 import type { GateQuestion } from '../../src/rules/gate';
 import { answerGate, lockLeftMs } from '../../src/state/gate';
-import { ledger, openSavedData } from '../../src/state/savedData';
+import { persistence, openSavedData } from '../../src/state/savedData';
 import { useSaved } from '../../src/state/store';
-import { createMemoryStore, type MemoryStore } from '../../src/storage/memoryStore';
+import { createMemoryStore, type MemoryStore } from '../support/memoryStore';
 
 const question: GateQuestion = { factors: [7, 3], choices: [14, 21, 28, 35] };
 const answer = (...choices: number[]) => choices.map((choice) => answerGate(question, choice));
 let store: MemoryStore;
 
 async function relaunch() {
-  await ledger().flush();
+  await persistence().flush();
   await openSavedData(store);
 }
 

@@ -3,16 +3,16 @@ import type { Progress, Stars } from '../../src/contracts/records';
 import { starTotal } from '../../src/rules/stars';
 import { addProfile, chooseChild, deleteProfile, resetProgress } from '../../src/state/profiles';
 import * as play from '../../src/state/progress';
-import { ledger, openSavedData } from '../../src/state/savedData';
+import { persistence, openSavedData } from '../../src/state/savedData';
 import { progressOf, useSaved } from '../../src/state/store';
-import { childSlots, ownerOf } from '../../src/storage/recordKinds';
+import { childGroups, ownerOf } from '../../src/storage/recordKinds';
 import { createUnreliableStore, FATES, type Fate } from '../support/unreliableStore';
 
 const HISTORIES = Number(process.env.HISTORIES ?? 150);
 
 /** The model keeps each group as one number per entry, worked out apart from the app's rules. */
 type Tally = Record<string, number>;
-type Kind = keyof Progress;
+type Kind = Exclude<keyof Progress, 'days' | 'today'>;
 
 const tally = <Value>(group: Partial<Record<string, Value>>, read: (value: Value) => number): Tally =>
   Object.fromEntries(Object.entries(group).map(([id, value]) => [id, read(value!)]));
@@ -34,9 +34,22 @@ const activities: Record<Kind, Activity> = {
     play: (before, id) => (play.markCelebrated(id), { ...before, [id]: 1 }),
     read: ({ celebrated }) => tally(celebrated, () => 1),
   },
-  words: {
-    play: (before, id, level) => (play.recordAnswer(id, level % 2 === 0), { ...before, [id]: level % 2 }),
-    read: ({ words }) => tally(words, ({ missed }) => Number(missed)),
+  memory: {
+    play(before, id, level) {
+      const record = { step: level, run: 0, due: 1, askedOn: 0 };
+      play.changeProgress('memory', (memory) => ({ ...memory, [`${id}:read`]: record }));
+      return { ...before, [`${id}:read`]: level };
+    },
+    read: ({ memory }) =>
+      tally(Object.fromEntries(Object.entries(memory).filter(([id]) => id.endsWith(':read'))), ({ step }) => step),
+  },
+  places: {
+    play: (before, id, level) => (play.keepPlace(id, String(level)), { ...before, [id]: level }),
+    read: ({ places }) => tally(places, Number),
+  },
+  path: {
+    play: (before, id) => (play.passStop(id), { ...before, [id]: 1 }),
+    read: ({ path }) => tally(path, () => 1),
   },
   lessons: {
     play(before, id, level) {
@@ -92,7 +105,7 @@ async function live(steps: Step[]): Promise<void> {
 
   function acknowledge(): void {
     const latest = [...versions.values()].map((held) => [held, held.at(-1)!] as const);
-    void ledger()
+    void persistence()
       .flush()
       .then((saved) => {
         if (saved) latest.forEach(([held, version]) => held.splice(0, held.indexOf(version)));
@@ -105,11 +118,11 @@ async function live(steps: Step[]): Promise<void> {
   }
 
   async function restart(fate: Fate): Promise<void> {
-    ledger().close();
+    persistence().close();
     disk.cutOff(fate);
     await openSavedData(disk.store);
-    await ledger().load(children().flatMap(childSlots));
-    await ledger().sweep();
+    await persistence().load(children().flatMap(childGroups));
+    await persistence().sweep();
     expect(useSaved.getState().faults).toEqual([]);
     expectKept('list', list());
     for (const id of children()) {

@@ -1,9 +1,10 @@
+import { starTotal } from '../../src/rules/stars';
 import { addProfile, chooseChild, deleteProfile, editProfile, resetProgress } from '../../src/state/profiles';
 import { finishLesson, getProgress, recordExercise, recordGame, recordSlide } from '../../src/state/progress';
-import { ledger, openSavedData } from '../../src/state/savedData';
+import { persistence, openSavedData } from '../../src/state/savedData';
 import { getSettings } from '../../src/state/settings';
 import { useSaved } from '../../src/state/store';
-import { createMemoryStore } from '../../src/storage/memoryStore';
+import { createMemoryStore } from '../support/memoryStore';
 import { format1, sami } from '../support/format1';
 import { startWithChild } from '../support/savedData';
 
@@ -26,7 +27,7 @@ describe('profiles', () => {
     const store = createMemoryStore(format1);
     await openSavedData(store);
     resetProgress(sami.id);
-    await ledger().flush();
+    await persistence().flush();
     expect(store.values).toEqual(new Map(format1.filter(([key]) => !key.includes(sami.id))));
   });
 
@@ -35,7 +36,7 @@ describe('profiles', () => {
     await openSavedData(store);
     await chooseChild(sami.id);
     deleteProfile(sami.id);
-    await ledger().flush();
+    await persistence().flush();
     expect(getSettings().activeChildId).toBeNull();
     expect([...store.values].flat().join()).not.toMatch(new RegExp(`${sami.id}|${sami.name}`));
   });
@@ -45,11 +46,13 @@ describe('progress', () => {
   beforeEach(() => startWithChild());
 
   it('adds only gains over the best stars', () => {
-    expect(recordExercise('missing-letter', 7, 10)).toEqual({ stars: 2, gained: 2 });
-    expect(recordExercise('missing-letter', 4, 10)).toEqual({ stars: 1, gained: 0 });
+    const totalAfter = (right) => (recordExercise('missing-letter', right, 10), starTotal(getProgress()));
+    expect([7, 4].map(totalAfter)).toEqual([2, 2]);
     expect(getProgress().exercises['missing-letter']).toEqual({ bestStars: 2, attempts: 2, lastScore: 0.4 });
-    expect(recordExercise('missing-letter', 9, 10)).toEqual({ stars: 3, gained: 1 });
-    expect([2, 3, 6, 5, 10].map((hits) => recordGame('ball', hits).gained)).toEqual([0, 1, 1, 0, 1]);
+    expect(totalAfter(9)).toBe(3);
+    expect([2, 3, 6, 5, 10].map((hits) => (recordGame('ball', hits), starTotal(getProgress())))).toEqual([
+      3, 4, 5, 5, 6,
+    ]);
   });
 
   it('keeps a lesson done when it is opened again', () => {

@@ -1,7 +1,7 @@
 import { addProfile, chooseChild } from '../../src/state/profiles';
-import { ledger, loadTheRest, openSavedData } from '../../src/state/savedData';
+import { persistence, loadTheRest, openSavedData } from '../../src/state/savedData';
 import { useSaved } from '../../src/state/store';
-import { createMemoryStore, type MemoryStore } from '../../src/storage/memoryStore';
+import { createMemoryStore, type MemoryStore } from './memoryStore';
 
 /** Adds a child, makes them the active one, and gives their id. */
 export async function addChild(name: string, avatar = 3): Promise<string> {
@@ -21,8 +21,8 @@ export async function startWithChild(name = 'Sami'): Promise<{ store: MemoryStor
 
 /** Saves what can be saved, then launches again and reads every child. Needs real timers. */
 export async function restart(store: MemoryStore): Promise<void> {
-  await ledger().flush();
+  await persistence().flush();
   await openSavedData(store);
   await loadTheRest();
-  await ledger().flush();
+  await persistence().flush();
 }

@@ -1,7 +1,8 @@
-import { ALPHABET, formsOf, joins } from '../../../src/arabic/letters';
+import { formsOf, joins } from '../../../src/arabic/letters';
 import { DAMMA, FATHA, KASRA, TATWEEL, lettersOf, stripMarks } from '../../../src/arabic/marks';
 import type { Face } from '../../../src/contracts/face';
 import type { Lesson, Slide } from '../../../src/contracts/lesson';
+import { LETTERS, isLetterId } from '../../../src/contracts/letter';
 import type { Item } from '../../../src/contracts/topic';
 import { fail } from './faults';
 import type { Lexicon } from './lexicon';
@@ -51,8 +52,8 @@ export function letterLesson(
   card: Item | undefined,
 ): LessonBody {
   const { glyph, soundAr, exampleAr } = card?.letter ?? fail('the alphabet topic has no letter with this id');
-  // Alif's card shows the hamza that its example starts with.
-  const letter = ALPHABET.includes(glyph) ? glyph : ALPHABET[0];
+  const letterId = isLetterId(source.id) ? source.id : fail('it is not the id of a letter');
+  const letter = LETTERS[letterId];
   for (const place of ['middle', 'end'] as const) {
     if (placeOf(source[place]) !== `${letter} ${place}`) fail(`${place}: the brackets must hold ${letter} there`);
   }
@@ -67,7 +68,7 @@ export function letterLesson(
     id: `letter-${source.id}`,
     titleAr: source.titleAr,
     cover: { label: glyph },
-    letter,
+    letterId,
     slides: [
       slide(template.nameAr, [glyph, soundAr, start]),
       ...(source.noteAr ? [slide(source.noteAr, [start])] : []),

@@ -1,7 +1,7 @@
 import type { JSX } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { LetterGuide } from '../../contracts/guide';
-import { labels } from '../../content/shell';
+import { labels } from '../../content/labels';
 import { Cheer } from '../Cheer';
 import { Direction } from '../Direction';
 import { CARD } from '../layout';

@@ -1,6 +1,6 @@
 import type { JSX } from 'react';
 import styled from 'styled-components/native';
-import { labels } from '../../content/shell';
+import { labels } from '../../content/labels';
 import { TOUCH, colours, space } from '../../theme';
 import { Button } from '../Button';
 import { Label } from '../Label';

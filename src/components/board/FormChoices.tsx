@@ -1,8 +1,9 @@
 import type { JSX } from 'react';
 import { View } from 'react-native';
 import { formsOf } from '../../arabic/letters';
-import { labels } from '../../content/shell';
+import { labels } from '../../content/labels';
 import type { LetterForm } from '../../contracts/lesson';
+import { LETTERS, type LetterId } from '../../contracts/letter';
 import { usePage } from '../../hooks/usePage';
 import { traceId } from '../../rules/stars';
 import { useProgress } from '../../state/progress';
@@ -15,11 +16,11 @@ import { TaughtText } from '../TaughtText';
 import { Tile } from '../Tile';
 
 interface FormChoicesProps {
-  letter: string;
+  letterId: LetterId;
   onChoose: (form: LetterForm) => void;
 }
 
-export function FormChoices({ letter, onChoose }: FormChoicesProps): JSX.Element {
+export function FormChoices({ letterId, onChoose }: FormChoicesProps): JSX.Element {
   const { width, roomy } = usePage();
   const traces = useProgress((progress) => progress.traces);
   const cell = cellWidth(width, 2);
@@ -38,9 +39,9 @@ export function FormChoices({ letter, onChoose }: FormChoicesProps): JSX.Element
           <View
             style={{ height: size * 1.7, marginBottom: size * 0.15, justifyContent: 'center', pointerEvents: 'none' }}
           >
-            <TaughtText text={formsOf(letter)[form]} size={size} fitWidth={cell - space.md} />
+            <TaughtText text={formsOf(LETTERS[letterId])[form]} size={size} fitWidth={cell - space.md} />
           </View>
-          <Stars count={traces[traceId(letter, form)] ?? 0} size={28} />
+          <Stars count={traces[traceId(letterId, form)] ?? 0} size={28} />
         </Tile>
       ))}
     </Grid>

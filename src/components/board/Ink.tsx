@@ -5,7 +5,7 @@ import Animated, { useAnimatedProps, useSharedValue } from 'react-native-reanima
 import { Path } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Point, Stroke } from '../../contracts/guide';
-import { stopFlings } from '../../hooks/stopFlings';
+import { stopFlings } from '../stopFlings';
 import { colours } from '../../theme';
 import { Layer } from './Layer';
 import { DOT_WIDTH, INK_WIDTH, PEN, dotsPath, lineTo, pathOf, startAt } from './paths';

@@ -1,7 +1,7 @@
 import type { JSX } from 'react';
 import styled from 'styled-components/native';
-import { ALPHABET } from '../../arabic/letters';
 import { letterName } from '../../content/guides';
+import { LETTERS, LETTER_IDS, type LetterId } from '../../contracts/letter';
 import { usePage } from '../../hooks/usePage';
 import { traceId } from '../../rules/stars';
 import { useProgress } from '../../state/progress';
@@ -14,24 +14,24 @@ import { Stars } from '../Stars';
 import { Touchable } from '../Touchable';
 
 /** The 28 letters, each with the stars of its best form. */
-export function LetterChoices({ onChoose }: { onChoose: (letter: string) => void }): JSX.Element {
+export function LetterChoices({ onChoose }: { onChoose: (letterId: LetterId) => void }): JSX.Element {
   const { width, roomy } = usePage();
   const traces = useProgress((progress) => progress.traces);
   const cell = cellWidth(width, width >= 700 ? 7 : 4);
   return (
     <Grid>
-      {ALPHABET.map((letter) => (
+      {LETTER_IDS.map((letterId) => (
         <Choice
-          key={letter}
-          testID={`letter-${letter}`}
-          label={letterName(letter)}
+          key={letterId}
+          testID={`letter-${LETTERS[letterId]}`}
+          label={letterName(letterId)}
           speaks="press"
-          onPress={() => onChoose(letter)}
+          onPress={() => onChoose(letterId)}
           style={CARD}
         >
-          <FaceView face={{ label: letter }} width={cell} height={roomy ? 130 : 68} />
+          <FaceView face={{ label: LETTERS[letterId] }} width={cell} height={roomy ? 130 : 68} />
           <Stars
-            count={Math.max(...FORM_ORDER.map((form) => traces[traceId(letter, form)] ?? 0))}
+            count={Math.max(...FORM_ORDER.map((form) => traces[traceId(letterId, form)] ?? 0))}
             size={roomy ? 24 : 18}
           />
         </Choice>

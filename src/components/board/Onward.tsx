@@ -1,5 +1,5 @@
 import { useEffect, useState, type JSX } from 'react';
-import { labels } from '../../content/shell';
+import { labels } from '../../content/labels';
 import { Button } from '../Button';
 
 interface OnwardProps {

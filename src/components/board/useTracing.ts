@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { chime, say } from '../../audio/narrator';
-import { labels } from '../../content/shell';
+import { labels } from '../../content/labels';
 import type { LetterGuide, Stroke } from '../../contracts/guide';
 import { feedback } from '../../hooks/feedback';
-import { useCalmMotion } from '../../hooks/useCalmMotion';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { scoreTrace, type Flaw, type Verdict } from '../../rules/tracing';
 import { recordTrace } from '../../state/progress';
 
@@ -49,17 +49,17 @@ function messageFor(verdict: Verdict | null): string {
 
 /** One child's attempts at one guide. */
 export function useTracing(guide: LetterGuide): Tracing {
-  const calm = useCalmMotion();
-  const [board, setBoard] = useState<Board>({ sheet: 0, strokes: [], demo: calm ? null : 0, verdict: null });
+  const reducedMotion = useReducedMotion();
+  const [board, setBoard] = useState<Board>({ sheet: 0, strokes: [], demo: reducedMotion ? null : 0, verdict: null });
   // Gestures call from another thread, perhaps a render late, so every change starts from the newest state.
   const on = (change: (now: Board) => Partial<Board>) => (): void => setBoard((now) => ({ ...now, ...change(now) }));
   const wiped = ({ sheet }: Board): Board => ({ ...DRAWING, sheet: sheet + 1, strokes: [] });
 
   const finish = (): void => {
     const verdict = scoreTrace(guide, board.strokes);
-    setBoard({ ...board, verdict, demo: verdict.flaw === 'strokeCount' && !calm ? 0 : null });
+    setBoard({ ...board, verdict, demo: verdict.flaw === 'strokeCount' && !reducedMotion ? 0 : null });
     if (verdict.stars) {
-      recordTrace(guide.letter, guide.form, verdict.stars);
+      recordTrace(guide.letterId, guide.form, verdict.stars);
       feedback('right');
     }
     if (!verdict.flaw) chime('cheer');

@@ -1,7 +1,7 @@
 import type { JSX } from 'react';
-import { labels, pictures } from '../../content/shell';
+import { labels, pictures } from '../../content/labels';
 import type { Item } from '../../contracts/topic';
-import type { CardVoice } from '../../hooks/useCardVoice';
+import type { CardVoice } from './useCardVoice';
 import { clipsOf } from '../../rules/cards';
 import { IconButton } from '../IconButton';
 import { Row } from '../layout';

@@ -1,6 +1,6 @@
 import { createContext, memo, use, type JSX } from 'react';
 import { View } from 'react-native';
-import { labels } from '../../content/shell';
+import { labels } from '../../content/labels';
 import { useProgress } from '../../state/progress';
 import { TOUCH, space } from '../../theme';
 import { Badge } from '../Badge';

@@ -1,11 +1,12 @@
 import { useCallback, useRef, useState, type JSX } from 'react';
 import { View } from 'react-native';
-import { labels } from '../../content/shell';
+import { labels } from '../../content/labels';
+import { isLetterId, type LetterId } from '../../contracts/letter';
 import type { Item, TopicSummary } from '../../contracts/topic';
 import { useArrowKeys } from '../../hooks/useArrowKeys';
-import { useCardVoice } from '../../hooks/useCardVoice';
+import { useCardVoice } from './useCardVoice';
 import { usePage } from '../../hooks/usePage';
-import { useSeenTimer } from '../../hooks/useSeenTimer';
+import { useSeenTimer } from './useSeenTimer';
 import { seenCount } from '../../rules/rings';
 import { useProgress } from '../../state/progress';
 import { TOUCH, space, tints } from '../../theme';
@@ -22,7 +23,7 @@ interface DeckProps {
   firstId: string;
   onTurn: (itemId: string) => void;
   onExercise: () => void;
-  onTrace: (glyph: string) => void;
+  onTrace: (letterId: LetterId) => void;
 }
 
 /** The progress bar, and the air around the card that its shadow needs. */
@@ -72,7 +73,6 @@ export function Deck({ topic, items, firstId, onTurn, onExercise, onTrace }: Dec
     ),
     [items, tint, width, height, onExercise],
   );
-  const glyph = item.letter?.glyph;
 
   return (
     <>
@@ -103,7 +103,7 @@ export function Deck({ topic, items, firstId, onTurn, onExercise, onTrace }: Dec
           size={buttonSize}
           onPrevious={stepper(-1)}
           onNext={stepper(1)}
-          onTrace={glyph ? () => onTrace(glyph) : undefined}
+          onTrace={isLetterId(currentId) ? () => onTrace(currentId) : undefined}
         />
       </View>
       {cheer && (

@@ -1,6 +1,6 @@
 import type { JSX } from 'react';
 import { ScrollView, View } from 'react-native';
-import { labels } from '../../content/shell';
+import { labels } from '../../content/labels';
 import type { Item, TopicSummary } from '../../contracts/topic';
 import { useGrowingCount } from '../../hooks/useGrowingCount';
 import { usePage } from '../../hooks/usePage';

@@ -1,5 +1,5 @@
 import { memo, type JSX } from 'react';
-import { labels } from '../../content/shell';
+import { labels } from '../../content/labels';
 import type { Item } from '../../contracts/topic';
 import { faceOf } from '../../rules/cards';
 import { radii, space } from '../../theme';

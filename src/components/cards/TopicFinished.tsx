@@ -1,6 +1,6 @@
 import type { JSX } from 'react';
 import styled from 'styled-components/native';
-import { labels, pictures } from '../../content/shell';
+import { labels, pictures } from '../../content/labels';
 import { colours, radii, space } from '../../theme';
 import { Label } from '../Label';
 import { Row } from '../layout';

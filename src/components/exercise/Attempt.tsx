@@ -1,10 +1,10 @@
 import type { ComponentType, JSX } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { labels } from '../../content/shell';
+import { labels } from '../../content/labels';
 import type { Question } from '../../contracts/exercise';
 import { useDigits } from '../../hooks/useDigits';
 import { usePage } from '../../hooks/usePage';
-import { useRun } from '../../hooks/useRun';
+import { useRun } from './useRun';
 import { space } from '../../theme';
 import { Label } from '../Label';
 import { ProgressBar } from '../ProgressBar';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { say } from '../../audio/narrator';
 import type { ArrangeQuestion, Option } from '../../contracts/exercise';
 import { useDropZones } from '../../hooks/useDropZones';
-import { layOutTiles } from '../../rules/optionLayout';
+import { layOutTiles } from './optionLayout';
 import { TOUCH, space } from '../../theme';
 import { Draggable } from '../Draggable';
 import { FaceTile } from './FaceTile';

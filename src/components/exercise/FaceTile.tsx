@@ -1,7 +1,7 @@
 import type { JSX } from 'react';
 import styled from 'styled-components/native';
 import { say } from '../../audio/narrator';
-import { labels } from '../../content/shell';
+import { labels } from '../../content/labels';
 import type { Face } from '../../contracts/face';
 import { useDigits } from '../../hooks/useDigits';
 import { colours, radii } from '../../theme';

@@ -1,7 +1,7 @@
 import type { JSX } from 'react';
 import type { Option, Question } from '../../contracts/exercise';
 import type { Run } from '../../rules/answers';
-import type { OptionLayout } from '../../rules/optionLayout';
+import type { OptionLayout } from './optionLayout';
 import { FaceTile } from './FaceTile';
 
 interface OptionTileProps {

@@ -2,7 +2,7 @@ import type { JSX, ReactNode } from 'react';
 import { View } from 'react-native';
 import styled from 'styled-components/native';
 import type { Option } from '../../contracts/exercise';
-import type { OptionLayout } from '../../rules/optionLayout';
+import type { OptionLayout } from './optionLayout';
 import { TOUCH, space } from '../../theme';
 import { SpeakButton } from '../SpeakButton';
 

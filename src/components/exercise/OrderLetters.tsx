@@ -1,9 +1,9 @@
 import { useState, type JSX } from 'react';
 import { say } from '../../audio/narrator';
-import { labels } from '../../content/shell';
+import { labels } from '../../content/labels';
 import type { ArrangeQuestion, Option } from '../../contracts/exercise';
 import { useDropZones } from '../../hooks/useDropZones';
-import { layOutTiles } from '../../rules/optionLayout';
+import { layOutTiles } from './optionLayout';
 import { TOUCH, space } from '../../theme';
 import { Button } from '../Button';
 import { Draggable } from '../Draggable';

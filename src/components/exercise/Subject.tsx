@@ -1,6 +1,6 @@
 import type { JSX } from 'react';
 import { say } from '../../audio/narrator';
-import { labels } from '../../content/shell';
+import { labels } from '../../content/labels';
 import type { Face } from '../../contracts/face';
 import { radii, space, tints } from '../../theme';
 import { FaceView } from '../FaceView';

@@ -1,7 +1,7 @@
 import type { Question } from '../../contracts/exercise';
 import type { Face } from '../../contracts/face';
 import type { Answer, Run } from '../../rules/answers';
-import { layOutOptions, type OptionLayout } from '../../rules/optionLayout';
+import { layOutOptions, type OptionLayout } from './optionLayout';
 import { TOUCH, space } from '../../theme';
 
 /** What the runner gives the renderer of each question type. */

@@ -1,8 +1,8 @@
 import type { JSX } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { pictures } from '../../content/shell';
-import { aimedAt, square } from '../../rules/gameLayout';
+import { pictures } from '../../content/labels';
+import { aimedAt, square } from './gameLayout';
 import { gameFace } from '../../rules/gameTurns';
 import { TOUCH } from '../../theme';
 import { FaceView } from '../FaceView';

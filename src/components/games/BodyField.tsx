@@ -1,8 +1,8 @@
 import type { JSX } from 'react';
 import { View } from 'react-native';
-import { pictures } from '../../content/shell';
+import { pictures } from '../../content/labels';
 import type { Figure } from '../../contracts/game';
-import { frameFor, spotsOf, square, type Box } from '../../rules/gameLayout';
+import { frameFor, spotsOf, square, type Box } from './gameLayout';
 import { colouringAfter, isColouring } from '../../rules/gameTurns';
 import { TOUCH, space } from '../../theme';
 import { CARD } from '../layout';

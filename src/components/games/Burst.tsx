@@ -1,8 +1,8 @@
 import type { JSX } from 'react';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
-import { pictures } from '../../content/shell';
-import { useGlide } from '../../hooks/useGlide';
-import { square, type Box } from '../../rules/gameLayout';
+import { pictures } from '../../content/labels';
+import { useGlide } from './useGlide';
+import { square, type Box } from './gameLayout';
 import { VERDICT_MS } from '../../rules/gameRound';
 import { Picture } from '../Picture';
 import { scenery } from './field';

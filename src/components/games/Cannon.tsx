@@ -1,8 +1,8 @@
 import type { JSX } from 'react';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { pictures } from '../../content/shell';
-import { useGlide } from '../../hooks/useGlide';
-import { bearing, type Box, type Place } from '../../rules/gameLayout';
+import { pictures } from '../../content/labels';
+import { useGlide } from './useGlide';
+import { bearing, type Box, type Place } from './gameLayout';
 import { Picture } from '../Picture';
 import { FLIGHT_MS, scenery } from './field';
 import { Prop } from './Prop';

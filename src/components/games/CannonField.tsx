@@ -1,6 +1,6 @@
 import type { JSX } from 'react';
-import { pictures } from '../../content/shell';
-import { square } from '../../rules/gameLayout';
+import { pictures } from '../../content/labels';
+import { square } from './gameLayout';
 import { Burst } from './Burst';
 import { Cannon } from './Cannon';
 import { Choice } from './Choice';

@@ -1,7 +1,7 @@
 import type { JSX } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import type { Figure } from '../../contracts/game';
-import { GRID, type Box } from '../../rules/gameLayout';
+import { GRID, type Box } from './gameLayout';
 import type { Colouring } from '../../rules/gameTurns';
 import { colours } from '../../theme';
 import { scenery } from './field';

@@ -1,7 +1,7 @@
 import type { JSX } from 'react';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
-import { useGlide } from '../../hooks/useGlide';
-import type { Box } from '../../rules/gameLayout';
+import { useGlide } from './useGlide';
+import type { Box } from './gameLayout';
 import { Picture } from '../Picture';
 import { FLIGHT_MS, scenery } from './field';
 

@@ -1,9 +1,9 @@
 import { useState, type JSX } from 'react';
 import { View } from 'react-native';
 import styled from 'styled-components/native';
-import { pictures } from '../../content/shell';
+import { pictures } from '../../content/labels';
 import { useDropZones } from '../../hooks/useDropZones';
-import { square } from '../../rules/gameLayout';
+import { square } from './gameLayout';
 import { radii, space } from '../../theme';
 import { Draggable } from '../Draggable';
 import { Picture } from '../Picture';

@@ -1,10 +1,10 @@
 import type { JSX } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { labels } from '../../content/shell';
+import { labels } from '../../content/labels';
 import type { Game } from '../../contracts/game';
 import { usePage } from '../../hooks/usePage';
-import { useRound } from '../../hooks/useRound';
-import { fieldIn } from '../../rules/gameLayout';
+import { useRound } from './useRound';
+import { fieldIn } from './gameLayout';
 import { space } from '../../theme';
 import { PROMPT_HEIGHT } from '../exercise/Prompt';
 import { Screen } from '../Screen';

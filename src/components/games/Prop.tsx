@@ -1,7 +1,7 @@
 import { memo, type JSX } from 'react';
 import { View } from 'react-native';
 import { shallow } from 'zustand/shallow';
-import type { Box } from '../../rules/gameLayout';
+import type { Box } from './gameLayout';
 import { Picture } from '../Picture';
 import { scenery } from './field';
 

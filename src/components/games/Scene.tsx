@@ -1,6 +1,6 @@
 import type { JSX, ReactNode } from 'react';
 import styled from 'styled-components/native';
-import { square, type Size } from '../../rules/gameLayout';
+import { square, type Size } from './gameLayout';
 import { radii } from '../../theme';
 import { Direction } from '../Direction';
 import { Prop } from './Prop';

@@ -1,6 +1,6 @@
 import type { JSX } from 'react';
-import { labels } from '../../content/shell';
-import { useRoundClock } from '../../hooks/useRoundClock';
+import { labels } from '../../content/labels';
+import { useRoundClock } from './useRoundClock';
 import { ROUND_SECONDS } from '../../rules/gameRound';
 import { ProgressBar } from '../ProgressBar';
 

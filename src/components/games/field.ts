@@ -1,5 +1,5 @@
 import type { ViewStyle } from 'react-native';
-import type { Box, Size } from '../../rules/gameLayout';
+import type { Box, Size } from './gameLayout';
 import type { Round } from '../../rules/gameRound';
 import type { Game } from '../../contracts/game';
 import type { Turn } from '../../rules/gameTurns';

@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
-import { labels, pictures } from '../../content/shell';
+import { labels, pictures } from '../../content/labels';
 import type { GameId } from '../../contracts/records';
-import type { RoundStyle } from '../../hooks/useRound';
+import type { RoundStyle } from './useRound';
 import { isColouring, type Turn } from '../../rules/gameTurns';
 import { BallField } from './BallField';
 import { BalloonField } from './BalloonField';

@@ -1,6 +1,6 @@
 import type { JSX } from 'react';
 import styled from 'styled-components/native';
-import { labels } from '../../content/shell';
+import { labels } from '../../content/labels';
 import { useDigits } from '../../hooks/useDigits';
 import { starTotal } from '../../rules/stars';
 import { leaveChild, useActiveChild } from '../../state/profiles';

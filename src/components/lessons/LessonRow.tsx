@@ -1,6 +1,6 @@
 import { memo, type JSX } from 'react';
 import styled from 'styled-components/native';
-import { labels } from '../../content/shell';
+import { labels } from '../../content/labels';
 import type { Lesson } from '../../contracts/lesson';
 import { useProgress } from '../../state/progress';
 import { colours, radii } from '../../theme';

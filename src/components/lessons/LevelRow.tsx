@@ -1,7 +1,7 @@
 import type { JSX } from 'react';
 import styled from 'styled-components/native';
 import { exercisesOf, lessonsOf } from '../../content/course';
-import { labels, pictures } from '../../content/shell';
+import { labels, pictures } from '../../content/labels';
 import { useProgress } from '../../state/progress';
 import { space } from '../../theme';
 import { ProgressBar } from '../ProgressBar';

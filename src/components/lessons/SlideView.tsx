@@ -1,7 +1,7 @@
 import type { JSX } from 'react';
 import styled from 'styled-components/native';
 import { widthInEms } from '../../arabic/width';
-import { labels } from '../../content/shell';
+import { labels } from '../../content/labels';
 import type { Slide } from '../../contracts/lesson';
 import { useDigits } from '../../hooks/useDigits';
 import { usePage } from '../../hooks/usePage';

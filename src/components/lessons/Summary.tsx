@@ -1,8 +1,9 @@
 import { useEffect, type JSX } from 'react';
 import styled from 'styled-components/native';
 import { exerciseById } from '../../content/course';
-import { labels } from '../../content/shell';
+import { labels } from '../../content/labels';
 import type { Lesson } from '../../contracts/lesson';
+import type { LetterId } from '../../contracts/letter';
 import { feedback } from '../../hooks/feedback';
 import { usePage } from '../../hooks/usePage';
 import { colours, radii, space } from '../../theme';
@@ -16,11 +17,11 @@ import { ExerciseRow } from './ExerciseRow';
 interface SummaryProps {
   lesson: Lesson;
   onExercise: (exerciseId: string) => void;
-  onTrace: (letter: string) => void;
+  onTrace: (letterId: LetterId) => void;
 }
 
 export function Summary({ lesson, onExercise, onTrace }: SummaryProps): JSX.Element {
-  const { kind, cover, letter, exerciseIds } = lesson;
+  const { kind, cover, letterId, exerciseIds } = lesson;
   const { width, height } = usePage();
   useEffect(() => {
     // Worship is not cheered.
@@ -35,13 +36,13 @@ export function Summary({ lesson, onExercise, onTrace }: SummaryProps): JSX.Elem
         </Cover>
         <Label size="title">{labels.lessons.summary}</Label>
       </Centre>
-      {letter && (
+      {letterId && (
         <Button
           testID="lesson-trace"
           icon="pencil"
           label={labels.cards.trace}
           speaks="press"
-          onPress={() => onTrace(letter)}
+          onPress={() => onTrace(letterId)}
         />
       )}
       {exerciseIds.map((id) => (

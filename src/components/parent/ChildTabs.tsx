@@ -1,5 +1,5 @@
 import type { JSX } from 'react';
-import { labels } from '../../content/shell';
+import { labels } from '../../content/labels';
 import type { ChildProfile } from '../../contracts/records';
 import { TOUCH } from '../../theme';
 import { Grid } from '../Grid';

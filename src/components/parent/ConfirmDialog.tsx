@@ -1,6 +1,6 @@
 import { useState, type JSX } from 'react';
 import { numberInWords, readNumber } from '../../arabic/numberWords';
-import { labels } from '../../content/shell';
+import { labels } from '../../content/labels';
 import type { ChildProfile } from '../../contracts/records';
 import { confirmationCode } from '../../rules/gate';
 import { TOUCH, colours } from '../../theme';
@@ -9,7 +9,7 @@ import { Dialog } from '../Dialog';
 import { Label } from '../Label';
 import { Row } from '../layout';
 import { Avatar } from '../profiles/Avatar';
-import { Field } from './Field';
+import { TextField } from './TextField';
 import { Spoken } from './Spoken';
 
 interface ConfirmDialogProps {
@@ -45,7 +45,7 @@ export function ConfirmDialog({ action, effect, child, onConfirm, onClose }: Con
       <Label testID="confirm-words" size="heading" colour={colours.primaryDeep}>
         {numberInWords(code)}
       </Label>
-      <Field
+      <TextField
         testID="confirm-code"
         label={labels.parent.typeNumber}
         labelShown

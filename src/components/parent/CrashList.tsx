@@ -1,5 +1,5 @@
 import type { JSX } from 'react';
-import { labels } from '../../content/shell';
+import { labels } from '../../content/labels';
 import { useSaved } from '../../state/store';
 import { Spoken } from './Spoken';
 import { Verbatim } from './Verbatim';

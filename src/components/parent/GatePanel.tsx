@@ -1,8 +1,8 @@
 import { useRef, useState, type JSX } from 'react';
 import styled from 'styled-components/native';
-import { labels, pictures } from '../../content/shell';
+import { labels, pictures } from '../../content/labels';
 import { useDigits } from '../../hooks/useDigits';
-import { useLockSeconds } from '../../hooks/useLockSeconds';
+import { useLockSeconds } from './useLockSeconds';
 import { usePage } from '../../hooks/usePage';
 import { gateQuestion } from '../../rules/gate';
 import { answerGate } from '../../state/gate';

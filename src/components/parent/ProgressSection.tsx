@@ -1,6 +1,6 @@
 import type { JSX } from 'react';
 import { REPORT_PARTS, reportFigure, type ReportPart } from '../../content/report';
-import { labels } from '../../content/shell';
+import { labels } from '../../content/labels';
 import { useDigits } from '../../hooks/useDigits';
 import { starTotal } from '../../rules/stars';
 import { progressOf, useSaved } from '../../state/store';

@@ -1,7 +1,7 @@
 import type { JSX } from 'react';
 import { styleDigits } from '../../arabic/digits';
 import { say, tuneNarrator } from '../../audio/narrator';
-import { labels } from '../../content/shell';
+import { labels } from '../../content/labels';
 import type { NarrationRate } from '../../contracts/records';
 import { useDigits } from '../../hooks/useDigits';
 import { crashReporter } from '../../state/crashes';

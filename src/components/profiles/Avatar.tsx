@@ -1,6 +1,6 @@
 import type { JSX } from 'react';
 import styled from 'styled-components/native';
-import { AVATARS } from '../../content/shell';
+import { AVATARS } from '../../content/labels';
 import { radii, tints, type Tint } from '../../theme';
 import { Picture } from '../Picture';
 

@@ -1,5 +1,5 @@
 import type { JSX } from 'react';
-import { AVATARS, labels } from '../../content/shell';
+import { AVATARS, labels } from '../../content/labels';
 import { Badge } from '../Badge';
 import { Grid, cellWidth } from '../Grid';
 import { Touchable } from '../Touchable';

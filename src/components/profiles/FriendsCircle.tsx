@@ -1,6 +1,6 @@
 import { useState, type JSX } from 'react';
 import { View } from 'react-native';
-import { AVATARS, pictures } from '../../content/shell';
+import { AVATARS, pictures } from '../../content/labels';
 import { TOUCH } from '../../theme';
 import { Centre } from '../layout';
 import { Picture } from '../Picture';

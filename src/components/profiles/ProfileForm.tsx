@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useRef, useState, type JSX, type ReactNode } from 'react';
 import { View } from 'react-native';
 import styled from 'styled-components/native';
-import { labels } from '../../content/shell';
+import { labels } from '../../content/labels';
 import type { ProfileDraft } from '../../contracts/records';
 import { usePage } from '../../hooks/usePage';
 import { tidyName } from '../../rules/names';
@@ -11,7 +11,7 @@ import { space } from '../../theme';
 import { Button } from '../Button';
 import { Dialog } from '../Dialog';
 import { Centre } from '../layout';
-import { Field } from '../parent/Field';
+import { TextField } from '../parent/TextField';
 import { Spoken } from '../parent/Spoken';
 import { Avatar } from './Avatar';
 import { AvatarChoices } from './AvatarChoices';
@@ -58,7 +58,7 @@ export function ProfileForm({ initial, onSave, onSaved, children }: ProfileFormP
           <Avatar avatar={avatar} size={portrait} />
         </Hop>
       </Centre>
-      <Field
+      <TextField
         testID="profile-name"
         label={labels.profiles.name}
         autoCapitalize="words"

@@ -1,7 +1,7 @@
 import type { JSX, ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { useTween } from '../../hooks/useTween';
+import { useTween } from './useTween';
 import { colours } from '../../theme';
 import { Badge } from '../Badge';
 

@@ -3,9 +3,9 @@ import { Screen } from '../../components';
 import { ExerciseRow } from '../../components/lessons/ExerciseRow';
 import { LIST_ROW_PITCH } from '../../components/lessons/ListRow';
 import { exercisesOf } from '../../content/course';
-import { labels } from '../../content/shell';
+import { labels } from '../../content/labels';
 import { useGrowingCount } from '../../hooks/useGrowingCount';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../navigation/routes';
 
 export function ExercisesScreen({ navigation }: ScreenProps<'Exercises'>): JSX.Element {
   const exercises = exercisesOf(null);

@@ -1,19 +1,18 @@
 import type { JSX } from 'react';
 import { Runner } from '../../components/exercise/Runner';
-import { labels } from '../../content/shell';
-import { itemsOf, topicById } from '../../content/topics';
-import type { ScreenProps } from '../../navigation/types';
-import { quizId, topicQuestions } from '../../rules/quiz';
-import { getProgress } from '../../state/progress';
+import { topicQuestions } from '../../content/questions';
+import { topicById } from '../../content/topics';
+import type { ScreenProps } from '../../navigation/routes';
+import { quizId } from '../../rules/quiz';
+import { getProgress, getToday } from '../../state/progress';
 
 export function TopicQuizScreen({ navigation, route }: ScreenProps<'TopicQuiz'>): JSX.Element {
-  const { id, titleAr, showWords } = topicById(route.params.topicId);
-  const source = { items: itemsOf(id), showWords, promptAr: labels.runner.findPicture };
+  const { id, titleAr } = topicById(route.params.topicId);
   return (
     <Runner
       exerciseId={quizId(id)}
       title={titleAr}
-      ask={() => topicQuestions(source, getProgress(), Math.random)}
+      ask={() => topicQuestions(id, getProgress(), getToday(), Math.random)}
       onBack={navigation.goBack}
     />
   );

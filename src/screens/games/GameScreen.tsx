@@ -3,10 +3,10 @@ import { Label, Result, Screen } from '../../components';
 import { Play } from '../../components/games/Play';
 import { Tally } from '../../components/lessons/Tally';
 import { gameById } from '../../content/games';
-import { labels } from '../../content/shell';
+import { labels } from '../../content/labels';
 import { useDigits } from '../../hooks/useDigits';
 import { usePracticeClock } from '../../hooks/usePracticeClock';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../navigation/routes';
 import { gameStars } from '../../rules/stars';
 import { useProgress } from '../../state/progress';
 

@@ -2,10 +2,10 @@ import type { JSX } from 'react';
 import { GRID_GAP, Grid, Picture, Screen, Tile, cellWidth } from '../../components';
 import { Score } from '../../components/games/Score';
 import { GAMES } from '../../content/games';
-import { labels, pictures } from '../../content/shell';
+import { labels, pictures } from '../../content/labels';
 import type { GameId } from '../../contracts/records';
 import { usePage } from '../../hooks/usePage';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../navigation/routes';
 import { useProgress } from '../../state/progress';
 import { tints, type Tint } from '../../theme';
 

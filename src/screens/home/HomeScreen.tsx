@@ -13,10 +13,10 @@ import {
   cellWidth,
 } from '../../components';
 import { HomeHeader } from '../../components/home/HomeHeader';
-import { labels, pictures } from '../../content/shell';
-import { useIsCaching } from '../../hooks/useCachedPercent';
+import { labels, pictures } from '../../content/labels';
+import { useIsCaching } from '../../offline/offlineCache';
 import { usePage } from '../../hooks/usePage';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../navigation/routes';
 import { colours, radii, space, tints } from '../../theme';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): JSX.Element {

@@ -1,8 +1,8 @@
 import type { JSX } from 'react';
 import { Screen } from '../../components';
 import { LevelRow } from '../../components/lessons/LevelRow';
-import { labels } from '../../content/shell';
-import type { ScreenProps } from '../../navigation/types';
+import { labels } from '../../content/labels';
+import type { ScreenProps } from '../../navigation/routes';
 
 const LEVELS = [1, 2, 3] as const;
 

@@ -5,12 +5,12 @@ import { BODY, IconButton, ProgressBar, Row, Screen, SpeakButton } from '../../c
 import { SlideView } from '../../components/lessons/SlideView';
 import { Summary } from '../../components/lessons/Summary';
 import { lessonById } from '../../content/course';
-import { labels } from '../../content/shell';
+import { labels } from '../../content/labels';
 import { useArrowKeys } from '../../hooks/useArrowKeys';
 import { useAutoSay } from '../../hooks/useAutoSay';
 import { usePage } from '../../hooks/usePage';
 import { usePracticeClock } from '../../hooks/usePracticeClock';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../navigation/routes';
 import { clipsOfSlide, resumeSlide } from '../../rules/slides';
 import { finishLesson, getProgress, recordSlide } from '../../state/progress';
 import { TOUCH, space } from '../../theme';
@@ -45,7 +45,7 @@ export function LessonScreen({ navigation, route }: ScreenProps<'Lesson'>): JSX.
           <Summary
             lesson={lesson}
             onExercise={(exerciseId) => navigation.navigate('Exercise', { exerciseId })}
-            onTrace={(letter) => navigation.navigate('Board', { letter })}
+            onTrace={(letterId) => navigation.navigate('Board', { letterId })}
           />
         )}
       </ScrollView>

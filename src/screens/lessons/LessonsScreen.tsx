@@ -3,9 +3,9 @@ import { Screen } from '../../components';
 import { LessonRow } from '../../components/lessons/LessonRow';
 import { LIST_ROW_PITCH } from '../../components/lessons/ListRow';
 import { lessonsOf } from '../../content/course';
-import { labels } from '../../content/shell';
+import { labels } from '../../content/labels';
 import { useGrowingCount } from '../../hooks/useGrowingCount';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../navigation/routes';
 
 /** One level's lessons, or the manners stories, or the lessons on Islam. */
 export function LessonsScreen({ navigation, route }: ScreenProps<'Lessons'>): JSX.Element {

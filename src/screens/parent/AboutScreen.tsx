@@ -5,7 +5,7 @@ import { Section } from '../../components/parent/Section';
 import { Spoken } from '../../components/parent/Spoken';
 import { Verbatim } from '../../components/parent/Verbatim';
 import { LICENCES } from '../../content/licences';
-import { labels } from '../../content/shell';
+import { labels } from '../../content/labels';
 
 const NOTES = [
   ['privacy', ['privacyLocal', 'privacyNone', 'privacyCrashes']],

@@ -3,9 +3,9 @@ import { FlatList } from 'react-native';
 import { BODY, Hero, Screen, Stars } from '../../components';
 import { Line } from '../../components/parent/Line';
 import { reportRows } from '../../content/report';
-import { labels, pictures } from '../../content/shell';
+import { labels, pictures } from '../../content/labels';
 import { useDigits } from '../../hooks/useDigits';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../navigation/routes';
 import { progressOf, useSaved } from '../../state/store';
 
 export function ReportScreen({ route }: ScreenProps<'Report'>): JSX.Element {

@@ -2,8 +2,8 @@ import type { JSX } from 'react';
 import { Screen } from '../../components';
 import { DeleteButton } from '../../components/parent/DeleteButton';
 import { ProfileForm } from '../../components/profiles/ProfileForm';
-import { labels } from '../../content/shell';
-import type { ScreenProps } from '../../navigation/types';
+import { labels } from '../../content/labels';
+import type { ScreenProps } from '../../navigation/routes';
 import { closeGate } from '../../state/gate';
 import { editProfile, leaveChild, useProfiles } from '../../state/profiles';
 

@@ -1,8 +1,8 @@
 import { useState, type JSX } from 'react';
 import { Screen } from '../../components';
 import { ProfileForm } from '../../components/profiles/ProfileForm';
-import { AVATARS, labels } from '../../content/shell';
-import type { ScreenProps } from '../../navigation/types';
+import { AVATARS, labels } from '../../content/labels';
+import type { ScreenProps } from '../../navigation/routes';
 import { addProfile, useProfiles } from '../../state/profiles';
 
 export function NewProfileScreen({ navigation }: ScreenProps<'NewProfile'>): JSX.Element {

@@ -2,9 +2,9 @@ import type { JSX } from 'react';
 import { Button, Centre, Screen } from '../../components';
 import { Spoken } from '../../components/parent/Spoken';
 import { FriendsCircle } from '../../components/profiles/FriendsCircle';
-import { labels } from '../../content/shell';
+import { labels } from '../../content/labels';
 import { usePage } from '../../hooks/usePage';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../navigation/routes';
 import { colours, space } from '../../theme';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): JSX.Element {

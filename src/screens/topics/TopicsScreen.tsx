@@ -2,11 +2,11 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type JSX } from 'react';
 import { GRID_GAP, Grid, Screen, cellWidth } from '../../components';
 import { TopicTile } from '../../components/topics/TopicTile';
-import { labels } from '../../content/shell';
+import { labels } from '../../content/labels';
 import { TOPICS } from '../../content/topics';
 import { useGrowingCount } from '../../hooks/useGrowingCount';
 import { usePage } from '../../hooks/usePage';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../navigation/routes';
 import { ringPercent } from '../../rules/rings';
 import { getProgress } from '../../state/progress';
 

@@ -3,10 +3,11 @@ import { useCallback, useRef, useState, type JSX } from 'react';
 import { IconButton, Screen } from '../../components';
 import { Deck } from '../../components/cards/Deck';
 import { Overview } from '../../components/cards/Overview';
-import { labels } from '../../content/shell';
+import { labels } from '../../content/labels';
 import { itemsOf, topicById } from '../../content/topics';
+import type { LetterId } from '../../contracts/letter';
 import { usePracticeClock } from '../../hooks/usePracticeClock';
-import type { ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../navigation/routes';
 import { resumeIndex } from '../../rules/rings';
 import { getProgress } from '../../state/progress';
 
@@ -24,8 +25,7 @@ export function WordCardsScreen({ navigation, route }: ScreenProps<'WordCards'>)
   usePracticeClock();
 
   const onExercise = useCallback(() => navigation.navigate('TopicQuiz', { topicId }), [navigation, topicId]);
-  // The board knows alif without its hamza.
-  const onTrace = (glyph: string): void => navigation.navigate('Board', { letter: glyph.normalize('NFD')[0] });
+  const onTrace = (letterId: LetterId): void => navigation.navigate('Board', { letterId });
   const jumpTo = useCallback((itemId: string) => {
     lastShown.current = itemId;
     setFirstId(itemId);

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { GAMES } from '../../../src/content/games';
-import { labels } from '../../../src/content/shell';
+import { labels } from '../../../src/content/labels';
 import { GameScreen } from '../../../src/screens/games/GameScreen';
 import { getProgress } from '../../../src/state/progress';
 import { openScreens, wait } from '../../support/app';

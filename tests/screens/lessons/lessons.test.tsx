@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { LESSONS, lessonById } from '../../../src/content/course';
-import { labels } from '../../../src/content/shell';
+import { labels } from '../../../src/content/labels';
 import { ExercisesScreen } from '../../../src/screens/exercises/ExercisesScreen';
 import { LessonScreen } from '../../../src/screens/lessons/LessonScreen';
 import { LessonsScreen } from '../../../src/screens/lessons/LessonsScreen';
@@ -82,11 +82,11 @@ test('turning the slide cuts its speech short, and the speaker button starts it 
   expect(hearOut()).toEqual([second.textAr, ...second.examples!.map(({ sayAr }) => sayAr)]);
 });
 
-test("alif's summary opens the board on the letter without its hamza", async () => {
+test("alif's summary opens the board on alif", async () => {
   await openLesson('letter-alif');
   toSummary('letter-alif');
   press('lesson-trace');
-  expect(destination()).toEqual(['Board', { letter: 'ا' }]);
+  expect(destination()).toEqual(['Board', { letterId: 'alif' }]);
 });
 
 test('a summary opens its exercises', async () => {

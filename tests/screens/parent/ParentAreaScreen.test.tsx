@@ -3,7 +3,7 @@ import { itemsOf } from '../../../src/content/topics';
 import { ParentAreaScreen } from '../../../src/screens/parent/ParentAreaScreen';
 import { ReportScreen } from '../../../src/screens/parent/ReportScreen';
 import { useSaved } from '../../../src/state/store';
-import { createMemoryStore } from '../../../src/storage/memoryStore';
+import { createMemoryStore } from '../../support/memoryStore';
 import { openScreens } from '../../support/app';
 import { format1 } from '../../support/format1';
 import { restart, startWithChild } from '../../support/savedData';

@@ -3,6 +3,7 @@ import { loadGuides, readGuides } from '../../../scripts/content/guides';
 import { ALPHABET, formsOf } from '../../../src/arabic/letters';
 import { TATWEEL } from '../../../src/arabic/marks';
 import type { LetterGuide, Point } from '../../../src/contracts/guide';
+import { LETTERS } from '../../../src/contracts/letter';
 import { distance, isDot, nearTo } from '../../../src/rules/tracingGeometry';
 
 const FONT = require
@@ -11,9 +12,10 @@ const FONT = require
 const UNITS_PER_PIXEL = 10;
 const TOP = -900;
 
+const withLetter = (guide: LetterGuide) => ({ ...guide, letter: LETTERS[guide.letterId] });
 const problems: string[] = [];
-const onFont = readGuides(problems);
-const onBoard = loadGuides([]);
+const onFont = readGuides(problems).map(withLetter);
+const onBoard = loadGuides([]).map(withLetter);
 const find = (letter: string, form: string) => onBoard.find((guide) => guide.letter === letter && guide.form === form)!;
 
 /** The inked pixels of a text, in font units from the left end of its baseline. */
@@ -38,7 +40,7 @@ test('every letter has its four forms', () => {
   );
 });
 
-test.each(onFont)('$letter $form lies on its glyph, and covers it', ({ letter, form, strokes }: LetterGuide) => {
+test.each(onFont)('$letter $form lies on its glyph, and covers it', ({ letter, form, strokes }) => {
   // The font draws a lone haa in its joined shape; U+06D5 is the round one.
   const text = formsOf(letter)[form].replace(/^ه$/, '\u06D5');
   const ink = inkOf(text);

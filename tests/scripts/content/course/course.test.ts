@@ -31,8 +31,8 @@ describe('the bundled course', () => {
   });
 
   test('gives the six non-joiners their true forms', () => {
-    const forms = lessons.flatMap(({ letter, slides }) =>
-      letter ? slides.flatMap((slide) => slide.letterForms ?? []) : [],
+    const forms = lessons.flatMap(({ letterId, slides }) =>
+      letterId ? slides.flatMap((slide) => slide.letterForms ?? []) : [],
     );
     expect(forms).toHaveLength(28);
     const apart = forms.filter(({ isolated, initial, medial, final }) => initial === isolated && medial === final);

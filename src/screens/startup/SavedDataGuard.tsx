@@ -1,0 +1,38 @@
+import { lazy, Suspense, useEffect, useState, type JSX, type ReactNode } from 'react';
+import { ErrorBoundary } from '../../components/startup/ErrorBoundary';
+import { Notices } from '../../components/startup/Notices';
+import { closeGateInBackground } from '../../components/parent/gateClosers';
+import { loadTheRest, useLoadStatus } from '../../state/savedData';
+import { useSaved } from '../../state/store';
+import { StoppedScreen } from './StoppedScreen';
+
+const Recovery = lazy(async () => ({ default: (await import('../sections')).Recovery }));
+
+/** Shows its children once the saved data is open and safe to use. It sits inside the navigation container. */
+export function SavedDataGuard({ children }: { children: ReactNode }): JSX.Element {
+  const status = useLoadStatus();
+  const faulty = useSaved((state) => state.faults.length > 0);
+  const [postponed, setPostponed] = useState(false);
+  useEffect(() => closeGateInBackground(), []);
+  useEffect(() => {
+    if (status === 'ready') void loadTheRest();
+  }, [status]);
+
+  function screen(): ReactNode {
+    if (status === 'loading') return null;
+    if (status !== 'ready') return <StoppedScreen reason={status} />;
+    if (!faulty || postponed) return children;
+    return (
+      <Suspense>
+        <Recovery onPostpone={() => setPostponed(true)} />
+      </Suspense>
+    );
+  }
+
+  return (
+    <>
+      <ErrorBoundary>{screen()}</ErrorBoundary>
+      <Notices />
+    </>
+  );
+}

@@ -1,0 +1,13 @@
+import * as v from 'valibot';
+
+export const text = v.string();
+export const count = v.pipe(v.number(), v.integer(), v.minValue(0));
+export const stars = v.picklist([0, 1, 2, 3]);
+
+/** valibot takes an array for a record, which would let `[]` pass for any group. */
+export function byId<Value>(value: v.GenericSchema<unknown, Value>): v.GenericSchema<unknown, Record<string, Value>> {
+  return v.pipe(
+    v.custom<Record<string, unknown>>((input) => !Array.isArray(input)),
+    v.record(text, value),
+  );
+}

@@ -1,0 +1,30 @@
+import type { KeyValueStore } from '../../src/storage/keyValueStore';
+
+export interface MemoryStore extends KeyValueStore {
+  values: Map<string, string>;
+  rejectWrites: boolean;
+  unreadableKeys: Set<string>;
+}
+
+/** The stand-in for AsyncStorage. */
+export function createMemoryStore(entries: Iterable<readonly [string, string]> = []): MemoryStore {
+  const store: MemoryStore = {
+    values: new Map(entries),
+    rejectWrites: false,
+    unreadableKeys: new Set(),
+    async getItem(key) {
+      if (store.unreadableKeys.has(key)) throw new Error(`Cannot read ${key}`);
+      return store.values.get(key) ?? null;
+    },
+    async setItem(key, value) {
+      if (store.rejectWrites) throw new Error(`Cannot write ${key}`);
+      store.values.set(key, value);
+    },
+    async multiRemove(keys) {
+      if (store.rejectWrites) throw new Error(`Cannot remove ${keys.join(', ')}`);
+      keys.forEach((key) => store.values.delete(key));
+    },
+    getAllKeys: async () => [...store.values.keys()],
+  };
+  return store;
+}
