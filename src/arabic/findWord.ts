@@ -17,6 +17,7 @@ function withAnyMarks(letters: string): string {
 function endingOf(bare: string): [length: number, pattern: string] {
   if (bare.endsWith('ة')) return [1, `ة${MARKS}|ت${MARKS}${PRONOUN}`];
   if (bare.endsWith('ى')) return [1, `ى|ا${PRONOUN}`];
+  if (bare.endsWith('ء')) return [1, `ء${MARKS}ا?|[ءؤئ]${MARKS}${PRONOUN}`];
   if (bare === 'أب' || bare === 'أخ') return [0, `[واي]?${PRONOUN}?`];
   if (bare === 'اثنا') return [1, `[اي]${MARKS}`];
   if (/...[او]ن$/.test(bare)) return [2, `[${bare.at(-2)}ي]${MARKS}(?:ن${FATHATAN}ا|ن${MARKS}${PRONOUN}?|${PRONOUN})`];
