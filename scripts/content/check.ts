@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 import { currentIds, idProblems, readRecordedIds } from './ids';
 import { loadContent } from './load';
 import { composePictures } from './pictures';
-import { report } from './report';
+import { report, whileClean } from './report';
 import { speechProblems } from './speech';
 import { spokenTexts } from './spoken';
 import { recordingProblems, unusedArt } from './unused';
@@ -16,15 +16,18 @@ async function main(): Promise<void> {
   });
   const problems: string[] = [];
   const content = loadContent(problems);
-  const pictures = composePictures(content, problems);
+  const pictures = composePictures(content, whileClean(problems));
   const recorded = readRecordedIds(problems);
-  problems.push(
-    ...vocabularyProblems(content.topics, (image) => pictures.get(image)?.svg),
+  // What failed to load would look deleted to the checks below.
+  if (problems.length || !recorded) return report(problems, '');
+
+  problems.push(...vocabularyProblems(content.topics, (image) => pictures.get(image)?.svg));
+  whileClean(problems).push(
     ...unusedArt([...pictures.values()]),
     ...recordingProblems(content),
-    ...(recorded ? idProblems(currentIds(content), recorded) : []),
+    ...idProblems(currentIds(content), recorded),
+    ...(values['no-speech'] ? [] : await speechProblems(spokenTexts(content))),
   );
-  if (!values['no-speech']) problems.push(...(await speechProblems(spokenTexts(content))));
 
   const words = cardsOf(content.topics).filter(({ item }) => !item.letter).length;
   report(

@@ -7,8 +7,6 @@ export interface ContentString {
   where: string;
 }
 
-export type Field = ContentString;
-
 export function entryName(entry: unknown, key: string | number): string {
   const id = (entry as { id?: unknown } | null | undefined)?.id;
   return typeof key === 'number' ? (typeof id === 'string' ? id : `#${key + 1}`) : key;

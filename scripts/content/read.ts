@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { vowellingProblems } from '../../src/arabic/vowelling';
 import { inProject } from '../paths';
 import { entryName, fieldsOf, isSpoken, type ContentString } from './fields';
+import { syntaxProblem } from './syntax';
 
 /** Marks typed in any order, stray spaces and pasted direction marks all give the same text. */
 function tidy(_key: string, value: unknown): unknown {
@@ -14,11 +15,21 @@ function tidy(_key: string, value: unknown): unknown {
     .normalize('NFC');
 }
 
-function issueLine(issue: v.BaseIssue<unknown>): string {
-  const where = issue.path?.map((step) => entryName(step.value, step.key as string | number)).join(' > ');
-  const isField = issue.type === 'strict_object' && issue.path?.at(-1)?.origin === 'key';
-  const fieldProblem = issue.expected === 'never' ? 'there is no such field' : 'the field is missing';
-  return `${where ?? 'the whole file'}: ${isField ? fieldProblem : issue.message}`;
+function whereOf({ path }: v.BaseIssue<unknown>): string {
+  return path?.map((step) => entryName(step.value, step.key as string | number)).join(' > ') ?? 'the whole file';
+}
+
+function issueLines(issues: v.BaseIssue<unknown>[]): string[] {
+  const aboutNames = issues.filter(({ type, path }) => type === 'strict_object' && path?.at(-1)?.origin === 'key');
+  return issues.flatMap((issue) => {
+    const where = whereOf(issue);
+    if (!aboutNames.includes(issue)) return `${where}: ${issue.message}`;
+    // A misspelt name is one slip, though it makes both an unknown field and a missing one.
+    const beside = aboutNames.filter((other) => other.path?.at(-1)?.input === issue.path?.at(-1)?.input);
+    const missing = beside.filter(({ expected }) => expected !== 'never');
+    if (missing.includes(issue)) return missing.length < beside.length ? [] : `${where}: the field is missing`;
+    return `${where}: there is no such field${missing.map(({ expected }) => `, and ${expected} is missing`).join('')}`;
+  });
 }
 
 /** The files of one kind directly inside a folder, as paths from the project's root. */
@@ -34,20 +45,21 @@ export function readContent<Schema extends v.GenericSchema>(
   problems: string[],
   isVowelled: (field: ContentString) => boolean = isSpoken,
 ): v.InferOutput<Schema> | undefined {
-  let data: unknown;
-  try {
-    data = JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(fs.readFileSync(inProject(file))), tidy);
-  } catch (error) {
-    problems.push(`${file}: cannot be read as UTF-8 JSON: ${(error as Error).message}`);
+  const text = new TextDecoder().decode(fs.readFileSync(inProject(file)));
+  const slip = syntaxProblem(text);
+  if (slip) {
+    problems.push(`${file}:${slip}`);
     return undefined;
   }
+  const data: unknown = JSON.parse(text, tidy);
   const result = v.safeParse(schema, data);
   if (!result.success) {
-    problems.push(...result.issues.map((issue) => `${file}: ${issueLine(issue)}`));
+    problems.push(...issueLines(result.issues).map((line) => `${file}: ${line}`));
     return undefined;
   }
   for (const { value, where } of fieldsOf(data).filter(isVowelled)) {
-    problems.push(...vowellingProblems(value).map((problem) => `${file}: ${where}: ${problem}`));
+    const causes = vowellingProblems(value);
+    if (causes.length) problems.push(`${file}: ${where}: ${causes.join('; ')}`);
   }
   return result.output;
 }

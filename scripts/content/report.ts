@@ -1,6 +1,13 @@
+import { withLine } from './lines';
+
+/** The list for a step that builds on earlier ones. After a fault, all that it finds may follow from it, and is dropped. */
+export function whileClean(problems: string[]): string[] {
+  return problems.length ? [] : problems;
+}
+
 /** Prints the problems, and makes the command fail if there are any. */
 export function report(problems: string[], whenClean: string): void {
   if (!problems.length) return console.log(whenClean);
-  console.error([...problems, `${problems.length} to fix.`].join('\n'));
+  console.error([...problems.map(withLine), `${problems.length} to fix.`].join('\n'));
   process.exitCode = 1;
 }
