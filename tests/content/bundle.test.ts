@@ -1,7 +1,7 @@
 import { clips, images } from '../../src/content/generated/media';
 import { labels } from '../../src/content/labels';
 import { TOPICS, itemsOf } from '../../src/content/topics';
-import { syllablesOf } from '../../src/arabic/syllables';
+import { piecesOf } from '../../src/arabic/rude';
 import { clipsOf, slowWordOf } from '../../src/rules/cards';
 import { clipFiles, soundFiles } from '../../scripts/content/media';
 import { wordKey } from '../../scripts/content/vocabulary';
@@ -41,10 +41,7 @@ test('every label has its spoken twin', () => {
 });
 
 test('everything a card says has a clip, syllables included', () => {
-  const said = items.flatMap((item) => [
-    ...clipsOf(item),
-    ...syllablesOf(slowWordOf(item)).map(({ spoken }) => spoken),
-  ]);
+  const said = items.flatMap((item) => [...clipsOf(item), ...piecesOf(slowWordOf(item)).map(({ spoken }) => spoken)]);
   expect(said.filter((text) => !clips[text])).toEqual([]);
 });
 

@@ -1,5 +1,6 @@
 import type { Option } from '../../../src/contracts/exercise';
 import type { Face } from '../../../src/contracts/face';
+import { soundAlike, type ConfusedSounds } from '../../../src/rules/confusedSounds';
 import { fail } from './faults';
 import { KINDS } from './kinds';
 import type { Lexicon } from './lexicon';
@@ -10,6 +11,12 @@ export interface Context {
   lexicon: Lexicon;
   rules: Rules;
   prompts: Prompts;
+  confusedSounds: ConfusedSounds;
+}
+
+/** Whether the voice blurs two texts that ought to sound different. Two seats of a hamza never do. */
+export function areBlurred({ confusedSounds }: Context, one: string, other: string): boolean {
+  return soundAlike(one, other, confusedSounds) && !soundAlike(one, other, []);
 }
 
 export function ruleOf({ rules }: Context, name: string): Rules[string] {

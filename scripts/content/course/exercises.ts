@@ -1,14 +1,17 @@
+import { withoutJoins } from '../../../src/arabic/joining';
 import { stripMarks } from '../../../src/arabic/marks';
-import type { Exercise, Question } from '../../../src/contracts/exercise';
+import type { Exercise, GapQuestion, Question } from '../../../src/contracts/exercise';
 import type { Face } from '../../../src/contracts/face';
+import { rudeTextIn } from '../../../src/rules/rudeQuestion';
 import { fieldsOf } from '../fields';
 import type { Context } from './context';
 import { compileEach, fail } from './faults';
 import { coverOf } from './lessons';
 import { matchingQuestion } from './matching-drills';
 import { findQuestion, oddQuestion, sortQuestion } from './rule-drills';
-import type { ExerciseSource } from './schema';
+import type { Drill, ExerciseSource } from './schema';
 import { spellingQuestion } from './spelling-drills';
+import { withTested } from './tested';
 
 /** Words that are never cut into tiles, misspelt or offered as a wrong choice. */
 const SACRED =
@@ -20,11 +23,20 @@ function shown({ label, image, number, count }: Face): string {
   return JSON.stringify([label, image, number, count]);
 }
 
+/** What stands under the tick is what is then said: alone, or first of two hearings. */
+function fillsItsGap({ before, after, options, answer, solvedAr, subject }: GapQuestion): boolean {
+  const whole = before + withoutJoins(options.find(({ id }) => id === answer)?.label ?? '') + after;
+  return `${solvedAr ?? subject?.sayAr}،`.startsWith(`${whole}،`);
+}
+
 function checked(question: Question): Question {
   const { promptAr, ...played } = question;
   const sacred = fieldsOf(played).find(({ value }) => SACRED.test(stripMarks(value)) || SACRED_FLAGS.includes(value));
   if (sacred) fail(`${sacred.value} is sacred, and is not played with`);
-  if (question.options.length < 2) fail('it needs at least two options');
+  const rude = rudeTextIn(question);
+  if (rude) fail(`it can show or say ${rude}, which is rude`);
+  if (question.type === 'missing-letter' && !fillsItsGap(question)) fail('filled in, it is not the text that is said');
+  if (question.options.length < 2) fail('it needs a wrong choice, and one that the voice keeps apart from the answer');
 
   // A word may need the same tile twice, so only a lone answer must be unique.
   const keys: string[] = [question.answer].flat();
@@ -35,18 +47,13 @@ function checked(question: Question): Question {
   return question;
 }
 
-function questionsOf(
-  context: Context,
-  drill: ExerciseSource['drills'][number],
-  where: string,
-  problems: string[],
-): Question[] {
+function questionsOf(context: Context, drill: Drill, where: string, problems: string[]): Question[] {
   const each = <Entry extends string | string[]>(entries: Entry[], ask: (entry: Entry) => Question): Question[] =>
     compileEach(
       entries,
       (entry) => `${where} > ${drill.drill} > ${[entry].flat().join(', ')}`,
       problems,
-      (entry) => checked(ask(entry)),
+      (entry) => withTested(context.lexicon, drill.drill, checked(ask(entry))),
     );
   if (drill.drill === 'sort') return each(drill.words, (word) => sortQuestion(context, drill, word));
   if (drill.drill === 'find') return each(drill.rows, (row) => findQuestion(context, drill, row));

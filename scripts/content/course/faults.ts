@@ -1,6 +1,20 @@
+/** `part` is the piece of the entry that the fault lies in. */
+class Rejection extends Error {
+  part?: string;
+}
+
 /** Rejects the entry that is being compiled. */
 export function fail(cause: string): never {
-  throw new Error(cause);
+  throw new Rejection(cause);
+}
+
+/** Compiles one part of an entry, so that a rejection names it. */
+export function inPart<Compiled>(part: string, compile: () => Compiled): Compiled {
+  try {
+    return compile();
+  } catch (error) {
+    throw Object.assign(new Rejection((error as Error).message), { part });
+  }
 }
 
 /** Compiles each entry. One that is rejected is left out, and its cause is added to `problems`. */
@@ -14,7 +28,8 @@ export function compileEach<Entry, Compiled>(
     try {
       return [compile(entry)];
     } catch (error) {
-      problems.push(`${where(entry)}: ${(error as Error).message}`);
+      const { message, part } = error as Rejection;
+      problems.push(`${where(entry)}${part ? ` > ${part}` : ''}: ${message}`);
       return [];
     }
   });

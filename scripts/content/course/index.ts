@@ -1,12 +1,15 @@
 import type { Exercise } from '../../../src/contracts/exercise';
 import type { Lesson } from '../../../src/contracts/lesson';
 import type { Topic } from '../../../src/contracts/topic';
+import { loadConfusedSounds } from '../confusedSounds';
 import { contentFiles, readContent } from '../read';
+import { whileClean } from '../report';
 import type { Context } from './context';
 import { compileExercises } from './exercises';
 import { compileEach } from './faults';
 import { letterLesson, ruleLesson, type LessonBody } from './lessons';
 import { createLexicon, type Lexicon } from './lexicon';
+import { practiceProblems } from './practice';
 import * as schema from './schema';
 import { syllabusProblems } from './syllabus';
 
@@ -15,12 +18,7 @@ interface Course {
   exercises: Exercise[];
 }
 
-function loadContext(topics: Topic[], problems: string[]): Context | undefined {
-  const glossary = readContent('content/lessons/glossary.json', schema.glossarySchema, problems);
-  const rules = readContent('content/exercises/rules.json', schema.rulesSchema, problems);
-  const prompts = readContent('content/exercises/prompts.json', schema.promptsSchema, problems);
-  return glossary && rules && prompts && { lexicon: createLexicon(topics, glossary), rules, prompts };
-}
+const levelFile = (level: number): string => `content/lessons/level-${level}.json`;
 
 function loadLetters(lexicon: Lexicon, topics: Topic[], problems: string[]): LessonBody[] {
   const file = 'content/lessons/letters.json';
@@ -35,12 +33,10 @@ function loadLetters(lexicon: Lexicon, topics: Topic[], problems: string[]): Les
   );
 }
 
-function loadRuleLessons(lexicon: Lexicon, level: number, problems: string[]): LessonBody[] {
-  const file = `content/lessons/level-${level}.json`;
-  const sources = readContent(file, schema.levelSchema, problems) ?? [];
+function ruleLessons(lexicon: Lexicon, level: number, sources: schema.LevelSource, problems: string[]): LessonBody[] {
   return compileEach(
     sources,
-    ({ id }) => `${file}: ${id}`,
+    ({ id }) => `${levelFile(level)}: ${id}`,
     problems,
     (source) => ruleLesson(lexicon, source),
   );
@@ -54,10 +50,12 @@ function inLevel(level: Lesson['level'], bodies: LessonBody[]): Lesson[] {
 function loadLevel(context: Context, level: 2 | 3, problems: string[]): Course {
   const file = `content/exercises/level-${level}.json`;
   const sources = readContent(file, schema.exercisesByLessonSchema, problems) ?? {};
-  const bodies = loadRuleLessons(context.lexicon, level, problems);
+  const lessons = readContent(levelFile(level), schema.levelSchema, problems);
+  if (!lessons) return { lessons: [], exercises: [] };
+  const bodies = ruleLessons(context.lexicon, level, lessons, problems);
   const own = bodies.map(({ id }) => compileExercises(context, sources[id] ?? [], level, file, problems));
-  const strays = Object.keys(sources).filter((id) => !bodies.some((body) => body.id === id));
-  problems.push(...strays.map((id) => `${file}: ${id}: this level has no such lesson`));
+  const strays = Object.keys(sources).filter((id) => !lessons.some((lesson) => lesson.id === id));
+  problems.push(...strays.map((id) => `${file}: ${id}: ${levelFile(level)} has no such lesson`));
   const linked = bodies.map((body, index) => ({
     ...body,
     exerciseIds: [...own[index].map(({ id }) => id), ...body.exerciseIds],
@@ -72,16 +70,14 @@ function loadStories(folder: string, problems: string[]): Lesson[] {
     .map((story) => ({ ...story, exerciseIds: [] }));
 }
 
-/** Compiles content/lessons and content/exercises, in the order in which the app lists them. */
-export function loadCourse(topics: Topic[], problems: string[]): Course {
-  const context = loadContext(topics, problems);
-  if (!context) return { lessons: [], exercises: [] };
+function compileCourse(context: Context, topics: Topic[], problems: string[]): Course {
   const { lexicon } = context;
   const generalFile = 'content/exercises/general.json';
   const general = readContent(generalFile, schema.exerciseListSchema, problems) ?? [];
+  const firstLevel = readContent(levelFile(1), schema.levelSchema, problems) ?? [];
   const levels = [loadLevel(context, 2, problems), loadLevel(context, 3, problems)];
   const lessons = [
-    ...inLevel(1, [...loadLetters(lexicon, topics, problems), ...loadRuleLessons(lexicon, 1, problems)]),
+    ...inLevel(1, [...loadLetters(lexicon, topics, problems), ...ruleLessons(lexicon, 1, firstLevel, problems)]),
     ...levels.flatMap((level) => level.lessons),
     ...loadStories('content/lessons/manners', problems),
     ...loadStories('content/lessons/islam', problems),
@@ -90,6 +86,19 @@ export function loadCourse(topics: Topic[], problems: string[]): Course {
     ...compileExercises(context, general, null, generalFile, problems),
     ...levels.flatMap((level) => level.exercises),
   ];
-  problems.push(...syllabusProblems(lessons, exercises));
+  whileClean(problems).push(
+    ...syllabusProblems(lessons, exercises),
+    ...firstLevel.flatMap((source) => practiceProblems(source, exercises)).map((cause) => `${levelFile(1)}: ${cause}`),
+  );
   return { lessons, exercises };
+}
+
+/** Compiles content/lessons and content/exercises, in the order in which the app lists them. */
+export function loadCourse(topics: Topic[], problems: string[], confusedSounds = loadConfusedSounds([])): Course {
+  const glossary = readContent('content/lessons/glossary.json', schema.glossarySchema, problems);
+  const rules = readContent('content/exercises/rules.json', schema.rulesSchema, problems);
+  const prompts = readContent('content/exercises/prompts.json', schema.promptsSchema, problems);
+  if (!glossary || !rules || !prompts) return { lessons: [], exercises: [] };
+  const context = { lexicon: createLexicon(topics, glossary), rules, prompts, confusedSounds };
+  return compileCourse(context, topics, whileClean(problems));
 }

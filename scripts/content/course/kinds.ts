@@ -47,18 +47,26 @@ function hamzaSeat(text: string): string | undefined {
 }
 
 /** The sign that the wording calls for, whichever sign is written. */
-function punctuation(text: string): string {
+function punctuation(text: string): string | undefined {
   const words = text.replace(/[.،؟!:]/g, '');
   if (/^مَا أَ.ْ.َ.َ /.test(words)) return 'wonder';
   const [first, ...rest] = stripMarks(words).split(' ');
   if (['ما', 'ماذا', 'هل', 'أين', 'متى', 'كيف', 'كم'].includes(first)) return 'question';
   if (['قال', 'قالت'].includes(first)) return 'colon';
-  return rest.includes('ثم') ? 'comma' : 'stop';
+  if (rest.includes('ثم')) return 'comma';
+  // Any other statement can be asked with a rising voice, so only a reply is sure of its full stop.
+  return ['نعم', 'شكرا'].includes(first) ? 'stop' : undefined;
 }
 
 function tanweenAlif(text: string): string | undefined {
   if (!text.includes(mark.FATHATAN)) return undefined;
-  return /(ة|اء|أ)$/.test(stripMarks(text).replace(/ا$/, '')) ? 'without' : 'with';
+  return /(ة|اء|أ|ى)$/.test(stripMarks(text).replace(/ا$/, '')) ? 'without' : 'with';
+}
+
+/** The lessons teach pieces of two letters at most, by which كِتَاب has three, where the ear hears two. */
+function syllables(text: string): string | undefined {
+  const pieces = syllablesOf(text);
+  return pieces.some(({ spoken }) => lettersOf(spoken).length > 2) ? undefined : String(pieces.length);
 }
 
 function silentLetter(text: string): string {
@@ -70,10 +78,12 @@ export const KINDS: Record<string, Kind | undefined> = {
   lam,
   madd,
   punctuation,
+  syllables,
   'hamza-seat': hamzaSeat,
   'tanween-alif': tanweenAlif,
   'silent-letter': silentLetter,
   vowel: (text) => (lettersOf(text).length === 1 ? nameIn(VOWELS, text) : undefined),
+  weight: (text) => (/^[خصضغطقظ]/.test(text) ? 'heavy' : /^[ارل]/.test(text) ? undefined : 'light'),
   sukun: (text) => (text.includes(mark.SUKUN) ? 'with' : 'without'),
   shadda: (text) => (text.includes(mark.SHADDA) ? 'with' : 'without'),
   'shadda-vowel': (text) => nameIn(VOWELS, lettersOf(text).find(({ marks }) => marks.includes(mark.SHADDA))?.marks),
@@ -83,9 +93,16 @@ export const KINDS: Record<string, Kind | undefined> = {
   taa: byLastLetter({ ة: 'tied', ت: 'open', ه: 'haa' }),
   'soft-alif': byLastLetter({ ا: 'upright', ى: 'maqsura', ي: 'yaa' }),
   joining: (text) => (joins(text, mark.TATWEEL) ? 'joins' : 'apart'),
-  syllables: (text) => String(syllablesOf(text).length),
   'first-hamza': (text) => ({ ا: 'wasl', أ: 'qat', إ: 'qat' })[text[0]],
   'unwritten-alif': (text) => (text.includes(mark.DAGGER_ALIF) ? 'unwritten' : 'written'),
   doer: (text) => ({ أ: 'i', ن: 'we', ي: 'he', ت: 'she' })[text[0]],
   mine: (text) => (/\u0650\u0651?ي$/.test(text) ? 'mine' : 'other'),
+};
+
+/** The rules that are about one end of a word, and the index of that letter. */
+export const DECIDING_LETTER: Record<string, 0 | -1 | undefined> = {
+  'first-hamza': 0,
+  taa: -1,
+  'soft-alif': -1,
+  'tanween-alif': -1,
 };

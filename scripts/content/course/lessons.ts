@@ -1,10 +1,11 @@
 import { formsOf, joins } from '../../../src/arabic/letters';
 import { DAMMA, FATHA, KASRA, TATWEEL, lettersOf, stripMarks } from '../../../src/arabic/marks';
+import { isRude } from '../../../src/arabic/rude';
 import type { Face } from '../../../src/contracts/face';
 import type { Lesson, Slide } from '../../../src/contracts/lesson';
 import { LETTERS, isLetterId } from '../../../src/contracts/letter';
 import type { Item } from '../../../src/contracts/topic';
-import { fail } from './faults';
+import { fail, inPart } from './faults';
 import type { Lexicon } from './lexicon';
 import { keepLamAlifWhole, parseWord, writtenSyllables } from './notation';
 import type { LettersSource, LevelSource, SlideSource } from './schema';
@@ -22,6 +23,8 @@ function exampleOf(lexicon: Lexicon, entry: string, { split, hear }: Partial<Sli
   const word = parseWord(entry);
   const { text, before, focus } = word;
   keepLamAlifWhole(word);
+  const rude = [text, focus].find(isRude);
+  if (rude) fail(`${rude} is rude alone`);
   return {
     label: split ? writtenSyllables(text).join(' / ') : text,
     lit: focus && !split ? [before.length, before.length + focus.length] : undefined,
@@ -34,10 +37,13 @@ export function ruleLesson(lexicon: Lexicon, source: LevelSource[number]): Lesso
   const slides = source.slides.map((slide): Slide => ({
     textAr: slide.textAr,
     letterForms: slide.forms ? formsOf(slide.forms) : undefined,
-    examples: slide.examples?.map((entry) => exampleOf(lexicon, entry, slide)),
+    examples: slide.examples?.map((entry) => inPart(entry, () => exampleOf(lexicon, entry, slide))),
   }));
-  return { ...source, cover: coverOf(lexicon, source.cover), slides, exerciseIds: source.exerciseIds ?? [] };
+  const { id, titleAr, cover, practice } = source;
+  return { id, titleAr, cover: coverOf(lexicon, cover), slides, exerciseIds: practice?.exerciseIds ?? [] };
 }
+
+const LONG_VOWEL_LIT = /\u064F\u0651?\[و\]|\u0650\u0651?\[ي\]/;
 
 function placeOf(entry: string): string {
   const { before, focus, after } = parseWord(entry);
@@ -56,6 +62,7 @@ export function letterLesson(
   const letter = LETTERS[letterId];
   for (const place of ['middle', 'end'] as const) {
     if (placeOf(source[place]) !== `${letter} ${place}`) fail(`${place}: the brackets must hold ${letter} there`);
+    if (LONG_VOWEL_LIT.test(source[place])) fail(`${place}: there the letter is a long vowel, without its own sound`);
   }
   const [first] = lettersOf(exampleAr);
   const start = `[${exampleAr.slice(0, first.end)}]${exampleAr.slice(first.end)} @${card?.image}`;

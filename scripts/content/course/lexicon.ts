@@ -12,6 +12,9 @@ type Card = ReturnType<typeof cardsOf>[number];
 /** What the course borrows from the vocabulary, so that no word's picture or name is typed twice. */
 export interface Lexicon {
   cardOf(text: string): Card;
+  /** The id of the card with exactly this word or number. */
+  wordIdOf(word: string | number): string | undefined;
+  letterIdOf(glyph: string): string | undefined;
   /** What is spoken for a text: a word itself, or the name of a letter or sign. */
   say(text: string, hear?: Hear): string;
   pictureOf(word: Word): Pick<Face, 'image' | 'count'>;
@@ -45,11 +48,13 @@ export function createLexicon(topics: Topic[], glossary: Glossary): Lexicon {
     ...[...cards].flatMap(([wordAr, { item }]) => (item.number === undefined ? [[wordAr, item.image] as const] : [])),
     ...glossary.pictures.map(({ wordAr, image }) => [wordAr, image] as const),
   ]);
-  const bareWords = new Map([...cards.keys()].map((wordAr) => [stripMarks(wordAr), wordAr]));
+  const spellings = [...cards.keys()].sort().map((wordAr) => ({ wordAr, bare: stripMarks(wordAr) }));
   const nameOf = (sign: string): string | undefined => names.get(sign) ?? names.get(sign.replaceAll(TATWEEL, ''));
 
   return {
     cardOf: (text) => cards.get(text) ?? fail(`${text} is not in the vocabulary`),
+    wordIdOf: (word) => [...cards.values()].find(({ item }) => [item.wordAr, item.number].includes(word))?.item.id,
+    letterIdOf: (glyph) => letters.find((letter) => letter.glyph === glyph)?.id,
     say(text, hear) {
       const signs = text.split(' ').map(nameOf);
       const spoken = signs.every(Boolean) ? signs.join('، ') : heard(text, hear);
@@ -62,9 +67,11 @@ export function createLexicon(topics: Topic[], glossary: Glossary): Lexicon {
       return { image: image ?? fail(`${picture} has no picture to borrow`), count };
     },
     rivalOf({ text, picture }, misspelt) {
-      const hasSameLetters = stripMarks(misspelt) === stripMarks(text);
-      const rival = hasSameLetters ? cards.get(misspelt)?.item.wordAr : bareWords.get(stripMarks(misspelt));
-      return rival === picture || rival === headword(text) ? undefined : rival;
+      const letters = stripMarks(misspelt);
+      const differsInMarks = letters === stripMarks(text);
+      return spellings
+        .filter(({ wordAr, bare }) => (differsInMarks ? wordAr === misspelt : bare === letters))
+        .find(({ wordAr }) => wordAr !== picture && wordAr !== headword(text))?.wordAr;
     },
   };
 }

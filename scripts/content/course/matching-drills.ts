@@ -1,14 +1,14 @@
 import { TATWEEL, stripMarks } from '../../../src/arabic/marks';
 import type { PickQuestion } from '../../../src/contracts/exercise';
 import type { Face } from '../../../src/contracts/face';
-import { firstIsRight, type Context } from './context';
+import { areBlurred, firstIsRight, type Context } from './context';
 import { fail } from './faults';
 import type { Lexicon } from './lexicon';
 import { parseWord, type Word } from './notation';
 import type { MatchingDrill } from './schema';
 
 /** A question's faces, the right one first. */
-type Asking = Pick<PickQuestion, 'subject' | 'tests'> & { faces: Face[] };
+type Asking = Pick<PickQuestion, 'subject'> & { faces: Face[] };
 
 const silent = (label: string): Face => ({ label });
 
@@ -50,18 +50,15 @@ function picture(lexicon: Lexicon, row: Word[], isRiddle: boolean): Asking {
   const alike = others.find((other) => key.alike?.includes(other.id) || other.alike?.includes(key.id));
   if (alike) fail(`a child could fairly pick ${alike.wordAr} too`);
   const faces = row.map((word) => pictured(lexicon, word));
-  return isRiddle
-    ? { faces }
-    : { subject: named(lexicon, key.wordAr), tests: { itemId: key.id, skill: 'hear' }, faces };
+  return isRiddle ? { faces } : { subject: { sayAr: key.wordAr }, faces };
 }
 
 function asking(lexicon: Lexicon, { drill, promptAr }: MatchingDrill, row: Word[]): Asking {
   const [first, ...rest] = row;
   switch (drill) {
     case 'match':
-      // Saying each word proves its vowels, though only the first is heard.
       return {
-        subject: { sayAr: row.map(({ text }) => lexicon.say(text))[0], ...lexicon.pictureOf(first) },
+        subject: { sayAr: lexicon.say(first.text), ...lexicon.pictureOf(first) },
         faces: row.map(({ text }) => silent(text)),
       };
     case 'initial':
@@ -87,9 +84,27 @@ function asking(lexicon: Lexicon, { drill, promptAr }: MatchingDrill, row: Word[
   }
 }
 
-export function matchingQuestion({ lexicon, prompts }: Context, drill: MatchingDrill, row: string[]): PickQuestion {
-  const { faces, ...about } = asking(lexicon, drill, row.map(parseWord));
-  const isCaption = drill.drill === 'match' && about.subject?.image !== undefined;
+/** Where the ear decides, a wrong choice that the voice blurs with the right one is left out. */
+function audibleRow(context: Context, { drill, promptAr }: MatchingDrill, row: Word[]): Word[] {
+  const isByEar = ['match', 'initial', 'digit'].includes(drill) || (drill === 'picture' && !promptAr);
+  if (!isByEar) return row;
+  const heard = row.map(({ text }) => (drill === 'initial' ? text[0] : context.lexicon.say(text)));
+  return row.filter((_, at) => !areBlurred(context, heard[0], heard[at]));
+}
+
+/** Whether the first word has a picture that fits none of the others. */
+function pictureDecides(lexicon: Lexicon, row: Word[]): boolean {
+  const [right, ...others] = row.map(lexicon.pictureOf);
+  return (
+    right.image !== undefined && !others.some(({ image, count }) => image === right.image && count === right.count)
+  );
+}
+
+export function matchingQuestion(context: Context, drill: MatchingDrill, entries: string[]): PickQuestion {
+  const { lexicon, prompts } = context;
+  const row = audibleRow(context, drill, entries.map(parseWord));
+  const { faces, ...about } = asking(lexicon, drill, row);
+  const isCaption = drill.drill === 'match' && pictureDecides(lexicon, row);
   return {
     type: isCaption || drill.drill === 'pair' ? 'drag-to-target' : 'choose-one',
     promptAr: drill.promptAr ?? (isCaption ? prompts.captionAr : prompts[`${drill.drill}Ar`]),

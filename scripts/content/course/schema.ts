@@ -23,7 +23,7 @@ export const levelSchema = v.array(
     titleAr: textSchema,
     cover: textSchema,
     slides: v.array(slideSchema),
-    exerciseIds: v.optional(v.array(slugSchema)),
+    practice: v.optional(v.strictObject({ exerciseIds: v.array(slugSchema), asks: words })),
   }),
 );
 
@@ -64,9 +64,14 @@ const binSchema = v.strictObject({
   wordsAr: v.optional(words),
 });
 
+const sortPrompt = v.pipe(
+  textSchema,
+  v.check((text) => !/^هَل.* أَم[\u0650\u0652] /.test(text), 'a choice with أَمْ opens with the hamza, not with هَلْ'),
+);
+
 export const rulesSchema = v.record(
   slugSchema,
-  v.strictObject({ sortAr: optionalText, oddAr: optionalText, bins: v.record(slugSchema, binSchema) }),
+  v.strictObject({ sortAr: v.optional(sortPrompt), oddAr: optionalText, bins: v.record(slugSchema, binSchema) }),
 );
 
 export const promptsSchema = v.strictObject(
@@ -128,3 +133,4 @@ export type OddDrill = v.InferOutput<typeof oddSchema>;
 export type SpellingDrill = v.InferOutput<typeof spellingSchema>;
 export type MatchingDrill = v.InferOutput<typeof matchingSchema>;
 export type ExerciseSource = v.InferOutput<typeof exerciseSchema>;
+export type Drill = ExerciseSource['drills'][number];

@@ -1,17 +1,17 @@
+import { formInGap } from '../../../src/arabic/joining';
 import { stripMarks } from '../../../src/arabic/marks';
 import { syllablesOf } from '../../../src/arabic/syllables';
 import type { Question } from '../../../src/contracts/exercise';
 import type { Face } from '../../../src/contracts/face';
-import { asOptions, binOf, firstIsRight, ruleOf, type Context } from './context';
+import { areBlurred, asOptions, binOf, firstIsRight, ruleOf, type Context } from './context';
 import { fail } from './faults';
 import { keepLamAlifWhole, letterTiles, parseWord, writtenSyllables, type Word } from './notation';
 import type { SpellingDrill } from './schema';
 
-const BLANK = '…';
 /** The letters that can be sounded alone and already have a clip: each of the 28 with a short vowel. */
 const SOUNDED_TILE = /^[أإبت-غف-وي][\u064E-\u0650]$/;
 
-/** The drill's `choices` take the marks of the letter that they stand in for. */
+/** The drill's `choices` take the marks of the letter that they stand in for. One that the voice blurs is left out. */
 function readWord(context: Context, { choices, rule }: SpellingDrill, entry: string): Word {
   const word = parseWord(entry);
   const letter = stripMarks(word.focus);
@@ -20,7 +20,8 @@ function readWord(context: Context, { choices, rule }: SpellingDrill, entry: str
   if (rule && proved !== letter) fail(`the rule "${rule}" calls for "${proved}"`);
 
   const others = choices?.filter((choice) => choice !== letter).map((choice) => choice + word.focus.slice(1));
-  const wrongs = others ?? word.wrongs;
+  const rights = word.focus ? [word.focus] : letterTiles(word.text);
+  const wrongs = (others ?? word.wrongs).filter((wrong) => !rights.some((right) => areBlurred(context, right, wrong)));
   for (const wrong of wrongs) {
     const rival = context.lexicon.rivalOf(word, word.before + wrong + word.after);
     if (rival) fail(`the wrong choice "${wrong}" spells another word, ${rival}`);
@@ -52,9 +53,17 @@ export function spellingQuestion(context: Context, drill: SpellingDrill, entry: 
   const choices = [focus, ...wrongs];
 
   if (drill.drill === 'blank') {
-    const subject = { label: before + BLANK + after, sayAr: lexicon.say((before + after).trim()), ...picture };
+    const subject = { sayAr: lexicon.say((before + after).trim()), ...picture };
     const faces = choices.map((label) => ({ label, sayAr: lexicon.say(label) }));
-    return { type: 'drag-to-target', promptAr, subject, ...firstIsRight(faces) };
+    return {
+      type: 'missing-letter',
+      promptAr,
+      subject,
+      before,
+      after,
+      solvedAr: lexicon.say(text),
+      ...firstIsRight(faces),
+    };
   }
 
   // The options below are silent: a misspelt one has no sound, and a spoken one would give the answer away.
@@ -65,7 +74,7 @@ export function spellingQuestion(context: Context, drill: SpellingDrill, entry: 
   }
   if (drill.drill === 'gap') {
     keepLamAlifWhole(word);
-    const faces = choices.map((label) => ({ label }));
+    const faces = choices.map((choice) => ({ label: formInGap(before, choice, after) }));
     return { type: 'missing-letter', promptAr, subject, before, after, ...firstIsRight(faces) };
   }
 

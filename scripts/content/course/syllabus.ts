@@ -28,13 +28,12 @@ function strayExamples({ examples = [] }: Slide): string[] {
   });
 }
 
-function lessonProblems({ id, slides, exerciseIds }: Lesson, known: Set<string>): string[] {
+function lessonProblems({ id, slides }: Lesson): string[] {
   const steps = slides.flatMap(({ step }) => step ?? []);
   return [
     ...(slides.length < MIN_SLIDES ? [`it needs at least ${MIN_SLIDES} slides`] : []),
     ...(steps.some((step, index) => step !== index + 1) ? ['its steps must count up from 1'] : []),
     ...slides.flatMap(strayExamples),
-    ...exerciseIds.filter((other) => !known.has(other)).map((other) => `there is no exercise "${other}"`),
   ].map((cause) => `content/lessons: ${id}: ${cause}`);
 }
 
@@ -62,7 +61,7 @@ function exerciseProblems(exercises: Exercise[]): string[] {
   });
 }
 
-/** What must hold across the whole course: its counts, its links, and that nothing is there twice. */
+/** What must hold across the whole course: its counts, and that nothing is there twice. */
 export function syllabusProblems(lessons: Lesson[], exercises: Exercise[]): string[] {
   const exerciseIds = exercises.map(({ id }) => id);
   const lessonGroups = lessons.map(({ kind, level }) => (level ? `level ${level}` : kind));
@@ -75,7 +74,7 @@ export function syllabusProblems(lessons: Lesson[], exercises: Exercise[]): stri
     ...repeated(exercises.map(({ titleAr }) => titleAr)).map(
       (title) => `content/exercises: two have the title ${title}`,
     ),
-    ...lessons.flatMap((lesson) => lessonProblems(lesson, new Set(exerciseIds))),
+    ...lessons.flatMap(lessonProblems),
     ...exerciseProblems(exercises),
   ];
 }
