@@ -4,12 +4,12 @@ import { renderPictures } from '../pictures/render';
 import { emit } from './emit';
 import { loadContent } from './load';
 import { composePictures } from './pictures';
-import { report } from './report';
+import { report, whileClean } from './report';
 
 async function main(): Promise<void> {
   const problems: string[] = [];
   const content = loadContent(problems);
-  const pictures = composePictures(content, problems);
+  const pictures = composePictures(content, whileClean(problems));
   await Promise.all([renderPictures(new Map([...pictures].map(([image, { svg }]) => [image, svg]))), renderBrand()]);
   emit(content, [...pictures.keys()]);
   report(problems, `Content is ready: ${content.topics.length} topics, ${pictures.size} pictures.`);

@@ -13,6 +13,7 @@ import { fieldsOf, type ContentString } from './fields';
 import { loadGames } from './games';
 import { loadGuides } from './guides';
 import { contentFiles, readContent } from './read';
+import { whileClean } from './report';
 import { loadWordOrder } from './wordOrder';
 
 /** Area, then key, then the label's text or the picture's name. */
@@ -46,6 +47,7 @@ function loadTopics(problems: string[]): Topic[] {
 /** Everything under content/ that can be read. What can't is added to `problems`. */
 export function loadContent(problems: string[]): Content {
   const topics = loadTopics(problems);
+  const confusedSounds = loadConfusedSounds(problems);
   return {
     labels: loadCatalogue('content/labels', (file) =>
       readContent(file, v.record(v.string(), textSchema), problems, () => true),
@@ -54,11 +56,11 @@ export function loadContent(problems: string[]): Content {
       readContent(file, v.record(v.string(), imageSchema), problems),
     ),
     topics,
-    ...loadCourse(topics, problems),
+    ...loadCourse(topics, confusedSounds, whileClean(problems)),
     guides: loadGuides(problems),
-    games: loadGames(topics, problems),
-    wordOrder: loadWordOrder(topics, problems),
-    confusedSounds: loadConfusedSounds(problems),
+    games: loadGames(topics, whileClean(problems)),
+    wordOrder: loadWordOrder(topics, whileClean(problems)),
+    confusedSounds,
   };
 }
 

@@ -1,7 +1,7 @@
 import type { Exercise } from '../../../src/contracts/exercise';
 import type { Lesson } from '../../../src/contracts/lesson';
 import type { Topic } from '../../../src/contracts/topic';
-import { loadConfusedSounds } from '../confusedSounds';
+import type { ConfusedSounds } from '../../../src/rules/confusedSounds';
 import { contentFiles, readContent } from '../read';
 import { whileClean } from '../report';
 import type { Context } from './context';
@@ -94,7 +94,7 @@ function compileCourse(context: Context, topics: Topic[], problems: string[]): C
 }
 
 /** Compiles content/lessons and content/exercises, in the order in which the app lists them. */
-export function loadCourse(topics: Topic[], problems: string[], confusedSounds = loadConfusedSounds([])): Course {
+export function loadCourse(topics: Topic[], confusedSounds: ConfusedSounds, problems: string[]): Course {
   const glossary = readContent('content/lessons/glossary.json', schema.glossarySchema, problems);
   const rules = readContent('content/exercises/rules.json', schema.rulesSchema, problems);
   const prompts = readContent('content/exercises/prompts.json', schema.promptsSchema, problems);

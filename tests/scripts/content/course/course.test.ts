@@ -29,13 +29,13 @@ function compile(drill: object) {
 describe('the bundled course', () => {
   test('compiles with no problem', () => {
     const problems: string[] = [];
-    loadCourse(topics, problems, confusedSounds);
+    loadCourse(topics, confusedSounds, problems);
     expect(problems).toEqual([]);
   });
 
   test('is the same whatever the order of the topics and their items', () => {
     const reversed = topics.map((topic) => ({ ...topic, items: [...topic.items].reverse() })).reverse();
-    expect(loadCourse(reversed, [], confusedSounds)).toEqual({ lessons, exercises });
+    expect(loadCourse(reversed, confusedSounds, [])).toEqual({ lessons, exercises });
   });
 
   test.each([
