@@ -6,7 +6,7 @@ import { distance, isDot, lengthOf, nearTo, resample } from './tracingGeometry';
 /** What kept a trace from three stars. */
 export type Flaw = 'astray' | 'unfinished' | 'dots' | 'strokeCount';
 
-export interface Verdict {
+export interface TraceScore {
   stars: Stars;
   flaw: Flaw | null;
 }
@@ -56,7 +56,7 @@ function hasDots([wanted, ...others]: Point[], drawn: Point[]): boolean {
   );
 }
 
-export function scoreTrace(guide: LetterGuide, drawing: Stroke[]): Verdict {
+export function scoreTrace(guide: LetterGuide, drawing: Stroke[]): TraceScore {
   const strokes = drawing.map(simplified);
   // Coverage alone would give a dense scribble three stars. The drawing's own length is used, as resampling cuts corners.
   const isAttempt =
@@ -70,4 +70,9 @@ export function scoreTrace(guide: LetterGuide, drawing: Stroke[]): Verdict {
   if (!hasDots(guide.strokes.filter(isDot).flat(), strokes.filter(isDot).flat())) return { stars: 2, flaw: 'dots' };
   if (strokes.length !== guide.strokes.length) return { stars: 2, flaw: 'strokeCount' };
   return { stars, flaw: null };
+}
+
+/** More ink can mend a letter that only lacks something. */
+export function canMend({ flaw }: TraceScore): boolean {
+  return flaw === 'unfinished' || flaw === 'dots';
 }

@@ -18,7 +18,8 @@ interface CanvasProps {
 
 /** The square that guides are normalised to. It is never mirrored. */
 export function Canvas({ guide, size, tracing }: CanvasProps): JSX.Element {
-  const { sheet, strokes, demo, verdict } = tracing;
+  const { sheet, strokes, demo, score } = tracing;
+  const perfect = score?.stars === 3;
   return (
     <Direction
       dir="ltr"
@@ -30,10 +31,17 @@ export function Canvas({ guide, size, tracing }: CanvasProps): JSX.Element {
     >
       <GestureHandlerRootView style={{ flex: 1 }}>
         <Guide guide={guide} size={size} />
-        <Ink key={sheet} size={size} strokes={strokes} onTouch={tracing.touch} onStroke={tracing.add} />
+        <Ink
+          key={sheet}
+          size={size}
+          strokes={strokes}
+          finished={perfect}
+          onTouch={tracing.touch}
+          onStroke={tracing.add}
+        />
         {demo !== null && <Demo key={`demo-${demo}`} guide={guide} size={size} onEnd={tracing.endDemo} />}
       </GestureHandlerRootView>
-      {verdict?.stars === 3 && <Cheer stars={12} reach={size * 0.45} />}
+      {perfect && <Cheer stars={12} reach={size * 0.45} />}
     </Direction>
   );
 }

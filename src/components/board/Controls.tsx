@@ -2,32 +2,26 @@ import type { JSX } from 'react';
 import styled from 'styled-components/native';
 import { labels } from '../../content/labels';
 import { TOUCH, colours, space } from '../../theme';
-import { Button } from '../Button';
 import { Label } from '../Label';
 import { Column, Row } from '../layout';
 import { Stars } from '../Stars';
-import { Onward } from './Onward';
+import { Touchable } from '../Touchable';
+import { MainButton, type NextButton } from './MainButton';
 import { Tool } from './Tool';
 import type { Tracing } from './useTracing';
 
-interface ControlsProps {
-  tracing: Tracing;
-  onNext: () => void;
-}
+/** The message, the tools and the main button. */
+export const CONTROLS_HEIGHT = 3 * TOUCH + 2 * space.sm;
 
-/** The message's line must fit this at any text size, or a phone shrinks it to nothing. */
-const STATUS_HEIGHT = 56;
-export const CONTROLS_HEIGHT = STATUS_HEIGHT + 2 * (TOUCH + space.sm);
-
-export function Controls({ tracing, onNext }: ControlsProps): JSX.Element {
-  const { verdict, demo, strokes, message } = tracing;
+export function Controls({ tracing, next }: { tracing: Tracing; next: NextButton }): JSX.Element {
+  const { score, demo, message } = tracing;
   return (
     <Column>
-      <Status aria-live="polite">
-        {verdict && <Stars testID="board-stars" count={verdict.stars} size={verdict.flaw ? 40 : 52} />}
+      <Status label={message} speaks="press" aria-live="polite">
+        {score && <Stars testID="board-stars" count={score.stars} size={score.flaw ? 34 : 52} />}
         <Label
           testID="board-message"
-          colour={verdict ? colours.ink : colours.inkSoft}
+          colour={score ? colours.ink : colours.inkSoft}
           numberOfLines={1}
           adjustsFontSizeToFit
           maxFontSizeMultiplier={1.5}
@@ -41,7 +35,7 @@ export function Controls({ tracing, onNext }: ControlsProps): JSX.Element {
           testID="board-draw"
           icon="pencil"
           label={labels.board.draw}
-          active={demo === null && !verdict}
+          active={demo === null && !score}
           onPress={tracing.draw}
         />
         <Tool testID="board-clear" icon="eraser" label={labels.board.clear} onPress={tracing.clear} />
@@ -53,21 +47,14 @@ export function Controls({ tracing, onNext }: ControlsProps): JSX.Element {
           onPress={tracing.showDemo}
         />
       </Row>
-      {verdict ? (
-        <Onward perfect={!verdict.flaw} onAgain={tracing.clear} onNext={onNext} />
-      ) : (
-        <Button
-          testID="board-done"
-          icon="check"
-          label={labels.app.done}
-          disabled={!strokes.length}
-          onPress={tracing.finish}
-        />
-      )}
+      <MainButton tracing={tracing} next={next} />
     </Column>
   );
 }
 
-const Status = styled(Row)`
-  height: ${STATUS_HEIGHT}px;
+// The message's line must fit this at any text size, or a phone shrinks it to nothing.
+const Status = styled(Touchable)`
+  flex-direction: row;
+  gap: ${space.sm}px;
+  height: ${TOUCH}px;
 `;

@@ -7,59 +7,59 @@ import { scheduleOnRN } from 'react-native-worklets';
 import type { Point, Stroke } from '../../contracts/guide';
 import { stopFlings } from '../stopFlings';
 import { colours } from '../../theme';
+import { afterLanding, afterLift, afterMove, penOf, type Finger } from './fingers';
 import { Layer } from './Layer';
-import { DOT_WIDTH, INK_WIDTH, PEN, dotsPath, lineTo, pathOf, startAt } from './paths';
+import { DOT_WIDTH, INK_WIDTH, PEN, dotsPath, pathOf, strokePath } from './paths';
 
 interface InkProps {
   size: number;
   strokes: Stroke[];
+  /** Takes no more ink. */
+  finished: boolean;
   onTouch: () => void;
   onStroke: (stroke: Stroke) => void;
 }
 
 const LivePath = Animated.createAnimatedComponent(Path);
-/** A smaller move, as a share of the board, is the tremble of a resting finger. */
-const LEAST_MOVE = 0.008;
 
 /** The child's drawing. The stroke under the finger lives in shared values, so that a move renders nothing in React. */
-export function Ink({ size, strokes, onTouch, onStroke }: InkProps): JSX.Element {
-  const finger = useSharedValue<number | null>(null);
-  const points = useSharedValue<Stroke>([]);
+export function Ink({ size, strokes, finished, onTouch, onStroke }: InkProps): JSX.Element {
+  const fingers = useSharedValue<Finger[]>([]);
   const path = useSharedValue('');
 
   const pointOf = ({ x, y }: TouchData): Point => {
     'worklet';
     return { x: x / size, y: y / size };
   };
-  const lift = (): void => {
+  const follow = (touches: TouchData[], step: typeof afterMove): void => {
     'worklet';
-    if (finger.get() === null) return;
-    finger.set(null);
-    scheduleOnRN(onStroke, points.get());
+    const moved = touches.reduce((now, touch) => step(now, touch.id, pointOf(touch)), fingers.get());
+    const pen = penOf(moved);
+    fingers.set(moved);
+    if (pen) path.set(strokePath(pen.points));
   };
-  // The pan's own position is the mean of all fingers, so the first finger is followed through the raw touches.
+  const lift = (lifted: readonly { id: number }[]): void => {
+    'worklet';
+    for (const { id } of lifted) {
+      const wasPen = penOf(fingers.get())?.id === id;
+      const { fingers: left, stroke } = afterLift(fingers.get(), id);
+      fingers.set(left);
+      if (stroke) scheduleOnRN(onStroke, stroke);
+      else if (wasPen) path.set('');
+    }
+  };
+  // The pan's own position is the mean of all fingers, so each is followed through the raw touches.
   const pan = Gesture.Pan()
     .withTestId('ink')
     .minDistance(0)
-    .onTouchesDown(({ changedTouches: [touch] }) => {
-      if (finger.get() !== null) return;
-      finger.set(touch.id);
-      points.set([pointOf(touch)]);
-      path.set(startAt(pointOf(touch)));
+    .onTouchesDown(({ changedTouches }) => {
+      if (finished) return;
+      follow(changedTouches, afterLanding);
       scheduleOnRN(onTouch);
     })
-    .onTouchesMove(({ changedTouches }) => {
-      const touch = changedTouches.find(({ id }) => id === finger.get());
-      if (!touch) return;
-      const [point, last] = [pointOf(touch), points.get()[points.get().length - 1]];
-      if (Math.hypot(point.x - last.x, point.y - last.y) < LEAST_MOVE) return;
-      points.set([...points.get(), point]);
-      path.set(path.get() + lineTo(point));
-    })
-    .onTouchesUp(({ changedTouches }) => {
-      if (changedTouches.some(({ id }) => id === finger.get())) lift();
-    })
-    .onFinalize(lift);
+    .onTouchesMove(({ changedTouches }) => follow(changedTouches, afterMove))
+    .onTouchesUp(({ changedTouches }) => lift(changedTouches))
+    .onFinalize(() => lift(fingers.get()));
   // It stays after the lift, so that nothing blinks while React takes the stroke over.
   const live = useAnimatedProps(() => ({ d: path.get() }));
 

@@ -3,47 +3,40 @@ import { View } from 'react-native';
 import styled from 'styled-components/native';
 import { letterName } from '../../content/guides';
 import { labels } from '../../content/labels';
-import type { LetterGuide } from '../../contracts/guide';
+import type { Room } from '../../contracts/activity';
 import { useAutoSay } from '../../hooks/useAutoSay';
-import { usePage } from '../../hooks/usePage';
 import { space } from '../../theme';
 import { Centre } from '../layout';
-import { Screen } from '../Screen';
-import { SpeakButton } from '../SpeakButton';
 import { Canvas } from './Canvas';
 import { CONTROLS_HEIGHT, Controls } from './Controls';
-import { useTracing } from './useTracing';
+import { useTracing, type TracingTask } from './useTracing';
 
-interface TraceBoardProps {
-  guide: LetterGuide;
+interface TraceBoardProps extends TracingTask, Room {
   onNext: () => void;
 }
 
 const CONTROLS_BESIDE = 300;
+const CONTROLS_BELOW = 400;
 
-/** The board with its controls: under it, or beside it in a wide window. */
-export function TraceBoard({ guide, onNext }: TraceBoardProps): JSX.Element {
-  const { width, height } = usePage();
-  const tracing = useTracing(guide);
-  const name = letterName(guide.letterId);
+/** The board with its controls: under it, or beside it in a wide room. Give each guide its own `key`. */
+export function TraceBoard({ width, height, onNext, ...task }: TraceBoardProps): JSX.Element {
+  const tracing = useTracing(task);
+  const name = letterName(task.guide.letterId);
   useAutoSay(name, [name, labels.board.follow]);
 
+  const next = task.inLesson
+    ? { testID: 'today-next', label: labels.app.next, onPress: onNext }
+    : { testID: 'board-next', label: labels.board.nextLetter, onPress: onNext };
   const above = Math.min(width, height - CONTROLS_HEIGHT - space.sm);
-  const beside = Math.min(width - CONTROLS_BESIDE - space.sm, height);
+  const beside = Math.min(width - CONTROLS_BESIDE - space.md, height);
   const wide = beside > above;
   return (
-    <Screen
-      title={name}
-      body="fixed"
-      action={<SpeakButton clips={[name, labels.cards[guide.form], tracing.message]} />}
-    >
-      <Desk style={{ flexDirection: wide ? 'row' : 'column' }}>
-        <Canvas guide={guide} size={Math.max(above, beside)} tracing={tracing} />
-        <View style={{ width: wide ? CONTROLS_BESIDE : Math.max(above, Math.min(width, 400)) }}>
-          <Controls tracing={tracing} onNext={onNext} />
-        </View>
-      </Desk>
-    </Screen>
+    <Desk style={wide && { flexDirection: 'row', gap: space.md }}>
+      <Canvas guide={task.guide} size={Math.max(above, beside)} tracing={tracing} />
+      <View style={{ width: wide ? CONTROLS_BESIDE : Math.max(above, Math.min(width, CONTROLS_BELOW)) }}>
+        <Controls tracing={tracing} next={next} />
+      </View>
+    </Desk>
   );
 }
 

@@ -18,8 +18,13 @@ export function startAt({ x, y }: Point): string {
   return `M${Math.round(x * UNITS)} ${Math.round(y * UNITS)}h0.1`;
 }
 
+export function strokePath(stroke: Stroke): string {
+  'worklet';
+  return stroke.map((point, index) => (index ? lineTo(point) : startAt(point))).join('');
+}
+
 export function pathOf(strokes: Stroke[]): string {
-  return strokes.map(([first, ...rest]) => startAt(first) + rest.map(lineTo).join('')).join('');
+  return strokes.map(strokePath).join('');
 }
 
 export function dotsPath(strokes: Stroke[]): string {

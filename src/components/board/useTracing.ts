@@ -1,11 +1,20 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { chime, say } from '../../audio/narrator';
 import { labels } from '../../content/labels';
 import type { LetterGuide, Stroke } from '../../contracts/guide';
+import type { Stars } from '../../contracts/records';
 import { feedback } from '../../hooks/feedback';
+import { useInFront } from '../../hooks/useInFront';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
-import { scoreTrace, type Flaw, type Verdict } from '../../rules/tracing';
-import { recordTrace } from '../../state/progress';
+import { canMend, scoreTrace, type Flaw, type TraceScore } from '../../rules/tracing';
+
+export interface TracingTask {
+  guide: LetterGuide;
+  /** A lesson has no other way forward, so there a second try earns Next whatever it scores. */
+  inLesson?: boolean;
+  /** Called for each try that earns a star. */
+  onScore: (stars: Stars) => void;
+}
 
 interface Board {
   /** Counts the clean sheets. */
@@ -13,7 +22,9 @@ interface Board {
   strokes: Stroke[];
   /** Counts the showings of the demo, and is null while none plays. */
   demo: number | null;
-  verdict: Verdict | null;
+  score: TraceScore | null;
+  tries: number;
+  mayMoveOn: boolean;
 }
 
 export interface Tracing extends Board {
@@ -35,42 +46,58 @@ const HINTS: Record<Flaw, string> = {
   strokeCount: labels.board.strokes,
 };
 
-const DRAWING = { demo: null, verdict: null };
+const DRAWING = { demo: null, score: null };
+const UNTRIED: Board = { ...DRAWING, sheet: 0, strokes: [], tries: 0, mayMoveOn: false };
+const LESSON_TRIES = 2;
+const REMIND_MS = 4000;
 
-/** More ink can mend a letter that lacks something. After any other verdict, a touch starts the letter again. */
-function canMend({ flaw }: Verdict): boolean {
-  return flaw === 'unfinished' || flaw === 'dots';
+function messageFor(score: TraceScore | null): string {
+  if (!score) return labels.board.follow;
+  return score.flaw ? HINTS[score.flaw] : labels.app.excellent;
 }
 
-function messageFor(verdict: Verdict | null): string {
-  if (!verdict) return labels.board.follow;
-  return verdict.flaw ? HINTS[verdict.flaw] : labels.app.excellent;
+function speechFor(score: TraceScore, leadsOn: boolean): string[] {
+  if (leadsOn) return [score.flaw ? labels.board.goodTry : labels.app.excellent, labels.board.moveOn];
+  return score.stars && score.flaw ? [labels.app.good, messageFor(score)] : [messageFor(score)];
 }
 
-/** One child's attempts at one guide. */
-export function useTracing(guide: LetterGuide): Tracing {
-  const reducedMotion = useReducedMotion();
-  const [board, setBoard] = useState<Board>({ sheet: 0, strokes: [], demo: reducedMotion ? null : 0, verdict: null });
+function keepsInk({ score }: Board): boolean {
+  return !score || canMend(score);
+}
+
+/** One child's tries at one guide. */
+export function useTracing({ guide, inLesson = false, onScore }: TracingTask): Tracing {
+  const firstDemo = useReducedMotion() ? null : 0;
+  const [board, setBoard] = useState<Board>({ ...UNTRIED, demo: firstDemo });
   // Gestures call from another thread, perhaps a render late, so every change starts from the newest state.
   const on = (change: (now: Board) => Partial<Board>) => (): void => setBoard((now) => ({ ...now, ...change(now) }));
-  const wiped = ({ sheet }: Board): Board => ({ ...DRAWING, sheet: sheet + 1, strokes: [] });
+  const wiped = ({ sheet }: Board): Partial<Board> => ({ ...DRAWING, sheet: sheet + 1, strokes: [] });
+
+  // A child who can't read Done has to be told of it.
+  const awaitsDone = useInFront() && !board.score && board.demo === null;
+  useEffect(() => {
+    if (!awaitsDone || !board.strokes.length) return;
+    const timer = setTimeout(() => say(labels.board.pressDone), REMIND_MS);
+    return () => clearTimeout(timer);
+  }, [awaitsDone, board.strokes.length]);
 
   const finish = (): void => {
-    const verdict = scoreTrace(guide, board.strokes);
-    setBoard({ ...board, verdict, demo: verdict.flaw === 'strokeCount' && !reducedMotion ? 0 : null });
-    if (verdict.stars) {
-      recordTrace(guide.letterId, guide.form, verdict.stars);
+    const [score, tries] = [scoreTrace(guide, board.strokes), board.tries + 1];
+    const mayMoveOn = board.mayMoveOn || !score.flaw || (inLesson && tries >= LESSON_TRIES);
+    setBoard({ ...board, score, tries, mayMoveOn, demo: score.flaw === 'strokeCount' ? firstDemo : null });
+    if (score.stars) {
+      onScore(score.stars);
       feedback('right');
     }
-    if (!verdict.flaw) chime('cheer');
-    say(verdict.stars && verdict.flaw ? [labels.app.good, messageFor(verdict)] : messageFor(verdict));
+    if (!score.flaw) chime('cheer');
+    say(speechFor(score, inLesson && mayMoveOn));
   };
   return {
     ...board,
-    message: messageFor(board.verdict),
-    touch: on(({ verdict, strokes }) => ({ ...DRAWING, strokes: !verdict || canMend(verdict) ? strokes : [] })),
+    message: messageFor(board.score),
+    touch: on((now) => ({ ...DRAWING, strokes: keepsInk(now) ? now.strokes : [] })),
     add: (stroke) => setBoard((now) => ({ ...now, strokes: [...now.strokes, stroke] })),
-    draw: on((now) => (now.verdict ? wiped(now) : DRAWING)),
+    draw: on((now) => (keepsInk(now) ? DRAWING : wiped(now))),
     clear: on(wiped),
     showDemo: on(({ demo }) => ({ demo: (demo ?? 0) + 1 })),
     endDemo: on(() => ({ demo: null })),
