@@ -37,7 +37,10 @@ function lineOf(file: string, names: string[]): number | undefined {
   const text = new TextDecoder().decode(fs.readFileSync(inProject(file)));
   const root = parseTree(text);
   const first = root && (isNamed(root, names[0]) ? root : nearest([root], names[0]));
-  return first && lineAt(text, names.slice(1).reduce((node, name) => nearest([node], name) ?? node, first).offset);
+  // A plain value, such as the kind of a drill, stands for the entry that holds it.
+  const inside = (node: Node, name: string): Node =>
+    nearest([node.children ? node : (node.parent ?? node)], name) ?? node;
+  return first && lineAt(text, names.slice(1).reduce(inside, first).offset);
 }
 
 function filesAt(place: string): string[] {

@@ -11,6 +11,8 @@ const CAUSES: Partial<Record<ReturnType<typeof printParseErrorCode>, string>> = 
   CloseBraceExpected: 'a closing } is missing',
   CloseBracketExpected: 'a closing ] is missing',
   EndOfFileExpected: 'there is more after the last closing bracket',
+  InvalidCharacter: 'the text holds a tab or another control character',
+  InvalidEscapeCharacter: 'the text holds a stray backslash',
   InvalidCommentToken: 'JSON has no comments',
   UnexpectedEndOfString: 'a quotation mark is missing',
   ValueExpected: 'a value is missing',
