@@ -10,7 +10,8 @@ module.exports = {
       displayName: 'pure',
       roots,
       testMatch: [`<rootDir>/tests/${PURE}/**/*.test.ts`],
-      transform: { '\\.ts$': '@swc/jest' },
+      transform: { '\\.[jt]s$': '@swc/jest' },
+      transformIgnorePatterns: ['node_modules/(?!(audio-decode|audio-type|@audio)/)'],
     },
     {
       displayName: 'app',
