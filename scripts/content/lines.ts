@@ -39,7 +39,7 @@ function lineOf(file: string, names: string[]): number | undefined {
   const first = root && (isNamed(root, names[0]) ? root : nearest([root], names[0]));
   // A plain value, such as the kind of a drill, stands for the entry that holds it.
   const inside = (node: Node, name: string): Node =>
-    nearest([node.children ? node : (node.parent ?? node)], name) ?? node;
+    nearest([node.children ? node : (node.parent?.parent ?? node)], name) ?? node;
   return first && lineAt(text, names.slice(1).reduce(inside, first).offset);
 }
 

@@ -1,6 +1,6 @@
 import { withLine } from './lines';
 
-/** The list for a step that builds on earlier ones. After a fault, all that it finds may follow from it, and is dropped. */
+/** The list for a step that builds on earlier ones. After a fault, what it finds may only follow, and is dropped. */
 export function whileClean(problems: string[]): string[] {
   return problems.length ? [] : problems;
 }
