@@ -8,6 +8,8 @@ import { Stars } from './Stars';
 
 interface ResultProps {
   stars: number;
+  /** False where no stars are saved: they then only choose the praise. */
+  earnsStars?: boolean;
   onAgain: () => void;
   onBack: () => void;
   /** The score. */
@@ -15,7 +17,7 @@ interface ResultProps {
 }
 
 /** The end of an exercise or a game. */
-export function Result({ stars, onAgain, onBack, children }: ResultProps): JSX.Element {
+export function Result({ stars, earnsStars = true, onAgain, onBack, children }: ResultProps): JSX.Element {
   const praise = [labels.app.tryAgain, labels.app.good, labels.app.great, labels.app.excellent][stars];
   useEffect(() => feedback('finish'), []);
   useAutoSay(praise, [praise]);
@@ -25,7 +27,7 @@ export function Result({ stars, onAgain, onBack, children }: ResultProps): JSX.E
       title={praise}
       detail={
         <>
-          <Stars testID="result-stars" count={stars} size={64} />
+          {earnsStars && <Stars testID="result-stars" count={stars} size={64} />}
           {children}
         </>
       }

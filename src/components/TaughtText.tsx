@@ -40,7 +40,7 @@ export function TaughtText({
     color: colour,
   } as const;
   return (
-    <Text allowFontScaling={false} {...props} style={[styles.taught, type, style]}>
+    <Text testID="taught" allowFontScaling={false} {...props} style={[styles.taught, type, style]}>
       {before}
       {inside ? <Text style={{ color: colours.lit }}>{inside}</Text> : null}
       {after}

@@ -13,10 +13,14 @@ interface Asked {
   subject?: Face;
   /** Said once it is solved, in place of the subject. */
   solvedAr?: string;
-  /** Shuffled when asked, except the bins of `classify`. */
+  /** Shuffled when asked and silent until chosen, except the bins of `classify`. */
   options: Option[];
   /** Set only where the question can't be answered without that skill. */
   tests?: Tested;
+  /** Only one option is rightly written, so the question is fair without hearing its subject. */
+  bySight?: boolean;
+  /** The options are read out after the prompt, as bins always are. Only for names that give nothing away. */
+  namesOptions?: boolean;
 }
 
 /**
@@ -28,7 +32,7 @@ export interface PickQuestion extends Asked {
   answer: string;
 }
 
-/** `before`, the right option's label and `after` spell the word; the runner keeps the joins. */
+/** A word or a phrase with a gap: `before`, the right option's label without its joining strokes, and `after`. */
 export interface GapQuestion extends Asked {
   type: 'missing-letter';
   before: string;

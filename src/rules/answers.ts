@@ -1,10 +1,11 @@
+import type { FirstTry } from '../contracts/answer';
 import type { ArrangeQuestion, Option, Question } from '../contracts/exercise';
 import { shuffled, type Random } from './random';
 
 /** The chosen option's id, or the ids of arranged tiles in reading order. */
 export type Answer = string | readonly string[];
 
-function isArrangement(question: Question): question is ArrangeQuestion {
+export function isArrangement(question: Question): question is ArrangeQuestion {
   return Array.isArray(question.answer);
 }
 
@@ -35,23 +36,52 @@ export function deal(question: Question, random: Random): Question {
   return { ...question, options: unsolved ?? options };
 }
 
-export interface Run {
-  index: number;
-  rightFirstTries: number;
-  /** The wrong answers given to the current question. */
+/** What the child has done with one question. She may try until she is right. */
+export interface Tries {
   misses: readonly Answer[];
   solved: boolean;
 }
 
-export const NEW_RUN: Run = { index: 0, rightFirstTries: 0, misses: [], solved: false };
+export const NO_TRIES: Tries = { misses: [], solved: false };
+const MISSES_BEFORE_HINT = 2;
 
-/** The child may retry until right, but only the first try scores. */
-export function afterTry(run: Run, question: Question, answer: Answer): Run {
-  if (run.solved) return run;
-  if (!isRight(question, answer)) return { ...run, misses: [...run.misses, answer] };
-  return { ...run, solved: true, rightFirstTries: run.rightFirstTries + (run.misses.length ? 0 : 1) };
+export function afterTry(tries: Tries, question: Question, answer: Answer): Tries {
+  if (tries.solved) return tries;
+  return isRight(question, answer) ? { ...tries, solved: true } : { ...tries, misses: [...tries.misses, answer] };
 }
 
-export function nextQuestion(run: Run): Run {
-  return { ...run, index: run.index + 1, misses: [], solved: false };
+/** The option to point at after two misses. Among tiles, it is the one for the first place that `placed` has wrong. */
+export function hintedOption(
+  question: Question,
+  { misses, solved }: Tries,
+  placed: readonly (string | undefined)[] = [],
+): string | undefined {
+  if (solved || misses.length < MISSES_BEFORE_HINT) return undefined;
+  if (!isArrangement(question)) return question.answer;
+  const fits = (id: string | undefined, place: number): boolean =>
+    id !== undefined && place >= 0 && spell(question, [id]) === spell(question, [question.answer[place]]);
+  const place = question.answer.findIndex((_, at) => !fits(placed[at], at));
+  return question.options.find(({ id }) => fits(id, place) && !fits(id, placed.indexOf(id)))?.id;
+}
+
+/** How many different rows of `length` these tiles make. */
+function rowCount(tiles: readonly string[], length: number): number {
+  if (!length) return 1;
+  const without = (tile: string): string[] => tiles.filter((_, at) => at !== tiles.indexOf(tile));
+  return [...new Set(tiles)].reduce((sum, tile) => sum + rowCount(without(tile), length - 1), 0);
+}
+
+function choicesIn(question: Question): number {
+  if (!isArrangement(question)) return question.options.length;
+  const tiles = question.options.map(({ id }) => spell(question, [id]));
+  return rowCount(tiles, question.answer.length);
+}
+
+/** What a first answer says about the child, if the question tests a word or a letter. */
+export function firstTryAt(question: Question, answer: Answer, helped: boolean): FirstTry | undefined {
+  if (!question.tests) return undefined;
+  const right = isRight(question, answer);
+  const picked = question.options.find(({ id }) => id === answer)?.itemId;
+  const mistakenFor = right || picked === question.tests.itemId ? undefined : picked;
+  return { ...question.tests, right, choices: choicesIn(question), helped, mistakenFor };
 }

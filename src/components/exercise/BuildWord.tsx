@@ -9,20 +9,20 @@ import { Draggable } from '../Draggable';
 import { FaceTile } from './FaceTile';
 import { Tiles } from './Options';
 import type { RendererProps } from './renderer';
-import { Slot } from './Slot';
+import { EmptyPlace } from './EmptyPlace';
 import { Spelling } from './Spelling';
 
 const WRONG_SHOWN_MS = 1100;
 
 /** Drag or tap tiles into the slots. The word is judged once every slot is full. */
-export function BuildWord({ question, run, width, height, onAnswer }: RendererProps<ArrangeQuestion>): JSX.Element {
+export function BuildWord({ question, tries, width, height, onAnswer }: RendererProps<ArrangeQuestion>): JSX.Element {
   const { options, answer } = question;
   const [slots, setSlots] = useState<(Option | undefined)[]>(() => answer.map(() => undefined));
   const { zone, dropAt } = useDropZones();
   const { heightOf, ...size } = layOutTiles(options, { width, gap: space.sm, touch: TOUCH });
   const idsIn = (filled: typeof slots): string[] => filled.flatMap((option) => option?.id ?? []);
   const full = slots.every(Boolean);
-  const refused = full && !run.solved;
+  const refused = full && !tries.solved;
 
   useEffect(() => {
     if (!refused) return;
@@ -54,11 +54,11 @@ export function BuildWord({ question, run, width, height, onAnswer }: RendererPr
                 testID="placed"
                 face={option}
                 {...size}
-                verdict={full ? (refused ? 'wrong' : 'right') : undefined}
+                state={full ? (refused ? 'wrong' : 'right') : undefined}
                 onPress={() => put(undefined, slot)}
               />
             ) : (
-              <Slot {...size} />
+              <EmptyPlace {...size} />
             )}
           </View>
         ))}

@@ -8,7 +8,7 @@ import { Subject } from './Subject';
 /** Tap the right option. Odd one out is the same, with no subject. */
 export function ChooseOne({
   question,
-  run,
+  tries,
   width,
   height,
   onAnswer,
@@ -23,7 +23,7 @@ export function ChooseOne({
           <OptionTile
             option={option}
             question={question}
-            run={run}
+            tries={tries}
             layout={layout}
             onPress={() => onAnswer(option.id)}
           />

@@ -10,7 +10,7 @@ import { OptionTile } from './OptionTile';
 import { isVisible, shareRoom, type RendererProps } from './renderer';
 
 /** Drag the word into its bin, or tap the bin. */
-export function Classify({ question, run, width, height, onAnswer }: RendererProps<PickQuestion>): JSX.Element {
+export function Classify({ question, tries, width, height, onAnswer }: RendererProps<PickQuestion>): JSX.Element {
   const { subject, options } = question;
   const { zone, dropAt } = useDropZones();
   const { layout, subjectHeight } = shareRoom(options, width, height, isVisible(subject));
@@ -19,7 +19,7 @@ export function Classify({ question, run, width, height, onAnswer }: RendererPro
       {isVisible(subject) && (
         <Draggable
           name="subject"
-          disabled={run.solved}
+          disabled={tries.solved}
           onTap={() => say(subject.sayAr ?? [])}
           onDrop={(at) => dropAt(at, onAnswer)}
         >
@@ -29,7 +29,7 @@ export function Classify({ question, run, width, height, onAnswer }: RendererPro
               face={subject}
               width={width * 0.7}
               height={Math.min(subjectHeight, width * (subject.image ? 0.6 : 0.4))}
-              verdict="held"
+              state="held"
               onPress={onPress}
             />
           )}
@@ -38,7 +38,13 @@ export function Classify({ question, run, width, height, onAnswer }: RendererPro
       <Options options={options} layout={layout}>
         {(bin) => (
           <View {...zone(bin.id)}>
-            <OptionTile option={bin} question={question} run={run} layout={layout} onPress={() => onAnswer(bin.id)} />
+            <OptionTile
+              option={bin}
+              question={question}
+              tries={tries}
+              layout={layout}
+              onPress={() => onAnswer(bin.id)}
+            />
           </View>
         )}
       </Options>

@@ -9,24 +9,24 @@ import { FaceTile } from './FaceTile';
 import { Options } from './Options';
 import { OptionTile } from './OptionTile';
 import { isVisible, shareRoom, type RendererProps } from './renderer';
-import { Slot } from './Slot';
+import { EmptyPlace } from './EmptyPlace';
 import { Subject } from './Subject';
 
 /** Drag the right option to the empty place beside the subject. */
-export function DragToTarget({ question, run, width, height, onAnswer }: RendererProps<PickQuestion>): JSX.Element {
+export function DragToTarget({ question, tries, width, height, onAnswer }: RendererProps<PickQuestion>): JSX.Element {
   const { subject, options, answer } = question;
   const { zone, dropAt } = useDropZones();
   const { layout, subjectHeight } = shareRoom(options, width, height, true);
   const side = Math.max(TOUCH, Math.min(subjectHeight, width * 0.4));
-  const placed = run.solved ? options.find(({ id }) => id === answer) : undefined;
+  const placed = tries.solved ? options.find(({ id }) => id === answer) : undefined;
   return (
     <>
       <View {...zone('target')} testID="drop-target">
         <Row>
           {placed ? (
-            <FaceTile face={placed} width={side} height={side} verdict="right" />
+            <FaceTile face={placed} width={side} height={side} state="right" />
           ) : (
-            <Slot width={side} height={side} />
+            <EmptyPlace width={side} height={side} />
           )}
           {isVisible(subject) && <Subject face={subject} width={width - side - space.sm} height={subjectHeight} />}
         </Row>
@@ -35,12 +35,12 @@ export function DragToTarget({ question, run, width, height, onAnswer }: Rendere
         {(option) => (
           <Draggable
             name={option.id}
-            disabled={run.solved}
+            disabled={tries.solved}
             onTap={() => onAnswer(option.id)}
             onDrop={(at) => dropAt(at, () => onAnswer(option.id))}
           >
             {(onPress) => (
-              <OptionTile option={option} question={question} run={run} layout={layout} onPress={onPress} />
+              <OptionTile option={option} question={question} tries={tries} layout={layout} onPress={onPress} />
             )}
           </Draggable>
         )}

@@ -8,13 +8,13 @@ import { colours, radii } from '../../theme';
 import { Badge } from '../Badge';
 import { FaceView } from '../FaceView';
 import { Touchable } from '../Touchable';
-import type { Verdict } from './renderer';
+import type { TileState } from './renderer';
 
 interface FaceTileProps {
   face: Face;
   width: number;
   height: number;
-  verdict?: Verdict;
+  state?: TileState;
   /** Left out, a tap says the face. */
   onPress?: () => void;
   testID?: string;
@@ -29,12 +29,12 @@ const LOOKS = {
   wrong: { borderColor: colours.wrong, backgroundColor: colours.wrongPale },
 } as const;
 
-/** An option, a tile or a subject. A verdict shows as a mark as well as a colour. */
-export function FaceTile({ face, width, height, verdict, onPress, testID }: FaceTileProps): JSX.Element {
+/** An option, a tile or a subject. A state shows as a mark as well as a colour. */
+export function FaceTile({ face, width, height, state, onPress, testID }: FaceTileProps): JSX.Element {
   const digits = useDigits();
   const speak = (): void => void (face.sayAr && say(face.sayAr));
   const name = face.label ?? face.sayAr ?? (face.number === undefined ? labels.runner.choice : digits(face.number));
-  const outcome = verdict === 'right' || verdict === 'wrong' ? ` ${labels.runner[verdict]}` : '';
+  const outcome = state === 'right' || state === 'wrong' ? ` ${labels.runner[state]}` : '';
   const inset = 2 * (BORDER + (face.image ? PADDING : 0));
   return (
     <Plate
@@ -43,10 +43,10 @@ export function FaceTile({ face, width, height, verdict, onPress, testID }: Face
       speaks="never"
       onPress={onPress ?? speak}
       onLongPress={face.sayAr ? speak : undefined}
-      style={[{ width, height }, LOOKS[verdict ?? 'plain']]}
+      style={[{ width, height }, LOOKS[state ?? 'plain']]}
     >
       <FaceView face={face} width={width - inset} height={height - inset} />
-      {outcome ? <Badge mark={verdict === 'right' ? 'check' : 'cross'} size={Math.min(36, width * 0.34)} /> : null}
+      {outcome ? <Badge mark={state === 'right' ? 'check' : 'cross'} size={Math.min(36, width * 0.34)} /> : null}
     </Plate>
   );
 }

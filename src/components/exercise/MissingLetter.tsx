@@ -8,7 +8,7 @@ import type { RendererProps } from './renderer';
 export function MissingLetter({ question, ...props }: RendererProps<GapQuestion>): JSX.Element {
   const { before, after, options, answer } = question;
   const missing = options.find(({ id }) => id === answer)?.label ?? '';
-  const [head, middle, tail] = props.run.solved ? [before, missing, after] : withGap(before, missing, after);
+  const [head, middle, tail] = props.tries.solved ? [before, missing, after] : withGap(before, missing, after);
   const subject = {
     ...question.subject,
     label: head + middle + tail,

@@ -9,17 +9,23 @@ import { Button } from '../Button';
 import { Draggable } from '../Draggable';
 import { FaceTile } from './FaceTile';
 import { Tiles } from './Options';
-import type { RendererProps, Verdict } from './renderer';
+import type { RendererProps, TileState } from './renderer';
 import { Spelling } from './Spelling';
 
 /** Drag a tile onto another to swap them, or tap one and then the other. */
-export function OrderLetters({ question, run, width, height, onAnswer }: RendererProps<ArrangeQuestion>): JSX.Element {
+export function OrderLetters({
+  question,
+  tries,
+  width,
+  height,
+  onAnswer,
+}: RendererProps<ArrangeQuestion>): JSX.Element {
   const [order, setOrder] = useState(question.options);
   const [heldId, setHeldId] = useState<string>();
   const { zone, dropAt } = useDropZones();
   const tile = layOutTiles(order, { width, gap: space.sm, touch: TOUCH });
   const ids = order.map(({ id }) => id);
-  const refused = String(run.misses.at(-1)) === String(ids);
+  const refused = String(tries.misses.at(-1)) === String(ids);
 
   const swap = (a: string, b: string): void => {
     setOrder(ids.map((id) => order[ids.indexOf(id === a ? b : id === b ? a : id)]));
@@ -27,12 +33,12 @@ export function OrderLetters({ question, run, width, height, onAnswer }: Rendere
   };
   const tap = ({ id, sayAr }: Option): void => {
     if (sayAr) say(sayAr);
-    if (run.solved) return;
+    if (tries.solved) return;
     if (heldId) swap(heldId, id);
     else setHeldId(id);
   };
-  const verdictOf = (id: string): Verdict | undefined => {
-    if (run.solved) return 'right';
+  const stateOf = (id: string): TileState | undefined => {
+    if (tries.solved) return 'right';
     if (heldId) return id === heldId ? 'held' : undefined;
     return refused ? 'wrong' : undefined;
   };
@@ -51,7 +57,7 @@ export function OrderLetters({ question, run, width, height, onAnswer }: Rendere
             key={option.id}
             ref={zone(option.id).ref}
             name={option.id}
-            disabled={run.solved}
+            disabled={tries.solved}
             onTap={() => tap(option)}
             onDrop={(at) => dropAt(at, (id) => swap(option.id, id))}
           >
@@ -61,7 +67,7 @@ export function OrderLetters({ question, run, width, height, onAnswer }: Rendere
                 face={option}
                 width={tile.width}
                 height={tile.height}
-                verdict={verdictOf(option.id)}
+                state={stateOf(option.id)}
                 onPress={onPress}
               />
             )}
@@ -72,7 +78,7 @@ export function OrderLetters({ question, run, width, height, onAnswer }: Rendere
         testID="order-check"
         icon="check"
         label={labels.runner.check}
-        disabled={run.solved || order === question.options}
+        disabled={tries.solved || order === question.options}
         onPress={() => onAnswer(ids)}
         style={{ alignSelf: 'stretch' }}
       />

@@ -24,7 +24,7 @@ export function Prompt({ text, clips, target, revealed, width }: PromptProps): J
   const unheard = useNarration(({ soundOn, missing }) => !soundOn || Boolean(target && missing[target]));
   const shown = (unheard || revealed) && target;
   return (
-    <Row style={{ height: PROMPT_HEIGHT }}>
+    <Row style={{ height: PROMPT_HEIGHT, alignSelf: 'stretch' }}>
       <SpeakButton testID="prompt-listen" variant="primary" size={BUTTON} clips={clips} />
       <View style={{ flex: 1, alignItems: 'center' }}>
         {!revealed || !shown ? (

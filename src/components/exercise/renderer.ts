@@ -1,19 +1,19 @@
 import type { Question } from '../../contracts/exercise';
 import type { Face } from '../../contracts/face';
-import type { Answer, Run } from '../../rules/answers';
+import type { Answer, Tries } from '../../rules/answers';
 import { layOutOptions, type OptionLayout } from './optionLayout';
 import { TOUCH, space } from '../../theme';
 
 /** What the runner gives the renderer of each question type. */
 export interface RendererProps<Asked extends Question> {
   question: Asked;
-  run: Run;
+  tries: Tries;
   width: number;
   height: number;
   onAnswer: (answer: Answer) => void;
 }
 
-export type Verdict = 'right' | 'wrong' | 'held';
+export type TileState = 'right' | 'wrong' | 'held';
 
 export function isVisible(face: Face | undefined): face is Face {
   return Boolean(face?.image ?? face?.label) || face?.number !== undefined;

@@ -3,7 +3,7 @@ import styled from 'styled-components/native';
 import { colours, radii } from '../../theme';
 
 /** An empty place that waits for a tile. */
-export function Slot({ width, height }: { width: number; height: number }): JSX.Element {
+export function EmptyPlace({ width, height }: { width: number; height: number }): JSX.Element {
   return <Outline testID="slot" style={{ width, height }} />;
 }
 
