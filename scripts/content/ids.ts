@@ -12,8 +12,14 @@ export function readRecordedIds(problems: string[]): RecordedIds | undefined {
   return readContent(IDS_FILE, recordedIdsSchema, problems);
 }
 
-export function currentIds({ topics, lessons, exercises }: Content): string[] {
-  const kinds = { topic: topics, item: topics.flatMap(({ items }) => items), lesson: lessons, exercise: exercises };
+export function currentIds({ topics, lessons, exercises, primer }: Content): string[] {
+  const kinds = {
+    topic: topics,
+    item: topics.flatMap(({ items }) => items),
+    lesson: lessons,
+    exercise: exercises,
+    stop: primer.stops,
+  };
   return Object.entries(kinds).flatMap(([kind, entries]) => entries.map(({ id }) => `${kind}/${id}`));
 }
 

@@ -5,6 +5,7 @@ import type { Exercise } from '../../src/contracts/exercise';
 import type { Game } from '../../src/contracts/game';
 import type { LetterGuide } from '../../src/contracts/guide';
 import type { Lesson } from '../../src/contracts/lesson';
+import type { Primer } from '../../src/contracts/primer';
 import { topicSchema, type Topic } from '../../src/contracts/topic';
 import type { ConfusedSounds } from '../../src/rules/confusedSounds';
 import { loadConfusedSounds } from './confusedSounds';
@@ -12,6 +13,7 @@ import { loadCourse } from './course';
 import { fieldsOf, type ContentString } from './fields';
 import { loadGames } from './games';
 import { loadGuides } from './guides';
+import { loadPrimer } from './letterPath';
 import { contentFiles, readContent } from './read';
 import { whileClean } from './report';
 import { loadWordOrder } from './wordOrder';
@@ -29,6 +31,7 @@ export interface Content {
   games: Game[];
   wordOrder: string[][];
   confusedSounds: ConfusedSounds;
+  primer: Primer;
 }
 
 function loadCatalogue(folder: string, read: (file: string) => Record<string, string> | undefined): Catalogue {
@@ -48,7 +51,7 @@ function loadTopics(problems: string[]): Topic[] {
 export function loadContent(problems: string[]): Content {
   const topics = loadTopics(problems);
   const confusedSounds = loadConfusedSounds(problems);
-  return {
+  const content = {
     labels: loadCatalogue('content/labels', (file) =>
       readContent(file, v.record(v.string(), textSchema), problems, () => true),
     ),
@@ -62,6 +65,7 @@ export function loadContent(problems: string[]): Content {
     wordOrder: loadWordOrder(topics, whileClean(problems)),
     confusedSounds,
   };
+  return { ...content, primer: loadPrimer(content, content.wordOrder, problems) };
 }
 
 /** Every string of the content, with labels counted as spoken fields and interface pictures as images. */
