@@ -4,9 +4,9 @@ import { stripMarks } from '../../src/arabic/marks';
 import { loadContent } from './load';
 import { cardsOf, wordKey } from './vocabulary';
 
-/** Drops what dictionaries write inconsistently: the ending, and marks that a long vowel implies. */
+/** Evens out what dictionaries vary in: the ending, marks that a long vowel implies, and where lam-alif's go. */
 function comparable(word: string): string {
-  return wordKey(word.normalize('NFC'))
+  return wordKey(word.normalize('NFC').replace(/لا([\u064E\u0651]+)/g, 'ل$1ا'))
     .replace(/\u064E(\u0651?[اىة])/g, '$1')
     .replace(/\u064B(\u0651?ى)$/, '$1')
     .replace(/(\u064F\u0651?و|\u0650\u0651?ي)\u0652/g, '$1');

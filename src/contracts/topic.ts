@@ -17,8 +17,10 @@ const itemSchema = v.strictObject({
   en: textSchema,
   /** On a number card, the thing that is counted. On a letter card, the example word's picture. */
   image: imageSchema,
-  /** Three to five easy words that hold the word. A card that is itself a sentence has none. */
+  /** Three to five easy words that hold the word. */
   sentenceAr: v.optional(textSchema),
+  /** The card is itself a sentence or an expression, and so needs no `sentenceAr`. */
+  isSentence: v.optional(v.literal(true)),
   /** A common regional name. */
   alsoAr: v.optional(textSchema),
   /** Items of this topic that a child could fairly pick for this word; the link holds both ways. */
