@@ -74,6 +74,7 @@ export function firstSoundQuestion(context: PathContext, letterId: LetterId): Pi
     type: 'choose-one',
     promptAr: source.prompts.firstSound,
     subject: { label: source.letters[letterId].glyph },
+    namesOptions: true,
     solvedAr: options[0].sayAr,
     options,
     answer: letterId,
