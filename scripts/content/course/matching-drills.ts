@@ -10,8 +10,6 @@ import type { MatchingDrill } from './schema';
 /** A question's faces, the right one first. */
 type Asking = Pick<PickQuestion, 'subject'> & { faces: Face[] };
 
-const silent = (label: string): Face => ({ label });
-
 function named(lexicon: Lexicon, label: string): Face {
   return { label, sayAr: lexicon.say(label) };
 }
@@ -23,6 +21,10 @@ function pictured(lexicon: Lexicon, word: Word): Face {
 
 function numberOf(lexicon: Lexicon, { text }: Word): number {
   return lexicon.cardOf(text).item.number ?? fail(`${text} is not a number`);
+}
+
+function digit(lexicon: Lexicon, word: Word): Face {
+  return { number: numberOf(lexicon, word), sayAr: word.text };
 }
 
 function shared(lexicon: Lexicon, row: Word[]): Asking {
@@ -42,7 +44,7 @@ function shared(lexicon: Lexicon, row: Word[]): Asking {
 function twin(lexicon: Lexicon, row: Word[]): Asking {
   const [letter, ...others] = row.map(({ text }) => text.replaceAll(TATWEEL, ''));
   if (others.includes(letter)) fail('two of the forms belong to the same letter');
-  return { subject: named(lexicon, letter), faces: row.map(({ text }) => silent(text)) };
+  return { subject: named(lexicon, letter), faces: row.map(({ text }) => named(lexicon, text)) };
 }
 
 function picture(lexicon: Lexicon, row: Word[], isRiddle: boolean): Asking {
@@ -59,7 +61,7 @@ function asking(lexicon: Lexicon, { drill, promptAr }: MatchingDrill, row: Word[
     case 'match':
       return {
         subject: { sayAr: lexicon.say(first.text), ...lexicon.pictureOf(first) },
-        faces: row.map(({ text }) => silent(text)),
+        faces: row.map(({ text }) => named(lexicon, text)),
       };
     case 'initial':
       return {
@@ -69,10 +71,10 @@ function asking(lexicon: Lexicon, { drill, promptAr }: MatchingDrill, row: Word[
     case 'count':
       return {
         subject: { image: pictured(lexicon, first).image, count: numberOf(lexicon, first) },
-        faces: row.map((word) => ({ number: numberOf(lexicon, word), sayAr: word.text })),
+        faces: row.map((word) => digit(lexicon, word)),
       };
     case 'digit':
-      return { subject: { sayAr: first.text }, faces: row.map((word) => ({ number: numberOf(lexicon, word) })) };
+      return { subject: { sayAr: first.text }, faces: row.map((word) => digit(lexicon, word)) };
     case 'pair':
       return { subject: pictured(lexicon, first), faces: rest.map((word) => pictured(lexicon, word)) };
     case 'picture':

@@ -62,6 +62,7 @@ export function spellingQuestion(context: Context, drill: SpellingDrill, entry: 
       before,
       after,
       solvedAr: lexicon.say(text),
+      bySight: true,
       ...firstIsRight(faces),
     };
   }
@@ -70,12 +71,14 @@ export function spellingQuestion(context: Context, drill: SpellingDrill, entry: 
   const subject = { sayAr: lexicon.say(text, drill.hear), ...picture };
   if (drill.drill === 'spell') {
     const faces = choices.map((choice) => ({ label: before + choice + after }));
-    return { type: 'choose-one', promptAr, subject, ...firstIsRight(faces) };
+    return { type: 'choose-one', promptAr, subject, bySight: true, ...firstIsRight(faces) };
   }
   if (drill.drill === 'gap') {
     keepLamAlifWhole(word);
     const faces = choices.map((choice) => ({ label: formInGap(before, choice, after) }));
-    return { type: 'missing-letter', promptAr, subject, before, after, ...firstIsRight(faces) };
+    // A drill's own choices are ways to write one letter, so the rest of the word settles which is right.
+    const bySight = drill.choices && true;
+    return { type: 'missing-letter', promptAr, subject, before, after, bySight, ...firstIsRight(faces) };
   }
 
   if (drill.drill === 'order' && wrongs.length) fail('an order drill has no spare tiles: use build');

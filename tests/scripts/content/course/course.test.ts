@@ -109,6 +109,18 @@ describe('a drill', () => {
   });
 
   test.each([
+    [{ drill: 'spell', words: ['[هَٰ|هَا]ذَا'] }, true, undefined],
+    [{ drill: 'gap', choices: ['ة', 'ت'], words: ['حُو[ت]'] }, true, undefined],
+    [{ drill: 'gap', words: ['جَمَ[لٌ|لٍ]'] }, undefined, undefined],
+    [{ drill: 'blank', words: ['[هِيَ|هُوَ] بِنْتٌ'] }, true, 'هُوَ'],
+    [{ drill: 'match', rows: [['أَسَدٌ', 'أَسَدٍ']] }, undefined, 'أَسَدٍ'],
+    [{ drill: 'twin', rows: [['ـتـ', 'ـنـ']] }, undefined, 'نُون'],
+  ])('%j says whether sight is enough, and names a wrong choice unless it is misspelt', (drill, bySight, name) => {
+    const [question] = compile(drill).questions;
+    expect([question.bySight, question.options[1].sayAr]).toEqual([bySight, name]);
+  });
+
+  test.each([
     [['أَسَدٌ', 'أَسَدٍ'], prompts.matchAr],
     [['أَسَد', 'فِيل'], prompts.captionAr],
   ])('%j speaks of the picture only if it decides', (row, promptAr) => {
