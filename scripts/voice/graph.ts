@@ -11,7 +11,7 @@ function typed(name: string): onnx.IValueInfoProto {
 }
 
 /** The part of a model that computes `outputs` from `inputs`, which may be any tensors inside it. */
-export function partOf(model: onnx.ModelProto, inputs: string[], outputs: string[]): Uint8Array {
+export function partOf(model: onnx.IModelProto, inputs: string[], outputs: string[]): Uint8Array {
   const nodes = model.graph?.node ?? [];
   const makers = new Map(nodes.flatMap((node) => (node.output ?? []).map((name) => [name, node] as const)));
   const needed = new Set(outputs);
