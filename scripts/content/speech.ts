@@ -1,12 +1,12 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { decodeMp3 } from '../sounds/codec';
+import { decodeSound } from '../sounds/codec';
 import { LOUDNESS, RATE, SILENCE, decibels, loudnessOf, ms, peakOf } from '../sounds/wave';
 import type { Wave } from '../sounds/wave';
 import { readManifest, strayFiles } from '../voice/manifest';
-import { FOLDERS, failure, ordersFor } from '../voice/orders';
-import type { Order } from '../voice/orders';
+import { FOLDERS, failure, clipSpecsFor } from '../voice/clipSpecs';
+import type { ClipSpec } from '../voice/clipSpecs';
 import { planOf } from '../voice/plan';
 import { plannedLength } from '../voice/speak';
 import type { SpokenText } from './spoken';
@@ -20,7 +20,7 @@ const PACES = { voice: [0.7, 1.15], recording: [0.5, 4] };
 const PADDING = ms(250);
 const REMAKE = 'run npm run voice';
 
-function soundProblem(wave: Wave, { text, source }: Order): string | undefined {
+export function soundProblem(wave: Wave, { text, source }: Pick<ClipSpec, 'text' | 'source'>): string | undefined {
   const [peak, loudness, planned] = [peakOf(wave), loudnessOf(wave), plannedLength(text)];
   const [fastest, slowest] = PACES[source];
   if (peak < SILENCE) return 'is silent';
@@ -43,27 +43,27 @@ function soundsAlike(one: string, other: string): boolean {
 
 /** Examines every clip's file, with no model. */
 export async function speechProblems(texts: SpokenText[], folders = FOLDERS): Promise<string[]> {
-  const { orders, problems } = ordersFor(texts, folders.recordings);
+  const { specs, problems } = clipSpecsFor(texts, folders.recordings);
   const clips = new Map(readManifest(folders.speech).map((clip) => [clip.text, clip]));
   const textWithBytes = new Map<string, string>();
   let size = 0;
 
-  async function examine(order: Order): Promise<void> {
-    const [clip, file] = [clips.get(order.text), path.join(folders.speech, order.file)];
-    if (clip?.file !== order.file || !fs.existsSync(file)) throw new Error(`its clip is missing; ${REMAKE}`);
-    if (clip.hash !== order.hash) throw new Error(`its clip is stale; ${REMAKE}`);
+  async function examine(spec: ClipSpec): Promise<void> {
+    const [clip, file] = [clips.get(spec.text), path.join(folders.speech, spec.file)];
+    if (clip?.file !== spec.file || !fs.existsSync(file)) throw new Error(`its clip is missing; ${REMAKE}`);
+    if (clip.hash !== spec.hash) throw new Error(`its clip is stale; ${REMAKE}`);
     const bytes = fs.readFileSync(file);
     size += bytes.length;
     const twin = textWithBytes.get(bytes.toString('latin1'));
-    textWithBytes.set(bytes.toString('latin1'), order.text);
+    textWithBytes.set(bytes.toString('latin1'), spec.text);
     const problem =
-      twin && !soundsAlike(twin, order.text)
+      twin && !soundsAlike(twin, spec.text)
         ? `is the same as that of "${twin}"`
-        : soundProblem(await decodeMp3(bytes), order);
-    if (problem) throw new Error(`its clip ${order.file} ${problem}`);
+        : soundProblem(await decodeSound(bytes), spec);
+    if (problem) throw new Error(`its clip ${spec.file} ${problem}`);
   }
 
-  for (const order of orders) await examine(order).catch((error) => problems.push(failure(order, error)));
+  for (const spec of specs) await examine(spec).catch((error) => problems.push(failure(spec, error)));
   const spoken = new Set(texts.map(({ text }) => text));
   const unused = [...clips.values()].filter(({ text }) => !spoken.has(text)).map(({ file }) => file);
   return [

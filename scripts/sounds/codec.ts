@@ -1,13 +1,12 @@
 import fs from 'node:fs';
 
-import { MPEGDecoder } from 'mpg123-decoder';
 import { createEncoder } from 'wasm-media-encoders';
 import { WaveFile } from 'wavefile';
 
 import { RATE } from './wave';
 import type { Wave } from './wave';
 
-export type Bitrate = 32 | 48;
+export type Bitrate = 24 | 32 | 40 | 48;
 
 let encoder: ReturnType<typeof createEncoder<'audio/mpeg'>> | undefined;
 
@@ -19,7 +18,14 @@ export async function encodeMp3(wave: Wave, bitrate: Bitrate): Promise<Buffer> {
   return Buffer.concat([Buffer.from(lame.encode([wave])), Buffer.from(lame.finalize())]);
 }
 
-function monoAtRate(channels: ArrayLike<number>[], rate: number): Wave {
+export function encodeWav(wave: Wave): Uint8Array {
+  const file = new WaveFile();
+  file.fromScratch(1, RATE, '32f', wave);
+  file.toBitDepth('16');
+  return file.toBuffer();
+}
+
+function monoAtRate(channels: Float32Array[], rate: number): Wave {
   const mono = new Float32Array(channels[0].length);
   for (const channel of channels) {
     for (let at = 0; at < mono.length; at++) mono[at] += channel[at] / channels.length;
@@ -31,20 +37,12 @@ function monoAtRate(channels: ArrayLike<number>[], rate: number): Wave {
   return Float32Array.from(file.getSamples());
 }
 
-let decoder: MPEGDecoder | undefined;
-
-export async function decodeMp3(bytes: Uint8Array): Promise<Wave> {
-  decoder ??= new MPEGDecoder();
-  await decoder.ready;
-  await decoder.reset();
-  const { channelData, sampleRate, samplesDecoded } = decoder.decode(bytes);
-  if (samplesDecoded === 0) throw new Error('it is not an MP3 file');
+/** The format is told from the bytes, since a file's name may be wrong. */
+export async function decodeSound(bytes: Uint8Array): Promise<Wave> {
+  const { default: decode } = await import('audio-decode');
+  const { channelData, sampleRate } = await decode(bytes).catch((error: Error) => {
+    throw new Error(`it cannot be read as sound (${error.message})`);
+  });
+  if (!channelData[0]?.length) throw new Error('it cannot be read as sound (it has no samples)');
   return monoAtRate(channelData, sampleRate);
-}
-
-export function decodeWav(bytes: Uint8Array): Wave {
-  const file = new WaveFile(bytes);
-  file.toBitDepth('32f');
-  const samples: Float64Array | Float64Array[] = file.getSamples();
-  return monoAtRate(Array.isArray(samples) ? samples : [samples], (file.fmt as { sampleRate: number }).sampleRate);
 }

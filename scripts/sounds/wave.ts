@@ -21,13 +21,13 @@ export function decibels(amplitude: number): number {
 
 export function rms(wave: Wave): number {
   let sum = 1e-12;
-  for (const sample of wave) sum += sample * sample;
+  for (let at = 0; at < wave.length; at++) sum += wave[at] * wave[at];
   return Math.sqrt(sum / Math.max(1, wave.length));
 }
 
 export function peakOf(wave: Wave): number {
   let peak = 0;
-  for (const sample of wave) peak = Math.max(peak, Math.abs(sample));
+  for (let at = 0; at < wave.length; at++) peak = Math.max(peak, Math.abs(wave[at]));
   return peak;
 }
 

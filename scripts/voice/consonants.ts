@@ -1,5 +1,5 @@
-import { isVowel } from '../../src/arabic/phones';
-import type { Sound } from '../../src/arabic/phones';
+import { isVowel } from '../../src/arabic/phonemes';
+import type { Sound } from '../../src/arabic/phonemes';
 import { RATE, levels, ms, peakOf, rms } from '../sounds/wave';
 import type { Wave } from '../sounds/wave';
 import { clamp, gate } from './curves';

@@ -4,7 +4,8 @@ import path from 'node:path';
 import { onnx } from 'onnx-proto';
 import { InferenceSession, Tensor } from 'onnxruntime-node';
 
-import { isVowel } from '../../src/arabic/phones';
+import { isVowel } from '../../src/arabic/phonemes';
+import { withFastConvolutions } from './fastConvolution';
 import { partOf } from './graph';
 import { FRAME, lengthOf, planOf } from './plan';
 import type { PhrasePlan } from './plan';
@@ -66,7 +67,7 @@ function cropped(tensor: Tensor, from: number, width: number): Tensor {
 
 /** Kokoro without its own prosody: we give it the length, pitch and energy of every sound. */
 export async function loadKokoro(folder: string): Promise<Model> {
-  const model = onnx.ModelProto.decode(fs.readFileSync(path.join(folder, 'onnx/model.onnx')));
+  const model = withFastConvolutions(onnx.ModelProto.decode(fs.readFileSync(path.join(folder, 'onnx/model.onnx'))));
   const vocabulary: Record<string, number> = JSON.parse(fs.readFileSync(path.join(folder, 'tokenizer.json'), 'utf8'))
     .model.vocab;
   const style = blendedStyle();

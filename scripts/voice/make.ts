@@ -1,5 +1,5 @@
 // npm run voice                                 makes the clips that are missing or out of date
-// npm run voice -- --list                       lists what is worth recording first
+// npm run voice -- --list                       lists every clip's id and text, in the order for recording
 // npm run voice -- --say TEXTS.txt --out DIR    speaks any lines into DIR, with a clips.tsv
 // npm run voice -- --measure                    measures the lengths and formants of every consonant and vowel
 // --model DIR uses a copy of the model instead of downloading it.
@@ -13,13 +13,13 @@ import { loadContent } from '../content/load';
 import { report } from '../content/report';
 import { spokenTexts } from '../content/spoken';
 import { inProject } from '../paths';
-import { downloadedModel } from './download';
-import { loadKokoro } from './kokoro';
+import { promptsOf } from '../record/prompts';
+import { downloadedModel, installRuntime } from './install';
 import { writeWhole } from './manifest';
 import { measure } from './measure';
-import { FOLDERS, clipId, failure, ordersFor, worthRecording } from './orders';
-import { inLanes, openStudio } from './studio';
-import type { Studio } from './studio';
+import { FOLDERS, clipId, failure, clipSpecsFor } from './clipSpecs';
+import { shareOut, startWorkers } from './workerPool';
+import type { WorkerPool } from './workerPool';
 import { updateClips } from './update';
 
 const { values: options } = parseArgs({
@@ -32,13 +32,13 @@ const { values: options } = parseArgs({
   },
 });
 
-/** npm runs this script in its own folder, so paths are taken from the project's root. */
-async function modelFolder(): Promise<string> {
+async function installedModel(): Promise<string> {
+  installRuntime();
   return options.model ? inProject(options.model) : downloadedModel();
 }
 
-async function studioFor(count: number): Promise<Studio> {
-  return openStudio(await modelFolder(), count);
+async function workersFor(count: number): Promise<WorkerPool> {
+  return startWorkers(await installedModel(), count);
 }
 
 function showProgress(done: number, total: number): void {
@@ -56,16 +56,16 @@ async function makeMissing(): Promise<void> {
   });
   const unreadable: string[] = [];
   const texts = spokenTexts(loadContent(unreadable));
-  const { orders, problems } = ordersFor(texts, FOLDERS.recordings);
+  const { specs, problems } = clipSpecsFor(texts, FOLDERS.recordings);
   // Content that cannot be read would look unused, and lose its clips.
   const isWhole = unreadable.length === 0;
-  const failures = await updateClips(FOLDERS.speech, orders, {
-    openStudio: studioFor,
+  const failures = await updateClips(FOLDERS.speech, specs, {
+    startWorkers: workersFor,
     onProgress: showProgress,
     prunes: isWhole,
   });
   await release();
-  report([...unreadable, ...problems, ...failures], `All ${orders.length} clips are up to date.`);
+  report([...unreadable, ...problems, ...failures], `All ${specs.length} clips are up to date.`);
 }
 
 async function sayLines(file: string, folder: string): Promise<void> {
@@ -75,13 +75,13 @@ async function sayLines(file: string, folder: string): Promise<void> {
     .split('\n')
     .map((line) => line.trim())
     .filter(Boolean);
-  const studio = await studioFor(lines.length);
+  const pool = await workersFor(lines.length);
   const [rows, failures]: string[][] = [[], []];
   fs.mkdirSync(folder, { recursive: true });
-  await inLanes(studio, lines, async (text, lane) => {
+  await shareOut(pool, lines, async (text, worker) => {
     const clip = path.join(folder, `${clipId(text)}.mp3`);
     try {
-      writeWhole(clip, await studio.say(text, lane));
+      writeWhole(clip, await pool.say(text, worker));
       rows.push(`${text}\t${clip}\n`);
     } catch (error) {
       failures.push(failure({ text, kind: 'sentence', where: file }, error));
@@ -94,14 +94,11 @@ async function sayLines(file: string, folder: string): Promise<void> {
 
 async function main(): Promise<void> {
   if (options.list) {
-    const { orders } = ordersFor(spokenTexts(), FOLDERS.recordings);
-    console.log(
-      worthRecording(orders)
-        .map(({ text, kind }) => `${clipId(text)}\t${kind}\t${text}`)
-        .join('\n'),
-    );
+    for (const { id, group, text } of promptsOf(loadContent([]))) console.log(`${id}\t${group}\t${text}`);
   } else if (options.measure) {
-    report(await measure(await loadKokoro(await modelFolder())), 'Every measurement is within its rule.');
+    const folder = await installedModel();
+    const { loadKokoro } = await import('./kokoro');
+    report(await measure(await loadKokoro(folder)), 'Every measurement is within its rule.');
   } else if (options.say && options.out) {
     await sayLines(inProject(options.say), inProject(options.out));
   } else if (options.say || options.out) {

@@ -17,12 +17,12 @@ const VOWELS = [
 const PLAIN_TWINS = { ص: 'س', ض: 'د', ط: 'ت', ظ: 'ذ', ق: 'ك' };
 const STEP_MS = 5;
 
-interface Take {
+interface Utterance {
   wave: Wave;
   segments: Segment[];
 }
 
-type Say = (text: string) => Promise<Take>;
+type Say = (text: string) => Promise<Utterance>;
 type Reading = [what: string, value: number];
 
 function middle({ from, to }: Segment): number {
@@ -30,7 +30,7 @@ function middle({ from, to }: Segment): number {
 }
 
 /** Milliseconds for which the sound is more like the middle of this segment than the middle of any other. */
-function heldFor({ wave, segments }: Take, index: number, floorDb = -Infinity): number {
+function heldFor({ wave, segments }: Utterance, index: number, floorDb = -Infinity): number {
   const colourAt = (time: number): Float64Array => envelopeAt(wave, time).subarray(0, 6000 / BIN_HZ);
   const levelAt = (time: number): number => decibels(rms(wave.subarray(time - ms(10), time + ms(10))));
   const [own, ...others] = [segments[index], ...segments.filter((_, at) => Math.abs(at - index) === 1)]
@@ -51,34 +51,37 @@ function heldFor({ wave, segments }: Take, index: number, floorDb = -Infinity): 
 }
 
 /** F1 and F2 of the last vowel. A weak formant that is missed reads too high, so the lowest of three moments is taken. */
-function vowelFormants({ wave, segments }: Take): number[] {
+function vowelFormants({ wave, segments }: Utterance): number[] {
   const { from, to } = segments[segments.length - 1];
   const readings = [0.2, 0.35, 0.5].map((share) => formantsAt(wave, Math.round(MARGIN + from + (to - from) * share)));
   return [0, 1].map((order) => Math.min(...readings.map((formants) => formants[order])));
 }
 
-function audibility({ wave }: Take, from: number, to: number): number {
+function audibility({ wave }: Utterance, from: number, to: number): number {
   return decibels(peakOf(levels(wave.subarray(MARGIN + from, MARGIN + to), ms(STEP_MS)))) - loudnessOf(wave);
 }
 
 async function vowelReadings(say: Say, consonant: string): Promise<Record<string, Reading[]>> {
-  const takes: Take[][] = [];
-  for (const { short, long } of VOWELS) takes.push([await say(consonant + short), await say(consonant + long)]);
-  const vowelMs = (take: Take): number => heldFor(take, take.segments.length - 1, -15);
+  const utterances: Utterance[][] = [];
+  for (const { short, long } of VOWELS) utterances.push([await say(consonant + short), await say(consonant + long)]);
+  const vowelMs = (utterance: Utterance): number => heldFor(utterance, utterance.segments.length - 1, -15);
   const gaps = (['short', 'long'] as const).map((length, at): Reading => {
-    const points = takes.map((pair) => vowelFormants(pair[at]));
+    const points = utterances.map((pair) => vowelFormants(pair[at]));
     const apart = points.map(([f1, f2], vowel) =>
       Math.hypot(f1 - points[(vowel + 1) % 3][0], f2 - points[(vowel + 1) % 3][1]),
     );
     return [`${consonant} ${length}`, Math.min(...apart)];
   });
   return {
-    length: takes.map(([short, long], at) => [consonant + VOWELS[at].long, vowelMs(long) / vowelMs(short)]),
+    length: utterances.map(([short, long], at) => [consonant + VOWELS[at].long, vowelMs(long) / vowelMs(short)]),
     gaps,
     opening:
       consonant === 'ء'
         ? []
-        : takes.map(([take], at) => [consonant + VOWELS[at].short, audibility(take, 0, take.segments[0].to)]),
+        : utterances.map(([utterance], at) => [
+            consonant + VOWELS[at].short,
+            audibility(utterance, 0, utterance.segments[0].to),
+          ]),
   };
 }
 
@@ -116,12 +119,15 @@ const RULES: Record<string, [title: string, least: number]> = {
 
 /** Prints what the sound of every consonant and vowel measures, and returns the readings that break a rule. */
 export async function measure(model: Model): Promise<string[]> {
-  const takes = new Map<string, Take>();
-  async function say(text: string): Promise<Take> {
+  const utterances = new Map<string, Utterance>();
+  async function say(text: string): Promise<Utterance> {
     const [plan] = planOf(text);
-    const take = takes.get(text) ?? { wave: shaped(await model(plan), plan.segments), segments: plan.segments };
-    takes.set(text, take);
-    return take;
+    const utterance = utterances.get(text) ?? {
+      wave: shaped(await model(plan), plan.segments),
+      segments: plan.segments,
+    };
+    utterances.set(text, utterance);
+    return utterance;
   }
   const groups: Record<string, Reading[]>[] = [{ emphasis: await emphasisReadings(say) }];
   for (const consonant of CONSONANTS)

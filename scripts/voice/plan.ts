@@ -1,5 +1,5 @@
-import { HEAVY_LAM, isLong, isVowel } from '../../src/arabic/phones';
-import type { Phone, Sound } from '../../src/arabic/phones';
+import { HEAVY_LAM, isLong, isVowel } from '../../src/arabic/phonemes';
+import type { Phoneme, Sound } from '../../src/arabic/phonemes';
 import { soundsOf } from '../../src/arabic/sounds';
 
 /** Samples in one frame of the model: 25 ms. */
@@ -44,14 +44,15 @@ interface Place {
   sound: Sound;
   before?: Sound;
   after?: Sound;
-  word: Phone[];
+  word: Phoneme[];
   isStressed: boolean;
   isDoubled: boolean;
   inSentence: boolean;
 }
 
 function vowel({ sound, before, after, word, isStressed, inSentence }: Place): Part {
-  const isBack = isAmong(`${EMPHATICS}قخغر`, before, after) || isAmong(EMPHATICS, ...word.map((phone) => phone.sound));
+  const isBack =
+    isAmong(`${EMPHATICS}قخغر`, before, after) || isAmong(EMPHATICS, ...word.map((phoneme) => phoneme.sound));
   const tokens = (isStressed ? 'ˈ' : '') + (isBack ? VOWELS[sound].replace('a', 'ɑ') : VOWELS[sound]);
   if (!isLong(sound)) return [tokens, VOWEL_FRAMES.short];
   return [tokens, VOWEL_FRAMES[inSentence ? 'longInSentence' : after ? 'long' : 'longAtEnd']];
@@ -63,15 +64,17 @@ function consonant({ sound, after, isDoubled, inSentence }: Place): Part {
   return [token, after || sound === 'ه' ? frames : frames + 1];
 }
 
-function segmentsOf(words: Phone[][]): Segment[] {
-  const phones = words.flatMap((word) => word.map((phone, index) => ({ ...phone, word, opensWord: index === 0 })));
+function segmentsOf(words: Phoneme[][]): Segment[] {
+  const phonemes = words.flatMap((word) =>
+    word.map((phoneme, index) => ({ ...phoneme, word, opensWord: index === 0 })),
+  );
   const segments: Segment[] = [];
-  phones.forEach(({ sound, role, word, opensWord }, index) => {
-    const before = phones[index - 1]?.sound;
+  phonemes.forEach(({ sound, role, word, opensWord }, index) => {
+    const before = phonemes[index - 1]?.sound;
     // A vowel that follows silence starts with its own glottal stop.
     if (sound === before || (sound === 'ء' && index === 0)) return;
-    const [isStressed, isDoubled] = [role === 'stressed', sound === phones[index + 1]?.sound];
-    const after = phones[index + (isDoubled ? 2 : 1)]?.sound;
+    const [isStressed, isDoubled] = [role === 'stressed', sound === phonemes[index + 1]?.sound];
+    const after = phonemes[index + (isDoubled ? 2 : 1)]?.sound;
     const place = { sound, before, after, word, isStressed, isDoubled, inSentence: words.length > 2 };
     const [tokens, frames] = isVowel(sound) ? vowel(place) : consonant(place);
     const space = opensWord && index > 0 && sound !== 'ء' ? ' ' : '';

@@ -1,5 +1,5 @@
-import { isVowel } from '../../src/arabic/phones';
-import type { Sound } from '../../src/arabic/phones';
+import { isVowel } from '../../src/arabic/phonemes';
+import type { Sound } from '../../src/arabic/phonemes';
 import { ms } from '../sounds/wave';
 import { along, clamp, gate } from './curves';
 import type { Curve } from './curves';

@@ -1,15 +1,6 @@
-import fs from 'node:fs';
 import path from 'node:path';
 
 import { TATWEEL, stripMarks } from '../../src/arabic/marks';
-import { decodeMp3, decodeWav } from '../sounds/codec';
-import { levelled, peakOf, trimmed } from '../sounds/wave';
-import type { Wave } from '../sounds/wave';
-
-/** A recording whose peak is below this (-40 dBFS) holds only the room's noise. */
-const FAINTEST = 0.01;
-/** After levelling, what is quieter than this at either end is the room. */
-const ROOM = 0.012;
 
 function tidied(name: string): string {
   return name
@@ -45,19 +36,11 @@ export function matchRecordings(
       .map((form, kind) => names.filter(({ forms }) => forms[kind] === form).map(({ text }) => text))
       .filter((texts) => texts.length > 0);
     const complain = (problem: string): number => problems.push(`recordings/${file}: ${problem}`);
-    if (!/\.(wav|mp3)$/i.test(file)) complain('a recording must be a WAV or an MP3 file');
-    else if (matches.length === 0) complain('its name matches no clip');
+    if (matches.length === 0) complain('its name matches no clip');
     else if (matches.length > 1)
       complain(`its name matches several clips (${matches.join(' | ')}); add its marks or use the id`);
     else if (fileOf.has(matches[0])) complain(`${fileOf.get(matches[0])} is a recording of the same text`);
     else fileOf.set(matches[0], file);
   }
   return { fileOf, problems };
-}
-
-export async function readRecording(file: string): Promise<Wave> {
-  const bytes = fs.readFileSync(file);
-  const wave = /\.wav$/i.test(file) ? decodeWav(bytes) : await decodeMp3(bytes);
-  if (peakOf(wave) < FAINTEST) throw new Error('the recording is silent');
-  return levelled(trimmed(levelled(wave), ROOM));
 }

@@ -1,11 +1,11 @@
-import { isVowel } from '../../src/arabic/phones';
+import { isVowel } from '../../src/arabic/phonemes';
 import { ms, rms } from '../sounds/wave';
 import type { Wave } from '../sounds/wave';
 import { SHAPERS } from './consonants';
 import { gate } from './curves';
 import { FRAME } from './plan';
 import type { Segment } from './plan';
-import { coloured, darkened } from './throat';
+import { coloured, darkened } from './vowelColour';
 
 /** Samples that the model's sound has before the first segment and after the last. */
 export const MARGIN = 3 * FRAME;

@@ -1,60 +1,64 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { encodeMp3 } from '../sounds/codec';
+import { decodeSound, encodeMp3 } from '../sounds/codec';
 import { readManifest, strayFiles, writeManifest, writeWhole } from './manifest';
-import { bitrateOf, failure } from './orders';
-import type { Order } from './orders';
-import { readRecording } from './recordings';
-import { inLanes } from './studio';
-import type { Studio } from './studio';
+import { bitrateOf, failure } from './clipSpecs';
+import type { ClipSpec } from './clipSpecs';
+import { findSpeech } from './findSpeech';
+import { shareOut } from './workerPool';
+import type { WorkerPool } from './workerPool';
 
-export interface Workshop {
+export interface UpdateOptions {
   /** Called only when there is something to synthesise, with how many texts. */
-  openStudio: (count: number) => Promise<Studio>;
+  startWorkers: (count: number) => Promise<WorkerPool>;
   onProgress: (done: number, total: number) => void;
-  /** Whether clips that no order names are deleted. */
+  /** Whether clips that no spec names are deleted. */
   prunes: boolean;
 }
 
 const SAVE_EVERY = 20;
 
+async function recordedClip(file: string, text: string): Promise<Uint8Array> {
+  return encodeMp3(findSpeech(await decodeSound(fs.readFileSync(file))), bitrateOf(text));
+}
+
 /** Makes the folder hold these clips, keeping those that are up to date. Returns what failed. */
 export async function updateClips(
   folder: string,
-  orders: Order[],
-  { openStudio, onProgress, prunes }: Workshop,
+  specs: ClipSpec[],
+  { startWorkers, onProgress, prunes }: UpdateOptions,
 ): Promise<string[]> {
   const clips = new Map(readManifest(folder).map((clip) => [clip.text, clip]));
-  const isCurrent = ({ text, hash, file }: Order): boolean =>
+  const isCurrent = ({ text, hash, file }: ClipSpec): boolean =>
     clips.get(text)?.hash === hash && fs.existsSync(path.join(folder, file));
-  const due = orders.filter((order) => !isCurrent(order));
+  const due = specs.filter((spec) => !isCurrent(spec));
   const failures: string[] = [];
   let done = 0;
 
-  async function make(order: Order, sound: () => Promise<Uint8Array>): Promise<void> {
+  async function make(spec: ClipSpec, sound: () => Promise<Uint8Array>): Promise<void> {
     try {
-      writeWhole(path.join(folder, order.file), await sound());
-      clips.set(order.text, order);
+      writeWhole(path.join(folder, spec.file), await sound());
+      clips.set(spec.text, spec);
     } catch (error) {
-      failures.push(failure(order, error));
+      failures.push(failure(spec, error));
     }
     if (++done % SAVE_EVERY === 0) writeManifest(folder, [...clips.values()]);
     onProgress(done, due.length);
   }
 
-  const queue: Order[] = [];
-  for (const order of due) {
-    const { recording, text } = order;
-    if (recording) await make(order, async () => encodeMp3(await readRecording(recording), bitrateOf(text)));
-    else queue.push(order);
+  const queue: ClipSpec[] = [];
+  for (const spec of due) {
+    const { recording, text } = spec;
+    if (recording) await make(spec, () => recordedClip(recording, text));
+    else queue.push(spec);
   }
   if (queue.length > 0) {
-    const studio = await openStudio(queue.length);
-    await inLanes(studio, queue, (order, lane) => make(order, () => studio.say(order.text, lane)));
+    const pool = await startWorkers(queue.length);
+    await shareOut(pool, queue, (spec, worker) => make(spec, () => pool.say(spec.text, worker)));
   }
-  const ordered = new Set(orders.map(({ text }) => text));
-  const kept = [...clips.values()].filter(({ text }) => !prunes || ordered.has(text));
+  const wanted = new Set(specs.map(({ text }) => text));
+  const kept = [...clips.values()].filter(({ text }) => !prunes || wanted.has(text));
   writeManifest(folder, kept);
   for (const file of strayFiles(folder, kept)) fs.rmSync(path.join(folder, file));
   return failures;

@@ -1,9 +1,9 @@
 // One single-threaded copy of the model, which answers each text from its parent with an MP3.
 import { encodeMp3 } from '../sounds/codec';
 import { loadKokoro } from './kokoro';
-import { bitrateOf } from './orders';
+import { bitrateOf } from './clipSpecs';
 import { speak } from './speak';
-import type { Reply } from './studio';
+import type { Reply } from './workerPool';
 
 const model = loadKokoro(process.argv[2]);
 

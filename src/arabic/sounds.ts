@@ -1,12 +1,12 @@
 import { lettersOf, stripMarks } from './marks';
 import type { MarkedLetter } from './marks';
-import { isLong, isVowel, openingVowel, weighLam, wordPhones } from './phones';
-import type { Phone, Sound } from './phones';
+import { isLong, isVowel, openingVowel, weighLam, wordPhonemes } from './phonemes';
+import type { Phoneme, Sound } from './phonemes';
 import { vowellingProblems } from './vowelling';
 
 /** Words said in one breath. `close` is the punctuation sign after them, or '' where the text just ends. */
 export interface Phrase {
-  words: Phone[][];
+  words: Phoneme[][];
   close: string;
 }
 
@@ -17,7 +17,7 @@ function linkingVowel(written: string, next: MarkedLetter[]): Sound {
 }
 
 /** The last syllable if it is overlong, else the one before if that is heavy, else the third from the end. */
-function markStress(word: Phone[]): void {
+function markStress(word: Phoneme[]): void {
   const vowels = word.flatMap(({ sound, role }, index) => (isVowel(sound) && !role ? [index] : []));
   const weights = vowels.map((at, order) => {
     const syllableEnd = order + 1 < vowels.length ? vowels[order + 1] - 1 : word.length;
@@ -28,9 +28,9 @@ function markStress(word: Phone[]): void {
   if (last >= 0) word[vowels[Math.max(0, last - fromEnd)]].role = 'stressed';
 }
 
-function phraseWords(phrase: string, offset: number, isStopped: boolean): Phone[][] {
+function phraseWords(phrase: string, offset: number, isStopped: boolean): Phoneme[][] {
   const written = [...phrase.matchAll(/\S+/g)];
-  const words: Phone[][] = [];
+  const words: Phoneme[][] = [];
   written.forEach((match, index) => {
     const at = offset + match.index;
     const letters = lettersOf(match[0]).map((letter) => ({
@@ -38,24 +38,26 @@ function phraseWords(phrase: string, offset: number, isStopped: boolean): Phone[
       start: letter.start + at,
       end: letter.end + at,
     }));
-    const phones = wordPhones(letters, isStopped && index === written.length - 1);
-    const previous: Phone[] | undefined = words[index - 1];
+    const phonemes = wordPhonemes(letters, isStopped && index === written.length - 1);
+    const previous: Phoneme[] | undefined = words[index - 1];
     if (letters[0].letter === 'ا') {
       const span = { start: letters[0].start, end: letters[0].end };
       const last = previous?.[previous.length - 1];
       if (!last) {
         const isArticle = letters[1]?.letter === 'ل' && !letters[0].marks;
         const role = isArticle || stripMarks(match[0]).length > 4 ? 'unstressable' : undefined;
-        phones.unshift({ ...span, sound: 'ء' }, { ...span, sound: openingVowel(letters), role });
+        phonemes.unshift({ ...span, sound: 'ء' }, { ...span, sound: openingVowel(letters), role });
       } else if (isLong(last.sound)) {
         last.sound = last.sound[0];
       } else if (!isVowel(last.sound)) {
         previous.push({ ...span, sound: linkingVowel(written[index - 1][0], letters), role: 'unstressable' });
       }
     }
-    weighLam(letters, phones, previous?.[previous.length - 1].sound);
-    markStress(phones);
-    words.push(phones);
+    // The alif of أَنَا is said only when no word follows.
+    if (index < written.length - 1 && /^(وَ|فَ)?أَنَا$/.test(match[0])) phonemes[phonemes.length - 1].sound = 'a';
+    weighLam(letters, phonemes, previous?.[previous.length - 1].sound);
+    markStress(phonemes);
+    words.push(phonemes);
   });
   return words;
 }

@@ -1,4 +1,4 @@
-import { isVowel } from '../../src/arabic/phones';
+import { isVowel } from '../../src/arabic/phonemes';
 import { soundsOf } from '../../src/arabic/sounds';
 
 const LATIN = Object.fromEntries(
@@ -51,7 +51,7 @@ const CASES = {
     اللَّه=ʔaɫɫaah; بِسْمِ اللَّهِ=bismi llaahi; الْحَمْدُ لِلَّهِ.=ʔalħamdu lillaah; وَاللَّهِ=waɫɫaahi; بِاللَّهِ=billaahi
     أُسَمِّي اللَّهَ.=ʔusammi llaah; رَسُولُ اللَّهِ=rasuulu ɫɫaahi; اللَّهُمَّ=ʔaɫɫaahumma; اللَّهَب=ʔallahab`,
   'letters that are not said': `كَتَبُوا=katabuu; مَشَوْا=mašaw; يَدْعُو=yadʕuu; عَمْرو=ʕamr; عَمْرٌو=ʕamrun; مِائَة=miʔah
-    أُولَٰئِكَ=ʔulaaʔika; أُولَى=ʔuulaa`,
+    أُولَٰئِكَ=ʔulaaʔika; أُولَى=ʔuulaa; أَنَا=ʔanaa; أَنَا هُنَا=ʔana hunaa; وَأَنَا هُنَا=waʔana hunaa; مَنْ أَنَا؟=man ʔanaa`,
   'hamza and final alif': `رَأْس=raʔs; بِئْر=biʔr; سُؤَال=suʔaal; قِرَاءَة=qiraaʔah; لُؤْلُؤ=luʔluʔ; شَيْء=šayʔ; إِبْرَة=ʔibrah
     قُرْآن=qurʔaan; مُسْتَشْفَى=mustašfaa; عَصَا=ʕaṣaa`,
   tanween: `قَلَمٌ=qalamun; قَلَمٍ=qalamin; قَلَمًا=qalaman; فَتًى=fatan; مَاءً=maaʔan; شُكْرًا لَكَ=šukran laka`,
@@ -68,7 +68,8 @@ describe.each(Object.entries(CASES))('%s', (_, table) => {
 
 it.each(
   rows(`كِتَاب=kitAAb; قَلَم=qAlam; كَتَبَ=kAtaba; مُعَلِّم=muʕAllim; تُفَّاحَة=tuffAAħah; مَدْرَسَة=mAdrasah; مِقَصّ=miqAṣṣ
-    الْأَحَد=ʔalʔAħad; الْيَد=ʔalyAd; بِالْيَد=bilyAd; وَالِد=wAAlid; عَصَا=ʕAṣaa; اِسْم=ʔIsm; اِثْنَان=ʔiθnAAn`),
+    الْأَحَد=ʔalʔAħad; الْيَد=ʔalyAd; بِالْيَد=bilyAd; وَالِد=wAAlid; عَصَا=ʕAṣaa; اِسْم=ʔIsm; اِثْنَان=ʔiθnAAn
+    الِاسْمُ=ʔalIsmu; الِاسْم=ʔalIsm; الِابْن=ʔalIbn; بِالِاسْمِ=bilIsmi; الِاثْنَيْن=ʔaliθnAyn`),
 )('stresses %s as %s', (text, expected) => {
   expect(transcribe(text, true)).toBe(expected);
 });

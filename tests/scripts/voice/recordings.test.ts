@@ -1,4 +1,3 @@
-/** @jest-environment node */
 import { matchRecordings } from '../../../scripts/voice/recordings';
 
 const TEXTS = ['أَرْنَب', 'سُكَّر', 'جَمَل', 'جُمَل', 'قَالَ: نَعَمْ.', 'رَائِع', 'رَائِع!'].map((text) => text.normalize('NFC'));
@@ -22,7 +21,6 @@ it.each([
 it.each([
   [['قلم.wav'], 'قلم.wav: its name matches no clip'],
   [['جمل.wav'], 'جمل.wav: its name matches several clips (جَمَل | جُمَل)'],
-  [['سكر.m4a'], 'must be a WAV or an MP3'],
   [['سكر.wav', 's_1.mp3'], 's_1.mp3: سكر.wav is a recording of the same text'],
 ])('refuses %s', (files, problem) => {
   expect(matchRecordings(files, ids).problems).toEqual([expect.stringContaining(problem)]);

@@ -1,4 +1,3 @@
-/** @jest-environment node */
 import { LOUDNESS, decibels, loudnessOf, ms, peakOf, rms } from '../../../scripts/sounds/wave';
 import { formantsAt } from '../../../scripts/voice/formants';
 import { lengthOf, planOf } from '../../../scripts/voice/plan';

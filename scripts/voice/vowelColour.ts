@@ -1,6 +1,6 @@
 import { ms } from '../sounds/wave';
 import type { Wave } from '../sounds/wave';
-import { isVowel } from '../../src/arabic/phones';
+import { isVowel } from '../../src/arabic/phonemes';
 import { along, clamp, gate } from './curves';
 import type { Curve } from './curves';
 import { EMPHATICS, isAmong } from './plan';

@@ -3,10 +3,10 @@ import { once } from 'node:events';
 import os from 'node:os';
 import path from 'node:path';
 
-/** Turns texts into MP3s, `lanes` of them at a time. */
-export interface Studio {
-  lanes: number;
-  say: (text: string, lane: number) => Promise<Uint8Array>;
+/** Turns texts into MP3s, `size` of them at a time. */
+export interface WorkerPool {
+  size: number;
+  say: (text: string, worker: number) => Promise<Uint8Array>;
   close: () => void;
 }
 
@@ -17,10 +17,10 @@ const CLIPS_PER_WORKER = 15;
 const BYTES_PER_WORKER = 2 * 2 ** 30;
 
 /** One process a core, since the model gains little from threads. */
-export function openStudio(model: string, count: number): Studio {
+export function startWorkers(model: string, count: number): WorkerPool {
   const room = Math.ceil(os.totalmem() / 2 / BYTES_PER_WORKER);
-  const lanes = Math.min(os.availableParallelism(), room, Math.ceil(count / CLIPS_PER_WORKER));
-  const workers = Array.from({ length: lanes }, () => {
+  const size = Math.min(os.availableParallelism(), room, Math.ceil(count / CLIPS_PER_WORKER));
+  const workers = Array.from({ length: size }, () => {
     const worker = fork(path.join(__dirname, 'worker.ts'), [model], { serialization: 'advanced' });
     return worker.on('exit', (code, signal) => {
       if (worker.killed) return;
@@ -29,10 +29,10 @@ export function openStudio(model: string, count: number): Studio {
     });
   });
   return {
-    lanes,
-    async say(text, lane) {
-      workers[lane].send(text);
-      const [reply] = (await once(workers[lane], 'message')) as [Reply];
+    size,
+    async say(text, worker) {
+      workers[worker].send(text);
+      const [reply] = (await once(workers[worker], 'message')) as [Reply];
       if ('error' in reply) throw new Error(reply.error);
       return reply.mp3;
     },
@@ -40,17 +40,17 @@ export function openStudio(model: string, count: number): Studio {
   };
 }
 
-/** Hands each item to the next free lane, then closes the studio. */
-export async function inLanes<Item>(
-  studio: Studio,
+/** Hands each item to the next free worker, then closes the pool. */
+export async function shareOut<Item>(
+  pool: WorkerPool,
   items: Item[],
-  work: (item: Item, lane: number) => Promise<void>,
+  work: (item: Item, worker: number) => Promise<void>,
 ): Promise<void> {
   const waiting = items.values();
   await Promise.all(
-    Array.from({ length: studio.lanes }, async (_, lane) => {
-      for (const item of waiting) await work(item, lane);
+    Array.from({ length: pool.size }, async (_, worker) => {
+      for (const item of waiting) await work(item, worker);
     }),
   );
-  studio.close();
+  pool.close();
 }

@@ -20,7 +20,7 @@ export interface Folders {
 export const FOLDERS: Folders = { speech: inProject('assets/speech'), recordings: inProject('recordings') };
 
 /** A clip as it should be. `recording` is the path of the file that replaces the voice. */
-export interface Order extends Clip, SpokenText {
+export interface ClipSpec extends Clip, SpokenText {
   recording?: string;
 }
 
@@ -36,7 +36,7 @@ export function bitrateOf(text: string): Bitrate {
   return text.split(' ').length > 2 ? 32 : 48;
 }
 
-function orderOf(spoken: SpokenText, recording: string | undefined): Order {
+function specOf(spoken: SpokenText, recording: string | undefined): ClipSpec {
   const clip = { ...spoken, file: `${clipId(spoken.text)}.mp3` };
   if (recording) return { ...clip, source: 'recording', hash: digest(fs.readFileSync(recording)), recording };
   return {
@@ -52,26 +52,17 @@ export function failure({ text, where, recording }: SpokenText & { recording?: s
 }
 
 /** The clips that these texts need, and what is wrong with the texts or the recordings' names. */
-export function ordersFor(texts: SpokenText[], recordings: string): { orders: Order[]; problems: string[] } {
+export function clipSpecsFor(texts: SpokenText[], recordings: string): { specs: ClipSpec[]; problems: string[] } {
   const ids = new Map(texts.map(({ text }) => [text, clipId(text)]));
   const { fileOf, problems } = matchRecordings(fs.readdirSync(recordings), ids);
-  const orders = texts.flatMap((spoken) => {
+  const specs = texts.flatMap((spoken) => {
     const file = fileOf.get(spoken.text);
     try {
-      return orderOf(spoken, file && path.join(recordings, file));
+      return specOf(spoken, file && path.join(recordings, file));
     } catch (error) {
       problems.push(failure(spoken, error));
       return [];
     }
   });
-  return { orders, problems };
-}
-
-/** What a teacher should record first: the letters, their lone syllables, the words, then the rest. */
-export function worthRecording(orders: Order[]): Order[] {
-  function rank({ kind, text }: Order): number {
-    if (kind !== 'syllable') return { letter: 0, word: 2, sentence: 4 }[kind];
-    return /^(.[\u064E-\u0650][اوي]?|آ)$/.test(text) ? 1 : 3;
-  }
-  return orders.filter(({ source }) => source === 'voice').sort((a, b) => rank(a) - rank(b));
+  return { specs, problems };
 }
