@@ -1,10 +1,11 @@
 import type { LetterGuide, Point, Stroke } from '../contracts/guide';
 import type { Stars } from '../contracts/records';
 import { starsFor } from './stars';
-import { distance, isDot, lengthOf, nearTo, resample } from './tracingGeometry';
+import { distance, isDot, lengthOf, middleOf, nearTo, resample } from './tracingGeometry';
+import { runsAlong } from './tracingShape';
 
 /** What kept a trace from three stars. */
-export type Flaw = 'astray' | 'unfinished' | 'dots' | 'strokeCount';
+export type Flaw = 'astray' | 'unfinished' | 'shape' | 'dots' | 'strokeCount';
 
 export interface TraceScore {
   stars: Stars;
@@ -26,8 +27,7 @@ const LEAST_ON_TRACK = 0.8;
 function simplified(stroke: Stroke): Stroke {
   if (isDot(stroke)) return stroke;
   const points = resample(stroke, POINTS_PER_STROKE);
-  const mean = (axis: keyof Point): number => points.reduce((sum, point) => sum + point[axis], 0) / points.length;
-  const middle = { x: mean('x'), y: mean('y') };
+  const middle = middleOf(points);
   return points.every((point) => distance(point, middle) <= DOT_RADIUS) ? [middle] : points;
 }
 
@@ -58,17 +58,22 @@ function hasDots([wanted, ...others]: Point[], drawn: Point[]): boolean {
 
 export function scoreTrace(guide: LetterGuide, drawing: Stroke[]): TraceScore {
   const strokes = drawing.map(simplified);
-  // Coverage alone would give a dense scribble three stars. The drawing's own length is used, as resampling cuts corners.
+  // Length and shape are taken from the lines as they were drawn, since resampling cuts corners.
+  const lines = drawing.filter((_, index) => !isDot(strokes[index]));
+  // Coverage alone would give a dense scribble three stars.
   const isAttempt =
-    !strokes.every(isDot) &&
-    inkOf(drawing.filter((_, index) => !isDot(strokes[index]))) <= MOST_INK * inkOf(guide.strokes) &&
+    lines.length > 0 &&
+    inkOf(lines) <= MOST_INK * inkOf(guide.strokes) &&
     shareNear(strokes.flatMap(inPieces), guide.strokes, ON_TRACK) >= LEAST_ON_TRACK;
   if (!isAttempt) return { stars: 0, flaw: 'astray' };
 
   const stars = starsFor(shareNear(guide.strokes.flat(), strokes, COVERS), THRESHOLDS);
   if (stars < 3) return { stars, flaw: 'unfinished' };
-  if (!hasDots(guide.strokes.filter(isDot).flat(), strokes.filter(isDot).flat())) return { stars: 2, flaw: 'dots' };
-  if (strokes.length !== guide.strokes.length) return { stars: 2, flaw: 'strokeCount' };
+  if (!runsAlong(lines, guide.strokes)) return { stars: 2, flaw: 'shape' };
+  const [wantedDots, dots] = [guide.strokes, strokes].map((list) => list.filter(isDot).flat());
+  if (!hasDots(wantedDots, dots)) return { stars: 2, flaw: 'dots' };
+  if (strokes.length !== guide.strokes.length || dots.length !== wantedDots.length)
+    return { stars: 2, flaw: 'strokeCount' };
   return { stars, flaw: null };
 }
 

@@ -8,6 +8,11 @@ export function between(a: Point, b: Point, share: number): Point {
   return { x: a.x + (b.x - a.x) * share, y: a.y + (b.y - a.y) * share };
 }
 
+export function middleOf(points: readonly Point[]): Point {
+  const mean = (axis: keyof Point): number => points.reduce((sum, point) => sum + point[axis], 0) / points.length;
+  return { x: mean('x'), y: mean('y') };
+}
+
 export function lengthOf(stroke: Stroke): number {
   let length = 0;
   for (let i = 1; i < stroke.length; i++) length += distance(stroke[i - 1], stroke[i]);

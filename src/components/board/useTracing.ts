@@ -42,6 +42,7 @@ export interface Tracing extends Board {
 const HINTS: Record<Flaw, string> = {
   astray: labels.board.follow,
   unfinished: labels.board.whole,
+  shape: labels.board.strokes,
   dots: labels.board.dots,
   strokeCount: labels.board.strokes,
 };
@@ -84,7 +85,13 @@ export function useTracing({ guide, inLesson = false, onScore }: TracingTask): T
   const finish = (): void => {
     const [score, tries] = [scoreTrace(guide, board.strokes), board.tries + 1];
     const mayMoveOn = board.mayMoveOn || !score.flaw || (inLesson && tries >= LESSON_TRIES);
-    setBoard({ ...board, score, tries, mayMoveOn, demo: score.flaw === 'strokeCount' ? firstDemo : null });
+    setBoard({
+      ...board,
+      score,
+      tries,
+      mayMoveOn,
+      demo: messageFor(score) === labels.board.strokes ? firstDemo : null,
+    });
     if (score.stars) {
       onScore(score.stars);
       feedback('right');
