@@ -1,7 +1,7 @@
 import type { Point, Stroke } from '../contracts/guide';
 
 export function distance(a: Point, b: Point): number {
-  return Math.hypot(a.x - b.x, a.y - b.y);
+  return ((a.x - b.x) ** 2 + (a.y - b.y) ** 2) ** 0.5;
 }
 
 export function between(a: Point, b: Point, share: number): Point {
@@ -57,8 +57,9 @@ export function nearTo(strokes: Stroke[], reach: number): (point: Point) => bool
       const py = y - piece.y;
       if (px * px + py * py > piece.span * piece.span) continue;
       const { dx, dy } = piece;
-      const along = Math.max(0, Math.min(1, (px * dx + py * dy) / (dx * dx + dy * dy) || 0));
-      if (Math.hypot(px - along * dx, py - along * dy) > reach) continue;
+      const foot = (px * dx + py * dy) / (dx * dx + dy * dy);
+      const along = foot > 1 ? 1 : foot > 0 ? foot : 0;
+      if ((px - along * dx) ** 2 + (py - along * dy) ** 2 > reach * reach) continue;
       last = index;
       return true;
     }

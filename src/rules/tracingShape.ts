@@ -33,7 +33,8 @@ function dashesOf(strokes: Stroke[]): Dash[] {
 
 /** The way from a dash to the one of `others` that fits it best, and how badly that fits. */
 function bestFit({ x, y, dx, dy }: Dash, others: Dash[]): Point & { misfit: number } {
-  let [best, least] = [others[0], Infinity];
+  let best = others[0];
+  let least = Infinity;
   for (const other of others) {
     const across = other.x - x;
     const down = other.y - y;
@@ -45,11 +46,12 @@ function bestFit({ x, y, dx, dy }: Dash, others: Dash[]): Point & { misfit: numb
   }
   // Stopping short or running on is judged by coverage, so past a line's end only the sideways error counts.
   const beyond = best.isEnd ? (best.x - x) * best.dx + (best.y - y) * best.dy : 0;
-  return { x: best.x - x, y: best.y - y, misfit: Math.sqrt(Math.abs(least - beyond * beyond)) };
+  const counted = least - beyond * beyond;
+  return { x: best.x - x, y: best.y - y, misfit: counted > 0 ? counted ** 0.5 : 0 };
 }
 
 function moved(dashes: Dash[], by: Point): Dash[] {
-  return dashes.map((dash) => ({ ...dash, x: dash.x + by.x, y: dash.y + by.y }));
+  return dashes.map(({ x, y, dx, dy, isEnd }) => ({ x: x + by.x, y: y + by.y, dx, dy, isEnd }));
 }
 
 function follows(dashes: Dash[], others: Dash[]): boolean {

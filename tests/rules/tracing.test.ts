@@ -34,10 +34,6 @@ describe('over all 112 guides', () => {
       const random = seeded(seed);
       return times(20, () => scoreTrace(guide, honestTrace(guide.strokes, random))).filter(({ flaw }) => !flaw).length;
     });
-    console.log(
-      wins.reduce((a, b) => a + b),
-      Math.min(...wins),
-    );
     expect(wins.reduce((a, b) => a + b) / (20 * GUIDES.length)).toBeGreaterThanOrEqual(0.95);
     expect(Math.min(...wins)).toBeGreaterThanOrEqual(16);
   });

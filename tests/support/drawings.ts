@@ -2,8 +2,11 @@ import type { Point, Stroke } from '../../src/contracts/guide';
 import type { Random } from '../../src/rules/random';
 import { isDot, lengthOf, nearTo, resample } from '../../src/rules/tracingGeometry';
 
+// Jest's sandbox makes each look-up of a global slow.
+const { PI, ceil, cos, floor, hypot, max, min, round, sin } = Math;
+
 const TOLERANCE = 0.08;
-const TURN = 2 * Math.PI;
+const TURN = 2 * PI;
 
 export const times = <T>(count: number, make: (index: number) => T): T[] =>
   Array.from({ length: count }, (_, index) => make(index));
@@ -12,24 +15,23 @@ const within = (random: Random, least: number, most: number) => least + (most - 
 
 function wave(random: Random, height: number, length: number): (along: number) => number {
   const phase = random();
-  return (along) => height * Math.sin(TURN * (phase + along / length));
+  return (along) => height * sin(TURN * (phase + along / length));
 }
 
 /** Where a hand is on a line at each touch event. It crawls and rushes by turns, and cuts corners when it rushes. */
 function unevenly(line: Stroke, random: Random): (Point & { along: number })[] {
-  const fine = resample(line, Math.ceil(lengthOf(line) / 0.005));
+  const fine = resample(line, ceil(lengthOf(line) / 0.005));
   const speed = wave(random, 5.5, within(random, 0.3, 0.9));
-  const last = fine.length - 1 - Math.floor(6 * random());
+  const last = fine.length - 1 - floor(6 * random());
   const steps: number[] = [];
-  for (let step = Math.floor(6 * random()); step < last; step += Math.round(6.5 + speed(step * 0.005)))
-    steps.push(step);
+  for (let step = floor(6 * random()); step < last; step += round(6.5 + speed(step * 0.005))) steps.push(step);
   return [...steps, last].map((step) => ({ ...fine[step], along: step * 0.005 }));
 }
 
 /** Offset, wobbling and trembling, with its worst error between 8% and 10% of the board. */
 function wobblyTrace(strokes: Stroke[], random: Random): Stroke[] {
   const [shift, heading] = [within(random, 0.02, 0.05), TURN * random()];
-  const offset = { x: shift * Math.cos(heading), y: shift * Math.sin(heading) };
+  const offset = { x: shift * cos(heading), y: shift * sin(heading) };
   const lines = strokes
     .filter((stroke) => !isDot(stroke))
     .map((line) => {
@@ -40,7 +42,7 @@ function wobblyTrace(strokes: Stroke[], random: Random): Stroke[] {
       });
       return unevenly(line, random).map(({ x, y, along }) => ({ x, y, dx: dx(along), dy: dy(along) }));
     });
-  const scale = within(random, TOLERANCE, 0.1) / Math.max(...lines.flat().map(({ dx, dy }) => Math.hypot(dx, dy)));
+  const scale = within(random, TOLERANCE, 0.1) / max(...lines.flat().map(({ dx, dy }) => hypot(dx, dy)));
   const slip = () => within(random, -0.02, 0.02);
   return [
     ...lines.map((line) => line.map(({ x, y, dx, dy }) => ({ x: x + scale * dx, y: y + scale * dy }))),
@@ -58,9 +60,9 @@ export function honestTrace(strokes: Stroke[], random: Random): Stroke[] {
 function boxOf(line: Stroke, margin: number): (across: number, down: number) => Point {
   const [x, y] = (['x', 'y'] as const).map((axis) => {
     const values = line.map((point) => point[axis]);
-    const [least, most] = [Math.min(...values) - margin, Math.max(...values) + margin];
+    const [least, most] = [min(...values) - margin, max(...values) + margin];
     // Any narrower, and a scribble on alif would be alif.
-    const side = Math.max(0.2, most - least);
+    const side = max(0.2, most - least);
     return (share: number) => (least + most) / 2 + side * (share - 0.5);
   });
   return (across, down) => ({ x: x(across), y: y(down) });
@@ -80,7 +82,7 @@ export function zigzagsOver(line: Stroke): Stroke[] {
 }
 
 export function ovalsOver(line: Stroke): Stroke[] {
-  const round = (step: number) => [Math.cos, Math.sin].map((part) => 0.5 + 0.5 * part((TURN * step) / 24));
+  const round = (step: number) => [cos, sin].map((part) => 0.5 + 0.5 * part((TURN * step) / 24));
   return boxesOf(line).flatMap((at) =>
     [1, 2].map((laps) => times(24 * laps + 1, round).map(([across, down]) => at(across, down))),
   );
