@@ -8,7 +8,7 @@ const CAST: Record<string, [head: string, clothes: string]> = {
   father: ['noto/man-medium-skin-tone-beard', '#1e88e5'],
   mother: ['parts/people-hijab-teal', '#00796b'],
   grandfather: ['noto/old-man-medium-skin-tone', '#8d6e63'],
-  grandmother: ['noto/old-woman-medium-skin-tone', '#ab47bc'],
+  grandmother: ['parts/people-grandmother-head', '#ab47bc'],
   'paternal-uncle': ['parts/people-moustache-head', '#e5533d'],
   'paternal-aunt': ['parts/people-hijab-purple', '#6a1b9a'],
   'maternal-uncle': ['parts/people-glasses-head', '#43a047'],

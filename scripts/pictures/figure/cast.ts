@@ -4,6 +4,7 @@ import { choose } from './choose';
 export interface Look {
   adult: boolean;
   female: boolean;
+  elderly: boolean;
   /** How far a skirt reaches down the shin, from 0 to 1; undefined for a shirt and trousers. */
   hem?: number;
   /** How much of the arm the sleeve covers, from 0 to 1. */
@@ -17,11 +18,14 @@ export interface Look {
   glasses: boolean;
 }
 
+const AGED = { outfit: 'robe', shoes: '#5D4037', hair: '#DADDE1', glasses: 'true' };
 const CAST: Record<string, Attributes> = {
   boy: { outfit: 'shirt', top: '#FF7043', bottom: '#3F6FC4', shoes: '#E53935' },
   girl: { outfit: 'dress', top: '#F0629B', bottom: '#7E57C2', shoes: '#FFB300' },
   man: { outfit: 'shirt', top: '#26A69A', bottom: '#546E7A', shoes: '#5D4037' },
   woman: { outfit: 'robe', top: '#8E6BD1', bottom: '#5E4A8C', shoes: '#5D4037', hijab: '#F48FB1' },
+  grandfather: { ...AGED, top: '#8D6E63', bottom: '#546E7A' },
+  grandmother: { ...AGED, top: '#AB47BC', bottom: '#5E4A8C', hijab: '#5C7FA8' },
 };
 const THOBE = { top: '#FFFFFF', bottom: '#E3E9F2' };
 const HEMS = { shirt: undefined, dress: 0, robe: 0.88, thobe: 0.82 };
@@ -34,8 +38,9 @@ export function lookOf(attributes: Attributes): Look {
   const all: Attributes = { ...choose(CAST, who), ...(attributes.outfit === 'thobe' && THOBE), ...attributes };
   const { outfit = '', sleeves = 'long', top = '', bottom = '', hair = '#47302A' } = all;
   return {
-    adult: who === 'man' || who === 'woman',
-    female: who === 'girl' || who === 'woman',
+    adult: who !== 'boy' && who !== 'girl',
+    female: ['girl', 'woman', 'grandmother'].includes(who),
+    elderly: who.startsWith('grand'),
     hem: choose(HEMS, outfit),
     sleeve: choose(SLEEVES, sleeves),
     top,

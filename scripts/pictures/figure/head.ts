@@ -82,9 +82,18 @@ function veiled(colour: string, facing: Facing, face: string): string {
   return cloth + sheen + group(`translate(${shift * 1.2} 0) scale(${1 - shift * 0.04} 1)`, frame) + nose + face;
 }
 
+/** Wrinkles, and grey hair at a hijab's edge, without which a grandmother looks like a mother. */
+function signsOfAge(facing: Facing, { hair, hijab }: Look): string {
+  const { shift } = HAIRLINES[facing];
+  const fringe = fill('M-16 1C-17-10-9-16 0-16S17-10 16 1C13-7 5-7 0-12C-5-7-13-7-16 1Z', hair);
+  const wrinkles = line('M-7 7.4Q-9.4 10-8.4 13.4M7 7.4Q9.4 10 8.4 13.4M-3.6-7.4Q0-8.4 3.6-7.4', SKIN_SHADE, 0.8);
+  return group(`translate(${shift * 1.2} 0) scale(${1 - shift * 0.04} 1)`, wrinkles + (hijab ? fringe : ''));
+}
+
 /** A head about its own middle, some 42 wide and as high. */
 export function drawHead(mood: Mood, facing: Facing, look: Look): string {
-  const face = facing === 'back' ? '' : drawFace(mood, facing, look);
+  const age = look.elderly ? signsOfAge(facing, look) : '';
+  const face = facing === 'back' ? '' : age + drawFace(mood, facing, look);
   if (look.hijab) return veiled(look.hijab, facing, face);
   const { short, parted, beard, ears } = HAIRLINES[facing];
   const earsBehind = ears.length > 1;
