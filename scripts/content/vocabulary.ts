@@ -39,8 +39,10 @@ function strayExample({ item: { letter }, where }: Card): string[] {
   return [`${where} > letter: ${letter.exampleAr} does not start with the sound ${letter.soundAr}`];
 }
 
-function sentenceProblems({ item: { wordAr, sentenceAr }, where }: Card): string[] {
-  if (!sentenceAr) return [];
+function sentenceProblems({ item: { wordAr, sentenceAr, isSentence, letter }, where }: Card): string[] {
+  if (!sentenceAr) {
+    return letter || isSentence ? [] : [`${where}: it needs a sentenceAr, or "isSentence": true if it is one`];
+  }
   const { least, most } = SENTENCE_WORDS;
   const words = sentenceAr.split(' ').length;
   return [
