@@ -16,7 +16,8 @@
         margin: 0;
         overflow: hidden;
         background: #fafafa;
-        touch-action: manipulation;
+        /* Two fingers must not zoom: a child can't undo it. The browser's own zoom setting still works. */
+        touch-action: pan-x pan-y;
         -webkit-touch-callout: none;
         -webkit-tap-highlight-color: transparent;
       }

@@ -3,6 +3,15 @@ import { readNumber } from '../../src/arabic/numberWords';
 
 export type Point = { x: number; y: number };
 
+/** Whether rows, and no blank that stands in for rows, fill a list's view. It runs in the page. */
+function isFilled(list: Element | null): boolean {
+  const view = list!.getBoundingClientRect();
+  return [...list!.firstElementChild!.children].every((row) => {
+    const { top, bottom } = row.getBoundingClientRect();
+    return row.childElementCount > 0 || bottom <= view.top + 1 || top >= view.bottom - 1;
+  });
+}
+
 /** The app as a finger meets it. */
 export class Driver {
   constructor(readonly page: Page) {}
@@ -13,7 +22,46 @@ export class Driver {
   }
 
   async tap(...testIds: string[]): Promise<void> {
-    for (const testId of testIds) await this.id(testId).tap();
+    for (const testId of testIds) await (await this.reach(testId)).tap();
+  }
+
+  /** Finds a test id, scrolling the screen's list for as long as its row is not mounted. */
+  async reach(testId: string): Promise<Locator> {
+    const isMounted = (wanted: string): boolean => {
+      const [target, list] = [wanted, 'list'].map((id) =>
+        [...document.querySelectorAll(`[data-testid="${id}"]`)].find((view) => view.checkVisibility()),
+      );
+      if (target || !list) return true;
+      const atEnd = list.scrollTop + list.clientHeight >= list.scrollHeight - 1;
+      list.scrollTop = atEnd ? 0 : list.scrollTop + list.clientHeight;
+      return false;
+    };
+    await this.id(testId).or(this.id('list')).first().waitFor();
+    await this.page.waitForFunction(isMounted, testId, { polling: 100 });
+    return this.id(testId);
+  }
+
+  /** Scrolls through the screen's list, and gives the text or an attribute of all that match, by test id. */
+  async listed(testId: RegExp, attribute?: string): Promise<Record<string, string | null>> {
+    const found: Record<string, string | null> = {};
+    const rows = this.id('list').getByTestId(testId);
+    const { height, end } = await this.id('list').evaluate((list) => ({
+      height: list.clientHeight,
+      end: list.scrollHeight,
+    }));
+    for (let top = 0; top < end; top += height) {
+      await this.id('list').evaluate((list, offset) => void (list.scrollTop = offset), top);
+      await this.page.waitForFunction(isFilled, await this.id('list').elementHandle());
+      const read = (views: HTMLElement[], name?: string): (string | null | undefined)[][] =>
+        views.map((view) => [view.dataset.testid, name ? view.getAttribute(name) : view.innerText]);
+      Object.assign(found, Object.fromEntries(await rows.evaluateAll(read, attribute)));
+    }
+    return found;
+  }
+
+  /** Waits until a touch anywhere counts. A locator's `tap` waits by itself; a touch at a point does not. */
+  async unshielded(): Promise<void> {
+    await this.id('tap-shield').first().waitFor({ state: 'hidden' });
   }
 
   async fillProfile(name: string, avatar: number): Promise<void> {
@@ -41,17 +89,21 @@ export class Driver {
     return { x: x + width / 2, y: y + height / 2 };
   }
 
-  /** Real touch events along a path: one finger down, moved, and lifted. */
-  async touch(points: Point[], pauseMs = 0): Promise<void> {
+  /** Real touch events along a path: one finger down, moved, and lifted. Meanwhile a thumb may rest on the glass. */
+  async touch(points: Point[], pauseMs = 0, thumb?: Point): Promise<void> {
+    await this.unshielded();
     const session = await this.page.context().newCDPSession(this.page);
-    for (const [index, point] of points.entries()) {
-      await session.send('Input.dispatchTouchEvent', {
-        type: index ? 'touchMove' : 'touchStart',
-        touchPoints: [point],
-      });
+    const send = (type: 'touchStart' | 'touchMove' | 'touchEnd', touchPoints: Point[]): Promise<unknown> =>
+      session.send('Input.dispatchTouchEvent', { type, touchPoints });
+    const resting = thumb ? [{ ...thumb, id: 1 }] : [];
+    const path = points.map((point) => ({ ...point, id: 0 }));
+    if (thumb) await send('touchStart', resting);
+    for (const [index, point] of path.entries()) {
+      await send(index ? 'touchMove' : 'touchStart', [...resting, point]);
       if (pauseMs) await this.page.waitForTimeout(pauseMs);
     }
-    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    if (thumb) await send('touchEnd', path.slice(-1));
+    await send('touchEnd', []);
     await session.detach();
   }
 

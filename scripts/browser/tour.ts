@@ -47,7 +47,7 @@ export const TOUR: Stop[] = (
 /** Walks to just before a stop, and gives what is left to tap. */
 export async function approach(app: Driver, { path }: Stop): Promise<Locator> {
   const targetOf = async (step: string): Promise<Locator> =>
-    step === PASS_GATE ? app.gateChoice('rightly') : app.id(step);
+    step === PASS_GATE ? app.gateChoice('rightly') : app.reach(step);
   for (const step of path.slice(0, -1)) await (await targetOf(step)).tap();
   return targetOf(path[path.length - 1]);
 }

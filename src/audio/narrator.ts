@@ -13,8 +13,14 @@ export interface Narration {
 }
 
 export interface SayOptions {
-  /** Lets the clip now playing end first, such as the name of the tile that opened this screen. */
+  /** Takes its turn after all that is being said or waiting, such as the name of the tile that opened this screen. */
   wait?: boolean;
+  /** It must be heard whole, as a question must: if an aside cuts in, it starts again afterwards. */
+  resumes?: boolean;
+  /** It only names what was touched. */
+  aside?: boolean;
+  /** Played well below the narration speed. */
+  slowly?: boolean;
   /** Called with each clip's position as it starts, and with null once the speech ends or is cut off. */
   onClip?: (index: number | null) => void;
 }
@@ -25,11 +31,12 @@ interface Speech extends SayOptions {
 
 /** How long a clip that can't be heard is given, so that highlights still move at a readable pace. */
 const SILENT_CLIP_MS = 700;
+const SLOW_RATE = 0.6;
 
 export const useNarration = create<Narration>(() => ({ soundOn: true, rate: 1, missing: {}, hasSpoken: false }));
 
 let current: Speech | undefined;
-let waiting: Speech | undefined;
+let waiting: Speech[] = [];
 let silence: ReturnType<typeof setTimeout> | undefined;
 
 function cutOff(): void {
@@ -52,7 +59,7 @@ function sayClip(speech: Speech, index: number): void {
   };
   speech.onClip?.(index);
   if (!soundOn) return passSilently();
-  deviceSpeaker.play(clip, rate, (ending) => {
+  deviceSpeaker.play(clip, speech.slowly ? SLOW_RATE : rate, (ending) => {
     const { missing } = useNarration.getState();
     const failed = ending === 'failed';
     if (failed !== Boolean(missing[clip])) useNarration.setState({ missing: { ...missing, [clip]: failed } });
@@ -63,14 +70,14 @@ function sayClip(speech: Speech, index: number): void {
 }
 
 function finish(): void {
-  const next = waiting;
-  waiting = undefined;
   cutOff();
+  // Whoever was told of the end may have begun to speak.
+  const next = current ? undefined : waiting.shift();
   if (next) sayClip(next, 0);
 }
 
 export function hush(): void {
-  waiting = undefined;
+  waiting = [];
   cutOff();
 }
 
@@ -78,13 +85,15 @@ export function hush(): void {
 export function say(clips: string | readonly string[], options: SayOptions = {}): () => void {
   const speech: Speech = { ...options, clips: typeof clips === 'string' ? [clips] : clips };
   if (options.wait && current) {
-    waiting = speech;
+    waiting.push(speech);
   } else {
+    const unheard = options.aside && current ? [current, ...waiting] : [];
     hush();
+    waiting = unheard.filter((other) => other.resumes && other.clips.some((clip) => !speech.clips.includes(clip)));
     sayClip(speech, 0);
   }
   return () => {
-    if (waiting === speech) waiting = undefined;
+    waiting = waiting.filter((other) => other !== speech);
     if (current === speech) finish();
   };
 }

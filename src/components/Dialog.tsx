@@ -4,6 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { colours, radii, space } from '../theme';
 import { Direction } from './Direction';
+import { SCROLLS } from './touch/fingers';
+import { TouchSurface } from './touch/TouchSurface';
 
 interface DialogProps {
   label: string;
@@ -17,13 +19,15 @@ export function Dialog({ label, onClose, testID, children }: DialogProps): JSX.E
   const { top } = useSafeAreaInsets();
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
-      <Veil behavior="padding" style={{ paddingTop: top }}>
-        <ScrollView contentContainerStyle={CENTRED} keyboardShouldPersistTaps="handled">
-          <Sheet dir="rtl" testID={testID}>
-            {children}
-          </Sheet>
-        </ScrollView>
-      </Veil>
+      <TouchSurface style={{ flex: 1 }}>
+        <Veil behavior="padding" style={{ paddingTop: top }}>
+          <ScrollView {...SCROLLS} contentContainerStyle={CENTRED} keyboardShouldPersistTaps="handled">
+            <Sheet dir="rtl" testID={testID}>
+              {children}
+            </Sheet>
+          </ScrollView>
+        </Veil>
+      </TouchSurface>
     </Modal>
   );
 }
@@ -39,7 +43,7 @@ const Sheet = styled(Direction)`
   width: 100%;
   max-width: 440px;
   gap: ${space.sm}px;
-  padding: ${space.lg}px;
+  padding: ${space.md}px;
   border-radius: ${radii.lg}px;
   background-color: ${colours.surface};
 `;

@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { stopFlings } from './stopFlings';
+import { SLIP } from './touch/fingers';
 import type { Point } from '../hooks/useDropZones';
 
 interface DraggableProps {
@@ -30,11 +31,16 @@ export function Draggable({ onDrop, onTap, disabled, name, children, ref }: Drag
   const [lifted, setLifted] = useState(false);
   const x = useSharedValue(0);
   const y = useSharedValue(0);
-  // A browser follows a mouse drag with a click, which is no tap.
+  // In a browser the thing's own press ends too when a drag does, and must not act as well.
   const dragged = useSharedValue(false);
 
   const drop = (dx: number, dy: number): void => {
+    if (Math.hypot(dx, dy) <= SLIP - DRAG_FROM_PX) return onTap();
     home?.measureInWindow((left, top, width, height) => onDrop({ x: left + width / 2 + dx, y: top + height / 2 + dy }));
+  };
+  const putDown = (): void => {
+    setLifted(false);
+    setTimeout(() => dragged.set(false), RETURN_MS);
   };
   const pan = Gesture.Pan()
     .withTestId(`drag-${name}`)
@@ -50,9 +56,9 @@ export function Draggable({ onDrop, onTap, disabled, name, children, ref }: Drag
     })
     .onEnd(({ translationX, translationY }, completed) => {
       if (completed) scheduleOnRN(drop, translationX, translationY);
-      scheduleOnRN(setLifted, false);
+      scheduleOnRN(putDown);
       x.set(withTiming(0, { duration: RETURN_MS }));
-      y.set(withTiming(0, { duration: RETURN_MS }, () => dragged.set(false)));
+      y.set(withTiming(0, { duration: RETURN_MS }));
     });
   const follow = useAnimatedStyle(() => ({ transform: [{ translateX: x.get() }, { translateY: y.get() }] }));
 

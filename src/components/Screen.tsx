@@ -8,8 +8,9 @@ import { labels } from '../content/labels';
 import { HEADER_HEIGHT } from '../hooks/usePage';
 import { PAGE_WIDTH, TOUCH, colours, space } from '../theme';
 import { IconButton } from './IconButton';
-import { Label } from './Label';
-import { Touchable } from './Touchable';
+import { ScreenTitle } from './ScreenTitle';
+import { SCROLLS } from './touch/fingers';
+import { TouchSurface } from './touch/TouchSurface';
 
 interface ScreenProps {
   /** Spoken on a tap. */
@@ -37,45 +38,38 @@ export function Screen({ title, header, action, body = 'scroll', onBack, testID,
     else navigation.goBack();
   };
   const scroller = (
-    <ScrollView contentContainerStyle={BODY} keyboardShouldPersistTaps="handled">
+    <ScrollView {...SCROLLS} contentContainerStyle={BODY} keyboardShouldPersistTaps="handled">
       {children}
     </ScrollView>
   );
   return (
-    <Ground
-      testID={testID}
-      style={{ paddingTop: top, paddingBottom: bottom, paddingHorizontal: Math.max(left, right) }}
-    >
-      <Page>
-        <Header>
-          {header ?? (
-            <>
-              <Side>
-                {(onBack || navigation.canGoBack()) && (
-                  <IconButton testID="back" icon="back" label={labels.app.back} onPress={back} />
-                )}
-              </Side>
-              <Middle>
-                {title && (
-                  <Touchable label={title} speaks="press">
-                    <Label size={title.length > 26 ? 'body' : 'title'}>{title}</Label>
-                  </Touchable>
-                )}
-              </Middle>
-              <Side>{action}</Side>
-            </>
+    <TouchSurface testID={testID} style={{ flex: 1 }}>
+      <Ground style={{ paddingTop: top, paddingBottom: bottom, paddingHorizontal: Math.max(left, right) }}>
+        <Page>
+          <Header>
+            {header ?? (
+              <>
+                <Side>
+                  {(onBack || navigation.canGoBack()) && (
+                    <IconButton testID="back" icon="back" label={labels.app.back} onPress={back} />
+                  )}
+                </Side>
+                <Middle>{title && <ScreenTitle title={title} />}</Middle>
+                <Side>{action}</Side>
+              </>
+            )}
+          </Header>
+          {body === 'scroll' && scroller}
+          {body === 'form' && (
+            // Android draws edge to edge, and so no longer shrinks the window for the keyboard.
+            <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={{ flex: 1 }}>
+              {scroller}
+            </KeyboardAvoidingView>
           )}
-        </Header>
-        {body === 'scroll' && scroller}
-        {body === 'form' && (
-          // Android draws edge to edge, and so no longer shrinks the window for the keyboard.
-          <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={{ flex: 1 }}>
-            {scroller}
-          </KeyboardAvoidingView>
-        )}
-        {(body === 'fixed' || body === 'list') && <Fill style={body === 'fixed' && BODY}>{children}</Fill>}
-      </Page>
-    </Ground>
+          {(body === 'fixed' || body === 'list') && <Fill style={body === 'fixed' && BODY}>{children}</Fill>}
+        </Page>
+      </Ground>
+    </TouchSurface>
   );
 }
 

@@ -8,7 +8,11 @@ interface SpeakButtonProps extends Partial<IconButtonProps> {
 }
 
 /** Shows the muted icon when sound is off or one of its clips is missing. */
-export function SpeakButton({ clips, onPress = () => say(clips), ...props }: SpeakButtonProps): JSX.Element {
+export function SpeakButton({
+  clips,
+  onPress = () => say(clips, { aside: true }),
+  ...props
+}: SpeakButtonProps): JSX.Element {
   const muted = useNarration(({ soundOn, missing }) => !soundOn || clips.some((clip) => missing[clip]));
   return (
     <IconButton

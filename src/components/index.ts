@@ -12,6 +12,7 @@ export { Label } from './Label';
 export { Later } from './Later';
 export { CARD, Centre, Column, Row } from './layout';
 export { FORM_ORDER, LetterForms } from './LetterForms';
+export { List } from './List';
 export { OFFLINE_STATUS_HEIGHT, OfflineStatus } from './OfflineStatus';
 export { Picture } from './Picture';
 export { ProgressBar } from './ProgressBar';

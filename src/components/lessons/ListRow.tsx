@@ -8,6 +8,7 @@ import { Label } from '../Label';
 import { CARD } from '../layout';
 import { SpeakButton } from '../SpeakButton';
 import { Touchable } from '../Touchable';
+import { ROW_TEXT_SCALE, rowLayout } from './rowLayout';
 
 interface ListRowProps {
   testID: string;
@@ -15,6 +16,8 @@ interface ListRowProps {
   cover: Face;
   /** For a list of three rows, which fill the screen. */
   large?: boolean;
+  /** Sits on a corner of the cover. */
+  mark?: ReactNode;
   onOpen: () => void;
   /** How far the child has come: it sits under the title. */
   children: ReactNode;
@@ -24,17 +27,19 @@ interface ListRowProps {
 export const LIST_ROW_PITCH = 104;
 
 /** A child who can't read finds a row by its cover, and can hear its title without opening it. */
-export function ListRow({ testID, title, cover, large, onOpen, children }: ListRowProps): JSX.Element {
-  const { width, height, roomy } = usePage();
-  const side = large ? width * 0.27 : roomy ? 96 : 64;
+export function ListRow({ testID, title, cover, large, mark, onOpen, children }: ListRowProps): JSX.Element {
+  const page = usePage();
+  const row = rowLayout(page);
+  const side = large ? Math.min(page.width * 0.25, page.height * 0.22) : row.cover;
   return (
     <Plate style={CARD}>
       <Opener testID={testID} label={title} speaks="press" onPress={onOpen}>
         <Cover>
-          <FaceView face={cover} width={side} height={large ? height * 0.24 : side} />
+          <FaceView face={cover} width={side} height={large ? page.height * 0.22 : side} />
+          {mark}
         </Cover>
         <Words>
-          <Label start size={roomy ? 'title' : 'body'}>
+          <Label start size={row.title} numberOfLines={2} maxFontSizeMultiplier={ROW_TEXT_SCALE}>
             {title}
           </Label>
           {children}
@@ -46,15 +51,18 @@ export function ListRow({ testID, title, cover, large, onOpen, children }: ListR
 }
 
 const Plate = styled.View`
+  flex-grow: 1;
   flex-direction: row;
   align-items: center;
 `;
 
 const Opener = styled(Touchable)`
   flex: 1;
+  align-self: stretch;
   flex-direction: row;
   gap: ${space.sm}px;
-  padding: ${space.sm}px;
+  padding-vertical: ${space.xs}px;
+  padding-start: ${space.sm}px;
 `;
 
 const Cover = styled.View`
