@@ -1,5 +1,5 @@
 import { useRef, type JSX, type ReactNode } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
 import { say } from '../audio/narrator';
 import { TOUCH } from '../theme';
 import { usePress } from './touch/usePress';

@@ -66,3 +66,28 @@ test('a failed clip is passed over, and counts as missing until it plays', () =>
   speaker.end();
   expect(useNarration.getState().missing.a).toBe(false);
 });
+
+test('all that waits is said, in turn', () => {
+  say('title');
+  say('word', { wait: true });
+  say('praise', { wait: true });
+  while (speaker.playing) speaker.end();
+  expect(speaker.played).toEqual(['title', 'word', 'praise']);
+});
+
+test('a touch that names something only puts a question off, whether it had begun or not', () => {
+  say('title');
+  say(['where is', 'cat'], { wait: true, resumes: true });
+  say('dog', { aside: true });
+  speaker.end();
+  say('hen', { aside: true });
+  while (speaker.playing) speaker.end();
+  expect(speaker.played).toEqual(['title', 'dog', 'where is', 'hen', 'where is', 'cat']);
+});
+
+test('a touch that says the question itself does not have it said twice', () => {
+  say('question', { resumes: true });
+  say('question', { aside: true });
+  speaker.end();
+  expect(speaker.playing).toBeUndefined();
+});
