@@ -22,9 +22,9 @@ export function Dialog({ label, onClose, testID, children }: DialogProps): JSX.E
       <TouchSurface style={{ flex: 1 }}>
         <Veil behavior="padding" style={{ paddingTop: top }}>
           <ScrollView {...SCROLLS} contentContainerStyle={CENTRED} keyboardShouldPersistTaps="handled">
-            <Sheet dir="rtl" testID={testID}>
+            <Panel dir="rtl" testID={testID}>
               {children}
-            </Sheet>
+            </Panel>
           </ScrollView>
         </Veil>
       </TouchSurface>
@@ -39,7 +39,7 @@ const Veil = styled(KeyboardAvoidingView)`
   background-color: ${colours.veil};
 `;
 
-const Sheet = styled(Direction)`
+const Panel = styled(Direction)`
   width: 100%;
   max-width: 440px;
   gap: ${space.sm}px;

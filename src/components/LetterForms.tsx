@@ -17,9 +17,10 @@ interface LetterFormsProps {
 
 /** A letter's four forms side by side. A tap says where in a word that form stands. */
 export function LetterForms({ forms, width, height = 76 }: LetterFormsProps): JSX.Element {
-  const cell = Math.floor((width - 3 * space.sm) / 4);
+  const gap = width < 300 ? space.xs : space.sm;
+  const cell = Math.floor((width - 3 * gap) / 4);
   return (
-    <Row testID="letter-forms">
+    <Row testID="letter-forms" style={{ gap }}>
       {FORM_ORDER.map((form) => (
         <Box key={form} label={labels.cards[form]} speaks="press">
           <FaceView face={{ label: forms[form] }} width={cell} height={height} />

@@ -7,3 +7,8 @@ import { PixelRatio } from 'react-native';
 export function scaledSize(size: number, most: number): number {
   return Math.floor(size * Math.min(PixelRatio.getFontScale(), most));
 }
+
+/** How far taught sentences follow the system's text size. */
+export function taughtTextScale(): number {
+  return Math.min(Math.max(PixelRatio.getFontScale(), 1), 1.3);
+}

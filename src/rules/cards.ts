@@ -15,8 +15,9 @@ export function slowWordOf({ wordAr, letter }: Item): string {
   return letter?.exampleAr ?? wordAr;
 }
 
-/** What stands for an item wherever its word is not shown. */
-export function faceOf({ wordAr: sayAr, letter, number, image }: Item): Face {
+/** What stands for an item away from its card. `showWord` is for a picture that can't carry it alone. */
+export function faceOf({ wordAr: sayAr, letter, number, image }: Item, showWord?: boolean): Face {
   if (letter) return { sayAr, label: letter.glyph };
-  return { sayAr, image, number, count: number && number <= MOST_COUNTED ? number : undefined };
+  const count = number && number <= MOST_COUNTED ? number : undefined;
+  return { sayAr, image, number, count, ...(showWord && { label: sayAr }) };
 }

@@ -1,6 +1,8 @@
 import type { ById } from '../contracts/records';
 
 const CHEER_EVERY = 10;
+/** The cards that must be seen before a deck offers its exercise, and between one invitation and the next. */
+export const CARDS_FOR_EXERCISE = 5;
 
 /** Counts only ids that are still in the topic. */
 export function seenCount(itemIds: readonly string[], seen: ById<string>): number {
@@ -12,12 +14,17 @@ export function ringPercent(itemIds: readonly string[], seen: ById<string>): num
   return Math.floor((seenCount(itemIds, seen) * 100) / itemIds.length);
 }
 
-/** The first unseen card, or the first card of a finished topic. */
-export function resumeIndex(itemIds: readonly string[], seen: ById<string>): number {
-  return Math.max(
-    0,
-    itemIds.findIndex((id) => !seen[id]),
-  );
+/** Where the child left the topic, or else its first unseen card. One that was seen to its end starts over. */
+export function resumeCard(itemIds: readonly string[], seen: ById<string>, place?: string): string {
+  const unseen = itemIds.find((id) => !seen[id]);
+  const isOver = unseen === undefined && place === itemIds.at(-1);
+  return place && itemIds.includes(place) && !isOver ? place : (unseen ?? itemIds[0]);
+}
+
+/** Whether a newly seen card, which `seen` already holds, is followed by an invitation to the exercise. */
+export function invitesToExercise(itemIds: readonly string[], seen: ById<string>): boolean {
+  const count = seenCount(itemIds, seen);
+  return count % CARDS_FOR_EXERCISE === 0 || count === itemIds.length;
 }
 
 export type Milestone = 'tenth' | 'topic';

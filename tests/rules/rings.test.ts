@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { milestone, resumeIndex, ringPercent } from '../../src/rules/rings';
+import { invitesToExercise, milestone, resumeCard, ringPercent } from '../../src/rules/rings';
 
 const ids = (count, prefix = 'w') => Array.from({ length: count }, (_, i) => `${prefix}${i}`);
 const seenOf = (list) => Object.fromEntries(list.map((id) => [id, '2027-01-01T00:00:00.000Z']));
@@ -26,9 +26,19 @@ test('a ring is full only when every card is seen, and ignores cards no longer i
   );
 });
 
-test('a topic resumes at its first unseen card, and starts over when finished', () => {
-  expect(resumeIndex(ids(4), seenOf(['w0', 'w1', 'w3']))).toBe(2);
-  expect(resumeIndex(ids(4), seenOf(ids(4)))).toBe(0);
+test.each([
+  ['where it was left', ['w0', 'w2'], 'w3', 'w3'],
+  ['at its first unseen card, with no place kept', ['w0', 'w1', 'w3'], undefined, 'w2'],
+  ['at its first unseen card, if the place was retired', ['w0'], 'gone', 'w1'],
+  ['where it was left, even when finished', ids(4), 'w2', 'w2'],
+  ['from the start, when finished and left at the end', ids(4), 'w3', 'w0'],
+])('a topic resumes %s', (_, seen, place, expected) => {
+  expect(resumeCard(ids(4), seenOf(seen), place)).toBe(expected);
+});
+
+test('the exercise is proposed after every five new cards of a topic, and after its last', () => {
+  const counts = Array.from({ length: 12 }, (_, i) => i + 1);
+  expect(counts.filter((count) => invitesToExercise(ids(12), seenOf([...ids(count), 'other'])))).toEqual([5, 10, 12]);
 });
 
 test('every tenth card is cheered, and a topic once', () => {

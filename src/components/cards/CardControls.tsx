@@ -1,50 +1,52 @@
-import type { JSX } from 'react';
-import { labels, pictures } from '../../content/labels';
+import type { JSX, ReactNode } from 'react';
+import { labels } from '../../content/labels';
 import type { Item } from '../../contracts/topic';
-import type { CardVoice } from './useCardVoice';
-import { clipsOf } from '../../rules/cards';
+import type { ControlLayout } from '../controlLayout';
 import { IconButton } from '../IconButton';
 import { Row } from '../layout';
-import { Picture } from '../Picture';
-import { SpeakButton } from '../SpeakButton';
+import type { CardVoice } from './useCardVoice';
+import { VoiceButtons } from './VoiceButtons';
 
 interface CardControlsProps {
   item: Item;
   voice: CardVoice;
-  size: number;
+  layout: ControlLayout;
   /** Left out at the ends of the deck. */
   onPrevious?: () => void;
   onNext?: () => void;
-  /** Given to letter cards only. */
-  onTrace?: () => void;
+  /** Buttons that lead out of the deck. */
+  children: ReactNode;
 }
 
-export function CardControls({ item, voice, size, onPrevious, onNext, onTrace }: CardControlsProps): JSX.Element {
-  return (
-    <Row style={{ justifyContent: 'space-between', gap: 0 }}>
-      <IconButton
-        testID="card-previous"
-        icon="previous"
-        label={labels.app.previous}
-        size={size}
-        disabled={!onPrevious}
-        onPress={onPrevious}
-      />
-      <SpeakButton testID="card-listen" variant="primary" clips={clipsOf(item)} size={size} onPress={voice.replay} />
-      <IconButton testID="card-slowly" label={labels.cards.slowly} size={size} onPress={voice.saySlowly}>
-        <Picture image={pictures.cards.slowly} size={size * 0.62} />
-      </IconButton>
-      {onTrace && (
-        <IconButton testID="card-trace" icon="pencil" label={labels.cards.trace} size={size} onPress={onTrace} />
-      )}
-      <IconButton
-        testID="card-next"
-        icon="next"
-        label={labels.app.next}
-        size={size}
-        disabled={!onNext}
-        onPress={onNext}
-      />
-    </Row>
+/** A deck's buttons: one row between the arrows, or three pairs when sideways. */
+export function CardControls({ item, voice, layout, onPrevious, onNext, children }: CardControlsProps): JSX.Element {
+  const size = layout.button;
+  const arrow = (way: 'previous' | 'next', onPress?: () => void): JSX.Element => (
+    <IconButton
+      testID={`card-${way}`}
+      icon={way}
+      label={labels.app[way]}
+      size={size}
+      disabled={!onPress}
+      onPress={onPress}
+    />
+  );
+  const voiceButtons = <VoiceButtons item={item} voice={voice} size={size} variant="primary" />;
+  return layout.sideways ? (
+    <>
+      <Row>{voiceButtons}</Row>
+      <Row>{children}</Row>
+      <Row>
+        {arrow('previous', onPrevious)}
+        {arrow('next', onNext)}
+      </Row>
+    </>
+  ) : (
+    <>
+      {arrow('previous', onPrevious)}
+      {voiceButtons}
+      {children}
+      {arrow('next', onNext)}
+    </>
   );
 }

@@ -1,44 +1,52 @@
 import { useCallback, useRef, useState, type JSX } from 'react';
 import { View } from 'react-native';
 import { labels } from '../../content/labels';
+import type { Room } from '../../contracts/activity';
 import { isLetterId, type LetterId } from '../../contracts/letter';
-import type { Item, TopicSummary } from '../../contracts/topic';
+import type { ById } from '../../contracts/records';
+import type { Item } from '../../contracts/topic';
 import { useArrowKeys } from '../../hooks/useArrowKeys';
-import { useCardVoice } from './useCardVoice';
-import { usePage } from '../../hooks/usePage';
-import { useSeenTimer } from './useSeenTimer';
-import { seenCount } from '../../rules/rings';
-import { useProgress } from '../../state/progress';
-import { TOUCH, space, tints } from '../../theme';
-import { Cheer } from '../Cheer';
+import { useAutoSay } from '../../hooks/useAutoSay';
+import { clipsOf } from '../../rules/cards';
+import { CARDS_FOR_EXERCISE } from '../../rules/rings';
+import { space, type Tint } from '../../theme';
+import { ControlFrame } from '../ControlFrame';
+import { CONTROL_GAP } from '../controlLayout';
+import { Row } from '../layout';
 import { ProgressBar } from '../ProgressBar';
 import { CardControls } from './CardControls';
 import { CardPage, Showing } from './CardPage';
+import { deckLayout } from './deckLayout';
+import { DeckLinks } from './DeckLinks';
 import { Pager, type PagerHandle } from './Pager';
-import { TopicFinished } from './TopicFinished';
+import { useCardVoice } from './useCardVoice';
+import { useSeenTimer } from './useSeenTimer';
 
-interface DeckProps {
-  topic: TopicSummary;
+interface DeckProps extends Room {
   items: readonly Item[];
+  tint: Tint;
+  seen: ById<string>;
+  /** Read only as the deck mounts. */
   firstId: string;
+  /** Makes the way to the exercise beckon. */
+  inviting: boolean;
   onTurn: (itemId: string) => void;
+  onSeen: (itemId: string) => void;
   onExercise: () => void;
   onTrace: (letterId: LetterId) => void;
 }
 
-/** The progress bar, and the air around the card that its shadow needs. */
-const TRIM = space.sm + 2 * space.md;
-
-export function Deck({ topic, items, firstId, onTurn, onExercise, onTrace }: DeckProps): JSX.Element {
-  const page = usePage();
+/** Cards that are swiped through. */
+export function Deck({ items, tint, seen, firstId, onTurn, onSeen, ...deck }: DeckProps): JSX.Element {
   const pager = useRef<PagerHandle>(null);
   const [currentId, setCurrentId] = useState(firstId);
   const [settled, setSettled] = useState(true);
-  const index = topic.itemIds.indexOf(currentId);
-  const item = items[index];
-  const voice = useCardVoice(item, settled, items[index + 1]);
-  const cheer = useSeenTimer(topic, settled ? currentId : null);
-  const seen = useProgress((progress) => seenCount(topic.itemIds, progress.seen));
+  const index = items.findIndex(({ id }) => id === currentId);
+  const [item, next] = [items[index], items.at(index + 1)];
+  const voice = useCardVoice(item, next);
+  // It waits for no title, since a card that is ticked must have been heard.
+  useAutoSay(currentId, clipsOf(item), undefined, { wait: false, resumes: false });
+  useSeenTimer(settled ? currentId : null, onSeen);
 
   const onSettle = useCallback(
     (itemId: string | null) => {
@@ -50,66 +58,51 @@ export function Deck({ topic, items, firstId, onTurn, onExercise, onTrace }: Dec
     [onTurn],
   );
   const stepper = (step: number): (() => void) | undefined =>
-    items[index + step] &&
-    (() => {
-      pager.current?.show(index + step);
-      onSettle(items[index + step].id);
-    });
+    items[index + step] && (() => pager.current?.show(index + step));
   useArrowKeys((step) => stepper(step)?.());
 
-  const tint = tints[topic.group];
-  const buttonSize = page.roomy ? 88 : TOUCH;
-  const [width, height] = [page.width, page.height - buttonSize - TRIM];
-  const pageWidth = width + 2 * space.md;
+  const seenHere = items.filter(({ id }) => seen[id]).length;
+  const layout = deckLayout(deck, { exercise: !next || seenHere >= CARDS_FOR_EXERCISE, trace: isLetterId(currentId) });
+  const { width, height } = layout.card;
   const renderPage = useCallback(
-    (shown: Item) => (
-      <CardPage
-        item={shown}
-        tint={tint}
-        width={width}
-        height={height}
-        onExercise={shown === items.at(-1) ? onExercise : undefined}
-      />
-    ),
-    [items, tint, width, height, onExercise],
+    (shown: Item) => <CardPage item={shown} tint={tint} width={width} height={height} />,
+    [tint, width, height],
+  );
+  const onTrace = (): void => void (isLetterId(currentId) && deck.onTrace(currentId));
+  const links = { layout, inviting: deck.inviting, onExercise: deck.onExercise, onTrace };
+  const controls = (
+    <CardControls item={item} voice={voice} layout={layout} onPrevious={stepper(-1)} onNext={stepper(1)}>
+      <DeckLinks place="controls" {...links} />
+    </CardControls>
   );
 
   return (
-    <>
-      <View style={{ paddingHorizontal: space.md }}>
-        <ProgressBar
-          testID="card-progress"
-          label={labels.cards.seen}
-          value={seen}
-          max={items.length}
-          colour={tint.deep}
-        />
-      </View>
-      <Showing value={{ itemId: currentId, replays: voice.replays, lit: voice.lit, onReplay: voice.replay }}>
-        <Pager
-          key={pageWidth}
-          ref={pager}
-          items={items}
-          firstIndex={index}
-          width={pageWidth}
-          renderPage={renderPage}
-          onSettle={onSettle}
-        />
-      </Showing>
-      <View style={{ paddingHorizontal: space.md, paddingBottom: space.md }}>
-        <CardControls
-          item={item}
-          voice={voice}
-          size={buttonSize}
-          onPrevious={stepper(-1)}
-          onNext={stepper(1)}
-          onTrace={isLetterId(currentId) ? () => onTrace(currentId) : undefined}
-        />
-      </View>
-      {cheer && (
-        <Cheer key={cheer} stars={cheer === 'topic' ? 18 : 8} reach={page.width * (cheer === 'topic' ? 0.62 : 0.45)} />
-      )}
-      {cheer === 'topic' && <TopicFinished />}
-    </>
+    <View style={{ gap: space.sm }}>
+      <ProgressBar
+        testID="card-progress"
+        label={labels.cards.seen}
+        value={seenHere}
+        max={items.length}
+        colour={tint.deep}
+      />
+      <ControlFrame layout={layout} controls={controls}>
+        <Showing value={{ itemId: currentId, voice, seen }}>
+          <Pager
+            key={width}
+            ref={pager}
+            items={items}
+            firstIndex={index}
+            width={width}
+            height={height}
+            renderPage={renderPage}
+            onSettle={onSettle}
+          />
+        </Showing>
+        <Row style={{ marginTop: CONTROL_GAP }}>
+          <DeckLinks place="bar" {...links} />
+        </Row>
+        <DeckLinks place="corner" {...links} />
+      </ControlFrame>
+    </View>
   );
 }

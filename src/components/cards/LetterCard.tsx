@@ -1,14 +1,18 @@
 import type { JSX } from 'react';
+import { View } from 'react-native';
 import { formsOf } from '../../arabic/letters';
 import { lettersOf } from '../../arabic/marks';
 import type { Item } from '../../contracts/topic';
 import { TOUCH, colours, fonts, space } from '../../theme';
-import { Row } from '../layout';
 import { LetterForms } from '../LetterForms';
 import { Picture } from '../Picture';
+import { Sheet } from '../Sheet';
+import { insideSheet } from '../sheetRoom';
+import { SpokenText } from '../SpokenText';
 import { TaughtText } from '../TaughtText';
-import { Touchable } from '../Touchable';
-import type { CardProps } from './card';
+import { fittingSize, type TextBox } from '../textBox';
+import type { CardProps } from './cardProps';
+import { letterCardLayout, pictureOn } from './cardLayout';
 import { Stage } from './Stage';
 
 /** The height that holds the deepest tail, as of ج, under a centred line. */
@@ -16,46 +20,39 @@ const GLYPH_EMS = 1.8;
 
 /** The letter beside its example's picture; its name, sound and example; and its four forms. */
 export function LetterCard({ letter, ...card }: CardProps & { letter: NonNullable<Item['letter']> }): JSX.Element {
-  const { item, tint, width, height, replays, lit } = card;
-  const [wordsHeight, formsHeight] = [0.24, 0.2].map((share) => Math.max(TOUCH, height * share));
-  const stageHeight = height - wordsHeight - formsHeight;
-  const half = Math.min(width / 2 - space.md, stageHeight - space.md);
-  const size = wordsHeight / fonts.taught.lineHeight;
+  const { item, tint, voice } = card;
+  const { stage, words, forms, needs } = letterCardLayout(insideSheet(card));
+  const picture = pictureOn({ ...stage, width: stage.width / 2 });
+  const glyphWidth = Math.min(stage.width - picture - space.sm, picture * 1.4);
+  const [nameWidth, soundWidth] = [0.3, 0.22].map((share) => Math.max(TOUCH, Math.floor(words.width * share)));
+  const part = (text: string, width: number): { text: string; box: TextBox; onSay: (text: string) => void } => {
+    const size = Math.min(Math.floor(words.height / fonts.taught.lineHeight), fittingSize(text, width));
+    return { text, box: { size, lines: 1, width, height: words.height }, onSay: () => voice?.sayPart(text) };
+  };
   const [first] = lettersOf(letter.exampleAr);
   return (
-    <>
-      <Stage {...card} height={stageHeight}>
+    <Sheet room={card} needs={needs}>
+      <Stage {...card} {...stage}>
         <TaughtText
           text={letter.glyph}
-          size={Math.min(half * 0.95, stageHeight / GLYPH_EMS)}
-          fitWidth={width / 2}
+          size={Math.min(glyphWidth * 0.95, stage.height / GLYPH_EMS)}
+          fitWidth={glyphWidth}
           colour={tint.deep}
-          style={{ width: width / 2 - space.md }}
+          style={{ width: glyphWidth }}
         />
-        <Picture image={item.image} size={half} />
+        <Picture image={item.image} size={picture} />
       </Stage>
-      <Row style={{ width, height: wordsHeight, justifyContent: 'space-around', gap: 0 }}>
-        <Touchable label={item.wordAr} speaks="press">
-          <TaughtText
-            testID={replays === null ? undefined : 'card-word'}
-            text={item.wordAr}
-            size={size}
-            fitWidth={width * 0.3}
+      <View style={{ flexDirection: words.width < stage.width ? 'row' : 'column', alignItems: 'flex-end' }}>
+        <View style={{ flexDirection: 'row' }}>
+          <SpokenText testID={voice && 'card-word'} {...part(item.wordAr, nameWidth)} />
+          <SpokenText {...part(letter.soundAr, soundWidth)} colour={colours.lit} />
+          <SpokenText
+            {...part(letter.exampleAr, words.width - nameWidth - soundWidth)}
+            lit={voice?.lit ?? [first.start, first.end]}
           />
-        </Touchable>
-        <Touchable label={letter.soundAr} speaks="press">
-          <TaughtText text={letter.soundAr} size={size} fitWidth={width * 0.22} colour={colours.lit} />
-        </Touchable>
-        <Touchable label={letter.exampleAr} speaks="press">
-          <TaughtText
-            text={letter.exampleAr}
-            lit={lit ?? [first.start, first.end]}
-            size={size}
-            fitWidth={width * 0.46}
-          />
-        </Touchable>
-      </Row>
-      <LetterForms forms={formsOf(letter.glyph)} width={width} height={formsHeight} />
-    </>
+        </View>
+        <LetterForms forms={formsOf(letter.glyph)} {...forms} />
+      </View>
+    </Sheet>
   );
 }

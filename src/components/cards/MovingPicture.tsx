@@ -16,7 +16,8 @@ const GRID = 128;
 const MOVE_MS = 1600;
 
 export function MovingPicture({ layers, size, take }: MovingPictureProps): JSX.Element {
-  const playhead = usePlayhead(take, MOVE_MS);
+  // The movement is the word's meaning, so a tap plays it even when motion is reduced.
+  const playhead = usePlayhead(take, MOVE_MS, Boolean(take));
   const follow = (values: number[]): Animated.AnimatedInterpolation<number> =>
     playhead.interpolate({ inputRange: values.map((_, i) => i / (values.length - 1)), outputRange: values });
   // Transforms work from a layer's centre, and places from its corner.

@@ -1,49 +1,50 @@
 import type { JSX } from 'react';
-import { ScrollView, View } from 'react-native';
-import { labels } from '../../content/labels';
-import type { Item, TopicSummary } from '../../contracts/topic';
-import { useGrowingCount } from '../../hooks/useGrowingCount';
+import type { ById } from '../../contracts/records';
+import type { Item } from '../../contracts/topic';
 import { usePage } from '../../hooks/usePage';
-import { useProgress } from '../../state/progress';
-import { space, tints } from '../../theme';
-import { Button } from '../Button';
-import { GRID_GAP, Grid, cellWidth } from '../Grid';
-import { BODY } from '../Screen';
-import { OverviewCell } from './OverviewCell';
+import { space, type Tint } from '../../theme';
+import { GRID_GAP, cellWidth } from '../Grid';
+import { List } from '../List';
+import { LEAST_TEXT, fittingSize } from '../textBox';
+import { OverviewCell, WORD_HEIGHT } from './OverviewCell';
 
 interface OverviewProps {
-  topic: TopicSummary;
   items: readonly Item[];
+  tint: Tint;
+  seen: ById<string>;
+  /** The card that was showing. The overview opens there, and rings it. */
+  currentId: string;
+  /** For topics whose pictures can't be told apart without their words. */
+  showWords?: boolean;
   onPick: (itemId: string) => void;
-  onExercise: () => void;
 }
 
 /** Every picture of a topic, with a tick on those seen. */
-export function Overview({ topic, items, onPick, onExercise }: OverviewProps): JSX.Element {
+export function Overview({ items, tint, seen, currentId, showWords, onPick }: OverviewProps): JSX.Element {
   const { width, roomy } = usePage();
-  const seen = useProgress((progress) => progress.seen);
-  const columns = roomy ? 5 : 3;
-  const side = cellWidth(width, columns);
-  const drawn = useGrowingCount(side + GRID_GAP, items.length, columns);
+  const most = Math.max(3, Math.floor(width / ((roomy ? 148 : 104) + GRID_GAP)));
+  const holdsWords = (columns: number): boolean =>
+    items.every(({ wordAr }) => fittingSize(wordAr, cellWidth(width, columns) - space.sm) >= LEAST_TEXT);
+  let columns = most;
+  while (showWords && columns > 1 && !holdsWords(columns)) columns--;
+  const side = cellWidth(width, most);
   return (
-    <>
-      <ScrollView contentContainerStyle={BODY}>
-        <Grid style={{ justifyContent: 'flex-start' }}>
-          {items.slice(0, drawn).map((item) => (
-            <OverviewCell
-              key={item.id}
-              item={item}
-              seen={Boolean(seen[item.id])}
-              side={side}
-              ground={tints[topic.group].pale}
-              onPick={onPick}
-            />
-          ))}
-        </Grid>
-      </ScrollView>
-      <View style={{ padding: space.md, paddingTop: space.sm }}>
-        <Button testID="overview-exercise" icon="play" label={labels.cards.exercise} onPress={onExercise} />
-      </View>
-    </>
+    <List
+      items={items}
+      columns={columns}
+      rowHeight={side + (showWords ? WORD_HEIGHT : 0)}
+      firstIndex={items.findIndex(({ id }) => id === currentId)}
+      renderItem={(item) => (
+        <OverviewCell
+          item={item}
+          seen={Boolean(seen[item.id])}
+          current={item.id === currentId}
+          picture={side - space.md}
+          wordWidth={showWords ? cellWidth(width, columns) - space.sm : undefined}
+          tint={tint}
+          onPick={onPick}
+        />
+      )}
+    />
   );
 }

@@ -2,23 +2,23 @@ import type { JSX, ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { radii } from '../../theme';
 import { Touchable } from '../Touchable';
-import type { CardProps } from './card';
+import type { CardProps } from './cardProps';
 
-/** The tinted top of a card, which speaks the card again when touched. */
+/** The tinted part of a card, which speaks the card again when touched. */
 export function Stage({
   item,
   tint,
   width,
   height,
-  onReplay,
+  voice,
   children,
 }: CardProps & { children: ReactNode }): JSX.Element {
   return (
     <Ground
-      testID="card-picture"
+      testID={voice && 'card-picture'}
       label={item.wordAr}
-      onPress={onReplay}
-      onLongPress={onReplay}
+      onPress={voice?.replay}
+      onLongPress={voice?.replay}
       style={{ width, height, backgroundColor: tint.pale }}
     >
       {children}

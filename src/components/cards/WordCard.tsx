@@ -1,52 +1,49 @@
 import type { JSX } from 'react';
 import { View } from 'react-native';
-import styled from 'styled-components/native';
-import { faceOf } from '../../rules/cards';
-import { TOUCH, colours, fonts, space } from '../../theme';
-import { FaceView } from '../FaceView';
-import { TaughtText } from '../TaughtText';
-import { Touchable } from '../Touchable';
-import type { CardProps } from './card';
-import { Stage } from './Stage';
+import { spanOfWord } from '../../arabic/findWord';
+import { colours } from '../../theme';
+import { Picture } from '../Picture';
+import { Sheet } from '../Sheet';
+import { insideSheet } from '../sheetRoom';
+import { SpokenText } from '../SpokenText';
+import { taughtTextScale } from '../textScale';
+import type { CardProps } from './cardProps';
+import { pictureOn, wordCardLayout } from './cardLayout';
 import { MovingPicture } from './MovingPicture';
+import { NumberPicture } from './NumberPicture';
+import { Stage } from './Stage';
 
-const WORD_SHARE = 0.28;
-const LARGEST_WORD = 104;
-
+/** A picture and its word, and under the word, smaller, its regional name and its sentence. */
 export function WordCard(card: CardProps): JSX.Element {
-  const { item, width, height, replays, lit } = card;
-  const wordHeight = Math.min(height * WORD_SHARE, LARGEST_WORD * fonts.taught.lineHeight);
-  const stageHeight = height - wordHeight - (item.alsoAr ? TOUCH : 0);
-  const inner = { width: width - 2 * space.md, height: stageHeight - 2 * space.md };
+  const { item, voice } = card;
+  const { wordAr, alsoAr = '', sentenceAr = '' } = item;
+  const { beside, stage, word, also, sentence, needs } = wordCardLayout(item, insideSheet(card), taughtTextScale());
+  const onSay = (text: string): void => voice?.sayPart(text);
   return (
-    <>
-      <Stage {...card} height={stageHeight}>
+    <Sheet room={card} needs={needs} row={beside}>
+      <Stage {...card} {...stage}>
         {item.motion ? (
-          <MovingPicture layers={item.motion} size={Math.min(inner.width, inner.height)} take={replays} />
+          <MovingPicture layers={item.motion} size={pictureOn(stage)} take={voice?.replays ?? null} />
+        ) : item.number === undefined ? (
+          <Picture image={item.image} size={pictureOn(stage)} />
         ) : (
-          <FaceView face={faceOf(item)} {...inner} />
+          <NumberPicture item={item} {...stage} />
         )}
       </Stage>
-      <View style={{ height: wordHeight, justifyContent: 'center' }}>
-        <TaughtText
-          testID={replays === null ? undefined : 'card-word'}
-          text={item.wordAr}
-          lit={lit}
-          size={wordHeight / fonts.taught.lineHeight}
-          fitWidth={width}
-        />
+      <View>
+        <SpokenText testID={voice && 'card-word'} text={wordAr} box={word} lit={voice?.lit} onSay={onSay} />
+        {also && <SpokenText text={alsoAr} box={also} colour={card.tint.deep} onSay={onSay} />}
+        {sentence && (
+          <SpokenText
+            testID={voice && 'card-sentence'}
+            text={sentenceAr}
+            box={sentence}
+            lit={spanOfWord(wordAr, sentenceAr)}
+            colour={colours.inkSoft}
+            onSay={onSay}
+          />
+        )}
       </View>
-      {item.alsoAr && (
-        <OtherName label={item.alsoAr} speaks="press">
-          <TaughtText text={item.alsoAr} size={26} fitWidth={width - 2 * space.md} colour={colours.inkSoft} />
-        </OtherName>
-      )}
-    </>
+    </Sheet>
   );
 }
-
-const OtherName = styled(Touchable)`
-  align-self: stretch;
-  border-top-width: 1px;
-  border-color: ${colours.line};
-`;

@@ -1,45 +1,46 @@
-import { useEffect, useRef, useState } from 'react';
-import { syllablesOf } from '../../arabic/syllables';
-import { cue, say } from '../../audio/narrator';
+import { useEffect, useState } from 'react';
+import { piecesOf } from '../../arabic/rude';
+import { cue } from '../../audio/narrator';
 import type { Span } from '../../contracts/face';
 import type { Item } from '../../contracts/topic';
+import { usePageSay } from '../../hooks/usePageSay';
 import { clipsOf, slowWordOf } from '../../rules/cards';
-import { useAutoSay } from '../../hooks/useAutoSay';
 
 export interface CardVoice {
   /** The syllable now sounding. */
   lit?: Span;
-  /** Rises each time the card is asked to speak again. */
+  /** How often this card has been asked to speak again. */
   replays: number;
   replay: () => void;
   saySlowly: () => void;
+  /** Says one of the card's texts alone. */
+  sayPart: (text: string) => void;
 }
 
 /** Long enough for this card to have been drawn and begun to speak. */
 const CUE_AFTER_MS = 300;
 
-/** Speaks a card when it settles and on request, and falls silent when it moves. */
-export function useCardVoice(item: Item, settled: boolean, next?: Item): CardVoice {
+/** What a card says on request, which stops when the card is left. It also readies the `next` card's clip. */
+export function useCardVoice(item: Item, next?: Item): CardVoice {
   const [lit, setLit] = useState<Span>();
-  const [replays, setReplays] = useState(0);
-  const stopRequested = useRef<() => void>(undefined);
-  useEffect(() => () => stopRequested.current?.(), [item, settled]);
-  useAutoSay(settled ? item.id : null, clipsOf(item));
+  const [{ itemId, replays }, setReplayed] = useState({ itemId: item.id, replays: 0 });
+  if (itemId !== item.id) setReplayed({ itemId: item.id, replays: 0 });
+  const say = usePageSay(item.id);
   useEffect(() => {
-    if (!next || !settled) return;
+    if (!next) return;
     const timer = setTimeout(() => cue(clipsOf(next)[0]), CUE_AFTER_MS);
     return () => clearTimeout(timer);
-  }, [next, settled, replays]);
+  }, [next, replays]);
 
   const replay = (): void => {
-    stopRequested.current = say(clipsOf(item));
-    setReplays((count) => count + 1);
+    say(clipsOf(item));
+    setReplayed({ itemId, replays: replays + 1 });
   };
   const saySlowly = (): void => {
     const word = slowWordOf(item);
-    const syllables = syllablesOf(word);
-    const onClip = (index: number | null): void => setLit(index === null ? undefined : syllables[index]?.span);
-    stopRequested.current = say([...syllables.map(({ spoken }) => spoken), word], { onClip });
+    const pieces = piecesOf(word);
+    const onClip = (index: number | null): void => setLit(index === null ? undefined : pieces[index]?.span);
+    say([...pieces.map(({ spoken }) => spoken), word], { onClip, slowly: pieces.length === 0 });
   };
-  return { lit, replays, replay, saySlowly };
+  return { lit, replays, replay, saySlowly, sayPart: (text) => say([text]) };
 }

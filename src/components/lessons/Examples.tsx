@@ -1,42 +1,42 @@
 import type { JSX } from 'react';
+import { View } from 'react-native';
 import styled from 'styled-components/native';
 import type { Face } from '../../contracts/face';
-import { layOutExamples } from '../../rules/slides';
-import { TOUCH, colours, radii } from '../../theme';
+import { colours, radii } from '../../theme';
 import { FaceView } from '../FaceView';
-import { GRID_GAP, Grid } from '../Grid';
+import { Grid } from '../Grid';
+import { TaughtText } from '../TaughtText';
 import { Touchable } from '../Touchable';
+import { EXAMPLE_BORDER, EXAMPLE_EMS, EXAMPLE_GAP, type ExampleLayout } from './slideLayout';
 
 interface ExamplesProps {
   examples: readonly Face[];
+  layout: ExampleLayout;
   /** The example that is being said. */
   sounding: number | null;
-  width: number;
-  height: number;
+  onSay: (text: string) => void;
 }
 
-const BORDER = 3;
-/** Leaves room for a kasra under a deep letter. */
-const TEXT_SHARE = 0.8;
-
-export function Examples({ examples, sounding, width, height }: ExamplesProps): JSX.Element {
-  const cell = layOutExamples(examples, { width, height, gap: GRID_GAP, touch: TOUCH });
+export function Examples({ examples, layout, sounding, onSay }: ExamplesProps): JSX.Element {
+  const { columns, width, height, textSize, picture, beside } = layout;
+  const textWidth = width - 2 * EXAMPLE_BORDER - (beside ? picture : 0);
   return (
-    <Grid style={{ width: cell.columns * (cell.width + GRID_GAP) - GRID_GAP }}>
-      {examples.map((face, index) => (
+    <Grid style={{ width: columns * (width + EXAMPLE_GAP) - EXAMPLE_GAP, gap: EXAMPLE_GAP }}>
+      {examples.map(({ label, lit, sayAr = '', ...pictured }, index) => (
         <Cell
           key={index}
           testID="slide-example"
-          label={face.sayAr ?? ''}
-          speaks="press"
+          label={sayAr}
+          onPress={() => onSay(sayAr)}
           $sounding={index === sounding}
-          style={{ height: cell.height }}
+          style={{ width, height, flexDirection: beside ? 'row' : 'column' }}
         >
-          <FaceView
-            face={face}
-            width={cell.width - 2 * BORDER}
-            height={(cell.height - 2 * BORDER) * (face.image ? 1 : TEXT_SHARE)}
-          />
+          {pictured.image && <FaceView face={pictured} width={picture} />}
+          {label && (
+            <View style={{ width: textWidth, height: textSize * EXAMPLE_EMS, justifyContent: 'center' }}>
+              <TaughtText text={label} lit={lit} size={textSize} fitWidth={textWidth} />
+            </View>
+          )}
         </Cell>
       ))}
     </Grid>
@@ -44,7 +44,7 @@ export function Examples({ examples, sounding, width, height }: ExamplesProps): 
 }
 
 const Cell = styled(Touchable)<{ $sounding: boolean }>`
-  border: ${BORDER}px solid ${({ $sounding }) => ($sounding ? colours.primary : colours.primaryPale)};
+  border: ${EXAMPLE_BORDER}px solid ${({ $sounding }) => ($sounding ? colours.primary : colours.primaryPale)};
   border-radius: ${radii.md}px;
   background-color: ${colours.primaryPale};
 `;

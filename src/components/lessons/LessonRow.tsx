@@ -1,4 +1,5 @@
 import { memo, type JSX } from 'react';
+import { View } from 'react-native';
 import styled from 'styled-components/native';
 import { labels } from '../../content/labels';
 import type { Lesson } from '../../contracts/lesson';
@@ -16,6 +17,13 @@ const MARKS = {
   done: { icon: 'check', ink: colours.surface, ground: colours.right },
 } as const;
 
+/** One dot for each exercise: filled once it has been played. */
+const DOT = { width: 10, height: 10, borderRadius: radii.round, borderWidth: 2 };
+const DOTS = {
+  played: { ...DOT, borderColor: colours.right, backgroundColor: colours.right },
+  unplayed: { ...DOT, borderColor: colours.inkSoft },
+};
+
 export const LessonRow = memo(function LessonRow({
   lesson,
   onOpen,
@@ -25,22 +33,41 @@ export const LessonRow = memo(function LessonRow({
 }): JSX.Element {
   const { id, titleAr, cover, exerciseIds } = lesson;
   const state = useProgress(({ lessons }) => lessons[id]?.state ?? 'new');
+  const results = useProgress(({ exercises }) => exercises);
   const { icon, ink, ground } = MARKS[state];
+  const mark = (
+    <Mark testID={`state-${id}`} role="img" aria-label={labels.lessons[state]} style={{ backgroundColor: ground }}>
+      <Icon name={icon} colour={ink} size={16} />
+    </Mark>
+  );
   return (
-    <ListRow testID={`lesson-${id}`} title={titleAr} cover={cover} onOpen={() => onOpen(id)}>
-      <Row>
-        <Mark testID={`state-${id}`} role="img" aria-label={labels.lessons[state]} style={{ backgroundColor: ground }}>
-          <Icon name={icon} colour={ink} size={18} />
-        </Mark>
-        {exerciseIds.length > 0 && (
+    <ListRow testID={`lesson-${id}`} title={titleAr} cover={cover} mark={mark} onOpen={() => onOpen(id)}>
+      {exerciseIds.length > 0 && (
+        <Row style={{ gap: 2 }}>
           <Tally testID="exercise-count" label={labels.home.exercises} count={exerciseIds.length} />
-        )}
-      </Row>
+          {exerciseIds.map((exerciseId) => {
+            const dot = results[exerciseId] ? 'played' : 'unplayed';
+            return (
+              <View
+                key={exerciseId}
+                testID={`${dot}-${exerciseId}`}
+                role="img"
+                aria-label={labels.lessons[dot]}
+                style={DOTS[dot]}
+              />
+            );
+          })}
+        </Row>
+      )}
     </ListRow>
   );
 });
 
 const Mark = styled.View`
-  padding: 5px;
+  position: absolute;
+  top: -6px;
+  start: -4px;
+  padding: 4px;
+  border: 2px solid ${colours.surface};
   border-radius: ${radii.round}px;
 `;

@@ -1,50 +1,45 @@
 import type { JSX } from 'react';
 import styled from 'styled-components/native';
-import { widthInEms } from '../../arabic/width';
 import { labels } from '../../content/labels';
+import type { Room } from '../../contracts/activity';
 import type { Slide } from '../../contracts/lesson';
 import { useDigits } from '../../hooks/useDigits';
-import { usePage } from '../../hooks/usePage';
-import { TOUCH, colours, fonts, radii, space } from '../../theme';
+import { colours, radii, space } from '../../theme';
 import { Label } from '../Label';
-import { CARD, Centre, Row } from '../layout';
+import { Centre, Row } from '../layout';
 import { FORM_ORDER, LetterForms } from '../LetterForms';
 import { Picture } from '../Picture';
-import { TaughtText } from '../TaughtText';
-import { Touchable } from '../Touchable';
+import { Sheet } from '../Sheet';
+import { insideSheet } from '../sheetRoom';
+import { SpokenText } from '../SpokenText';
+import { taughtTextScale } from '../textScale';
 import { Examples } from './Examples';
+import { slideLayout } from './slideLayout';
 
-interface SlideViewProps {
+interface SlideViewProps extends Room {
   slide: Slide;
   /** The example that is being said. */
   sounding: number | null;
-  /** The height that it should keep within. It grows past this only for large system text. */
-  height: number;
+  onSay: (text: string) => void;
 }
 
-const PADDING = space.sm + space.xs;
-const LEAST_PICTURE = 140;
-
-export function SlideView({ slide, sounding, height }: SlideViewProps): JSX.Element {
+export function SlideView({ slide, sounding, onSay, ...room }: SlideViewProps): JSX.Element {
   const { textAr, image, letterForms, examples, step } = slide;
-  const page = usePage();
   const digits = useDigits();
-  const width = page.width - 2 * PADDING;
-  const size = page.roomy ? 38 : height > 520 ? 28 : 23;
-  const lines = Math.ceil((widthInEms(textAr) * size) / width);
-  const stage = Math.max(LEAST_PICTURE, height - 2 * PADDING - Math.max(TOUCH, lines * size * fonts.taught.lineHeight));
+  const layout = slideLayout(slide, insideSheet(room), taughtTextScale());
+  const { width, height } = layout.stage;
   return (
-    <Card testID="slide" style={CARD}>
-      <Centre>
-        {image && <Picture image={image} size={Math.min(width, stage)} />}
+    <Sheet testID="slide" room={room} needs={layout.needs} row={layout.beside}>
+      <Centre style={layout.stage}>
+        {image && <Picture image={image} size={Math.min(width, height)} />}
         {letterForms && (
           <>
-            <LetterForms forms={letterForms} width={width} height={Math.min(stage * 0.7, width * 0.42)} />
+            <LetterForms forms={letterForms} width={width} height={Math.min(height * 0.7, width * 0.42)} />
             <Row style={{ width, alignItems: 'flex-start' }}>
               {FORM_ORDER.map((form) => (
                 <Label
                   key={form}
-                  size={page.roomy ? 'heading' : 'caption'}
+                  size={width > 560 ? 'heading' : 'caption'}
                   colour={colours.inkSoft}
                   style={{ flex: 1 }}
                 >
@@ -54,11 +49,11 @@ export function SlideView({ slide, sounding, height }: SlideViewProps): JSX.Elem
             </Row>
           </>
         )}
-        {examples && <Examples examples={examples} sounding={sounding} width={width} height={stage} />}
+        {examples && layout.examples && (
+          <Examples examples={examples} layout={layout.examples} sounding={sounding} onSay={onSay} />
+        )}
       </Centre>
-      <Touchable label={textAr} speaks="press">
-        <TaughtText testID="slide-text" text={textAr} size={size} />
-      </Touchable>
+      <SpokenText testID="slide-text" text={textAr} box={layout.text} onSay={onSay} />
       {step !== undefined && (
         <Step>
           <Label testID="slide-step" size="title" colour={colours.surface}>
@@ -66,14 +61,9 @@ export function SlideView({ slide, sounding, height }: SlideViewProps): JSX.Elem
           </Label>
         </Step>
       )}
-    </Card>
+    </Sheet>
   );
 }
-
-const Card = styled.View`
-  flex-grow: 1;
-  padding: ${PADDING}px;
-`;
 
 const Step = styled.View`
   position: absolute;

@@ -1,63 +1,105 @@
 import { useEffect, type JSX } from 'react';
+import { View } from 'react-native';
 import styled from 'styled-components/native';
-import { exerciseById } from '../../content/course';
 import { labels } from '../../content/labels';
+import type { Room } from '../../contracts/activity';
 import type { Lesson } from '../../contracts/lesson';
 import type { LetterId } from '../../contracts/letter';
 import { feedback } from '../../hooks/feedback';
-import { usePage } from '../../hooks/usePage';
-import { colours, radii, space } from '../../theme';
+import { useArrowKeys } from '../../hooks/useArrowKeys';
+import { useAutoSay } from '../../hooks/useAutoSay';
+import { useTapShield } from '../../hooks/useTapShield';
+import { TOUCH, colours, radii, space } from '../../theme';
 import { Badge } from '../Badge';
 import { Button } from '../Button';
+import { ControlFrame } from '../ControlFrame';
+import { controlLayout } from '../controlLayout';
 import { FaceView } from '../FaceView';
+import { IconButton } from '../IconButton';
 import { Label } from '../Label';
-import { Centre, Column } from '../layout';
-import { ExerciseRow } from './ExerciseRow';
+import { Centre } from '../layout';
+import { SpeakButton } from '../SpeakButton';
+import { useSwipe } from '../touch/useSwipe';
+import { SummaryExercises, exercisesHeight } from './SummaryExercises';
 
-interface SummaryProps {
+interface SummaryProps extends Room {
   lesson: Lesson;
   onExercise: (exerciseId: string) => void;
   onTrace: (letterId: LetterId) => void;
+  onPrevious: () => void;
+  onDone: () => void;
 }
 
-export function Summary({ lesson, onExercise, onTrace }: SummaryProps): JSX.Element {
+/** The least height of the cover with its words beside it, and the height from which they stand under it. */
+const HEAD = { least: 88, tall: 200 };
+const CLIPS = [labels.lessons.summary];
+
+/** The end of a lesson, with all that it leads to in view at once. */
+export function Summary({ lesson, onExercise, onTrace, onPrevious, onDone, ...room }: SummaryProps): JSX.Element {
   const { kind, cover, letterId, exerciseIds } = lesson;
-  const { width, height } = usePage();
   useEffect(() => {
     // Worship is not cheered.
     if (kind !== 'islam') feedback('finish');
   }, [kind]);
+  useAutoSay(lesson.id, CLIPS);
+  useTapShield();
+  const turn = (step: number): void => void (step < 0 && onPrevious());
+  useArrowKeys(turn);
+  const swipe = useSwipe(turn);
+
+  const layout = controlLayout(room);
+  const { page, button: size } = layout;
+  const free = page.height - (letterId ? TOUCH + space.sm : 0);
+  const listRoom = { width: page.width, height: free - HEAD.least };
+  const head = free - exercisesHeight(exerciseIds.length, listRoom);
+  const isTall = head >= HEAD.tall;
+  const controls = (
+    <>
+      <IconButton
+        testID="slide-previous"
+        icon="previous"
+        label={labels.app.previous}
+        size={size}
+        onPress={onPrevious}
+      />
+      <SpeakButton testID="slide-listen" clips={CLIPS} size={size} />
+      <IconButton
+        testID="lesson-done"
+        icon="check"
+        variant="primary"
+        label={labels.app.done}
+        size={size}
+        onPress={onDone}
+      />
+    </>
+  );
   return (
-    <Whole testID="lesson-summary">
-      <Centre>
-        <Cover>
-          <FaceView face={cover} width={Math.min(width * 0.6, height * (exerciseIds.length ? 0.15 : 0.34))} />
-          <Badge mark="check" size={36} />
-        </Cover>
-        <Label size="title">{labels.lessons.summary}</Label>
-      </Centre>
-      {letterId && (
-        <Button
-          testID="lesson-trace"
-          icon="pencil"
-          label={labels.cards.trace}
-          speaks="press"
-          onPress={() => onTrace(letterId)}
-        />
-      )}
-      {exerciseIds.map((id) => (
-        <ExerciseRow key={id} exercise={exerciseById(id)} onOpen={onExercise} />
-      ))}
-    </Whole>
+    <ControlFrame layout={layout} controls={controls}>
+      <View testID="lesson-summary" {...swipe} style={{ flex: 1, gap: space.sm }}>
+        <Centre style={{ flexDirection: isTall ? 'column' : 'row', columnGap: space.md }}>
+          <Cover>
+            <FaceView face={cover} width={Math.min(page.width * (isTall ? 0.6 : 0.3), head - (isTall ? 88 : 24))} />
+            <Badge mark="check" />
+          </Cover>
+          <Label size="title">{labels.lessons.summary}</Label>
+        </Centre>
+        {letterId && (
+          <Button
+            testID="lesson-trace"
+            icon="pencil"
+            label={labels.cards.trace}
+            speaks="press"
+            onPress={() => onTrace(letterId)}
+          />
+        )}
+        {exerciseIds.length > 0 && <SummaryExercises ids={exerciseIds} onOpen={onExercise} {...listRoom} />}
+      </View>
+    </ControlFrame>
   );
 }
 
-const Whole = styled(Column)`
-  flex-grow: 1;
-`;
-
 const Cover = styled.View`
-  padding: ${space.md}px;
+  padding: ${space.sm}px;
   border-radius: ${radii.lg}px;
   background-color: ${colours.primaryPale};
 `;

@@ -1,0 +1,71 @@
+import type { Room } from '../../contracts/activity';
+import type { Item } from '../../contracts/topic';
+import { TOUCH } from '../../theme';
+import { LEAST_PICTURE, LEAST_TEXT, fittingSize, textBox, type TextBox } from '../textBox';
+
+interface CardTexts {
+  word: TextBox;
+  also?: TextBox;
+  sentence?: TextBox;
+}
+
+export interface WordCardLayout extends CardTexts {
+  /** The picture stands beside the words, and not over them. */
+  beside: boolean;
+  stage: Room;
+  /** The height of the whole. */
+  needs: number;
+}
+
+export interface LetterCardLayout {
+  stage: Room;
+  words: Room;
+  forms: Room;
+  needs: number;
+}
+
+/** Tried in turn. Even the last is larger than a sentence. */
+const WORD_SIZES = [104, 88, 76, 66, 58, 50, 44, 38, 33, 28];
+/** The most of an upright card that the words take, while they can still shrink. */
+const TEXT_SHARE = 0.46;
+/** Four forms, each large enough to tap. */
+const FORMS_WIDTH = 4 * TOUCH + 12;
+const LETTER_WORDS_WIDTH = 2 * TOUCH + 80;
+
+const heightOf = ({ word, also, sentence }: CardTexts): number =>
+  word.height + (also?.height ?? 0) + (sentence?.height ?? 0);
+
+/** The largest word that leaves the picture its share. `textScale` is the system's, which the small texts follow. */
+export function wordCardLayout(item: Item, { width, height }: Room, textScale = 1): WordCardLayout {
+  const beside = width > 1.6 * height;
+  const stageWidth = beside ? Math.max(LEAST_PICTURE, Math.floor(Math.min(width * 0.42, height * 1.2))) : width;
+  const textWidth = beside ? width - stageWidth : width;
+  const choices = WORD_SIZES.map((most): CardTexts => {
+    const size = Math.min(most, Math.max(Math.min(...WORD_SIZES), fittingSize(item.wordAr, textWidth)));
+    const small = Math.floor(Math.min(size * 0.9, Math.max(LEAST_TEXT, size * 0.36) * textScale));
+    const boxOf = (text?: string): TextBox | undefined => (text ? textBox(text, small, textWidth) : undefined);
+    return { word: textBox(item.wordAr, size, textWidth), also: boxOf(item.alsoAr), sentence: boxOf(item.sentenceAr) };
+  });
+  const most = beside ? height : height * TEXT_SHARE;
+  const least = Math.min(...choices.map(heightOf));
+  const [texts] = choices.filter((choice) => heightOf(choice) <= Math.max(most, least));
+  const stage = { width: stageWidth, height: Math.max(LEAST_PICTURE, beside ? height : height - heightOf(texts)) };
+  const needs = beside ? Math.max(stage.height, heightOf(texts)) : stage.height + heightOf(texts);
+  return { ...texts, beside, stage, needs };
+}
+
+/** Under the letter come its words and then its forms, or both in one row where the card is wide and short. */
+export function letterCardLayout({ width, height }: Room): LetterCardLayout {
+  const inOneRow = width > 1.6 * height && width >= FORMS_WIDTH + LETTER_WORDS_WIDTH;
+  const row = Math.max(TOUCH, Math.floor(height * (inOneRow ? 0.28 : 0.21)));
+  const forms = { width: inOneRow ? Math.max(FORMS_WIDTH, Math.floor(width / 2)) : width, height: row };
+  const words = { width: inOneRow ? width - forms.width : width, height: row + 12 };
+  const under = words.height + (inOneRow ? 0 : row);
+  const stage = { width, height: Math.max(LEAST_PICTURE, height - under) };
+  return { stage, words, forms, needs: stage.height + under };
+}
+
+/** The side of a picture on a stage, with a margin where there is room for one. */
+export function pictureOn({ width, height }: Room): number {
+  return Math.max(LEAST_PICTURE, Math.min(width, height) - 24);
+}

@@ -1,0 +1,86 @@
+import type { Room } from '../../contracts/activity';
+import type { Face } from '../../contracts/face';
+import type { Slide } from '../../contracts/lesson';
+import { TOUCH, space } from '../../theme';
+import { LEAST_PICTURE, LEAST_TEXT, fittingSize, textBox, type TextBox } from '../textBox';
+
+/** A grid of equal cells, and what each holds. */
+export interface ExampleLayout extends Room {
+  columns: number;
+  textSize: number;
+  picture: number;
+  /** The picture stands beside its word, and not over it. */
+  beside: boolean;
+}
+
+export interface SlideLayout {
+  /** The stage stands beside the text, and not over it. */
+  beside: boolean;
+  stage: Room;
+  text: TextBox;
+  examples?: ExampleLayout;
+  /** The height of the whole. */
+  needs: number;
+}
+
+export const EXAMPLE_GAP = space.sm;
+export const EXAMPLE_BORDER = 3;
+/** A cell's height for a word, in ems. It leaves room for a kasra under a deep letter. */
+export const EXAMPLE_EMS = 2.2;
+const LARGEST = { cell: 340, text: 150 };
+const LEAST_EXAMPLE_PICTURE = 40;
+/** Past this text size, fewer rows and larger pictures matter more than larger letters. */
+const LARGE_ENOUGH = { alone: 72, pictured: 44 };
+/** What a grid's merit is multiplied by when its last row is short. */
+const RAGGED = 0.75;
+
+function cellsOf(examples: readonly Face[], stage: Room, columns: number, beside: boolean): ExampleLayout {
+  const share = (length: number, parts: number): number => Math.floor((length + EXAMPLE_GAP) / parts) - EXAMPLE_GAP;
+  const width = Math.min(share(stage.width, columns), 2 * LARGEST.cell);
+  const height = Math.min(share(stage.height, Math.ceil(examples.length / columns)), 2 * width, LARGEST.cell);
+  const [across, down] = [width, height].map((side) => side - 2 * EXAMPLE_BORDER);
+  const sizeIn = (room: number, tall: number): number =>
+    Math.min(LARGEST.text, Math.floor(tall), ...examples.map(({ label = '' }) => fittingSize(label, room)));
+  const cell = { columns, width, height, beside };
+  if (!examples.some(({ image }) => image))
+    return { ...cell, picture: 0, textSize: sizeIn(across, down / EXAMPLE_EMS) };
+  if (beside) {
+    const picture = Math.floor(Math.min(down - space.xs, across * 0.38));
+    return { ...cell, picture, textSize: sizeIn(across - picture, down / EXAMPLE_EMS) };
+  }
+  const textSize = sizeIn(across, Math.max(LEAST_TEXT, (down * 0.45) / EXAMPLE_EMS));
+  return { ...cell, textSize, picture: Math.floor(Math.min(across, down - textSize * EXAMPLE_EMS) - space.xs) };
+}
+
+/** The grid in which the examples are drawn largest, if any lets them be read and tapped. */
+function layOutExamples(examples: readonly Face[], stage: Room): ExampleLayout | undefined {
+  const pictured = examples.some(({ image }) => image);
+  const merit = ({ textSize, picture, columns }: ExampleLayout): number =>
+    (pictured ? Math.min(textSize, LARGE_ENOUGH.pictured) * picture ** 0.5 : Math.min(textSize, LARGE_ENOUGH.alone)) *
+    (examples.length % columns ? RAGGED : 1);
+  return examples
+    .flatMap((_, index) => [false, true].map((beside) => cellsOf(examples, stage, index + 1, beside)))
+    .filter(({ width, height, textSize }) => Math.min(width, height) >= TOUCH && textSize >= LEAST_TEXT)
+    .filter(({ picture }) => !pictured || picture >= LEAST_EXAMPLE_PICTURE)
+    .sort((a, b) => merit(b) - merit(a) || b.columns - a.columns)[0];
+}
+
+/** `textScale` is the system's text size, which the slide's sentence follows. */
+export function slideLayout({ textAr, image, examples }: Slide, { width, height }: Room, textScale = 1): SlideLayout {
+  const beside = Boolean(image) && width > 1.6 * height;
+  const stageWidth = beside ? Math.floor(Math.min(height, width * 0.4)) : width;
+  const size = Math.min(width, height) >= 560 ? 38 : height > 520 ? 28 : LEAST_TEXT;
+  const text = textBox(textAr, Math.floor(size * textScale), beside ? width - stageWidth : width);
+  const stage = {
+    width: stageWidth,
+    height: Math.max(image ? LEAST_PICTURE : TOUCH, height - (beside ? 0 : text.height)),
+  };
+  let cells = examples && layOutExamples(examples, stage);
+  // Rather than shrink further, the stage grows and the slide scrolls.
+  while (examples && !cells && stage.height < examples.length * LARGEST.cell) {
+    stage.height += space.sm;
+    cells = layOutExamples(examples, stage);
+  }
+  const needs = beside ? Math.max(stage.height, text.height) : stage.height + text.height;
+  return { beside, stage, text, examples: cells, needs };
+}

@@ -1,0 +1,36 @@
+import { widthInEms } from '../arabic/width';
+import { TOUCH, fonts } from '../theme';
+
+/** Taught text at a size, and the room that it takes. */
+export interface TextBox {
+  size: number;
+  lines: number;
+  width: number;
+  height: number;
+}
+
+/** No letter, word or sentence that is taught is drawn smaller. */
+export const LEAST_TEXT = 24;
+/** Nor is the picture of a card or a slide. */
+export const LEAST_PICTURE = 140;
+/** Room for marks that overhang the two ends of a line. */
+const MARGIN_EMS = 0.3;
+/** The blank above the first line and below the last, which may lie outside the box. */
+const LEADING_EMS = 0.5;
+
+/** The largest size at which a text is one line. */
+export function fittingSize(text: string, width: number): number {
+  return Math.floor(width / (widthInEms(text) + MARGIN_EMS));
+}
+
+/** Breaks the text between words, before it is drawn. The box is tall enough to be tapped. */
+export function textBox(text: string, size: number, width: number): TextBox {
+  let [lines, line] = [1, ''];
+  for (const word of text.split(' ')) {
+    const breaks = line !== '' && fittingSize(`${line} ${word}`, width) < size;
+    if (breaks) lines++;
+    line = breaks || !line ? word : `${line} ${word}`;
+  }
+  const height = Math.ceil(size * (lines * fonts.taught.lineHeight - LEADING_EMS));
+  return { size, lines, width, height: Math.max(TOUCH, height) };
+}
