@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import { icons as noto } from '@iconify-json/noto';
 import { inProject } from '../paths';
+import { withoutStrays } from './strays';
 
 function svg(viewBox: string, body: string): string {
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}">${body}</svg>`;
@@ -9,7 +10,8 @@ function svg(viewBox: string, body: string): string {
 function notoSource(name: string): string {
   const icon = noto.icons[noto.aliases?.[name]?.parent ?? name];
   if (!icon) throw new Error(`Noto has no icon named "${name}"`);
-  return svg(`0 0 ${icon.width ?? noto.width} ${icon.height ?? noto.height}`, icon.body);
+  const [width, height] = [icon.width ?? noto.width, icon.height ?? noto.height].map(Number);
+  return withoutStrays(svg(`0 0 ${width} ${height}`, icon.body), Math.max(width, height));
 }
 
 function readSvg(file: string): string {

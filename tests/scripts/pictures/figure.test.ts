@@ -24,9 +24,12 @@ test.each([
   expect(arms.map(({ grip }) => grip)).toEqual(nearThenFar);
 });
 
-test.each(['boy', 'girl', 'man', 'woman'])('every pose of the %s has finite coordinates', (who) => {
-  for (const pose of Object.keys(POSES)) expect(draw({ who, pose })).not.toMatch(/NaN|Infinity|undefined/);
-});
+test.each(['boy', 'girl', 'man', 'woman', 'grandfather', 'grandmother'])(
+  'every pose of the %s has finite coordinates',
+  (who) => {
+    for (const pose of Object.keys(POSES)) expect(draw({ who, pose })).not.toMatch(/NaN|Infinity|undefined/);
+  },
+);
 
 test('a misspelt value is refused with the valid ones', () => {
   expect(() => draw({ pose: 'runing' })).toThrow(/"runing" is not one of .*run/);
