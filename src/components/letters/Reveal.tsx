@@ -1,0 +1,37 @@
+import type { JSX } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
+import { pictures } from '../../content/labels';
+import type { Face } from '../../contracts/face';
+import { usePlayhead } from '../../hooks/usePlayhead';
+import { colours, radii, tints } from '../../theme';
+import { Cheer } from '../Cheer';
+import { FaceView } from '../FaceView';
+
+interface RevealProps {
+  /** Without one, the chick cheers. */
+  picture?: Face;
+  shown: boolean;
+  size: number;
+}
+
+const POP_MS = 500;
+
+/** The chick wonders what the word is, until reading it brings out its picture. */
+export function Reveal({ picture, shown, size }: RevealProps): JSX.Element {
+  const playhead = usePlayhead(shown ? 'shown' : null, POP_MS);
+  const scale = playhead.interpolate({ inputRange: [0, 0.7, 1], outputRange: [0.3, 1.12, 1] });
+  const backgroundColor = shown ? tints.concepts.pale : colours.primaryPale;
+  const face = shown ? (picture ?? { image: pictures.chick.cheer }) : { image: pictures.chick.remember };
+  return (
+    <View style={[styles.disc, { width: size, height: size, backgroundColor }]}>
+      <Animated.View testID={shown ? 'blend-picture' : undefined} style={{ transform: [{ scale }] }}>
+        <FaceView face={face} width={size * 0.7} />
+      </Animated.View>
+      {shown && <Cheer stars={8} reach={size * 0.45} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.round },
+});
