@@ -12,7 +12,7 @@ import type { Random } from '../rules/random';
 import { CONFUSED_SOUNDS } from './confusedSounds';
 import compiled from './generated/primer.json';
 import { labels } from './labels';
-import { itemById, itemsOf, topicOfItem } from './topics';
+import { itemById, topicOfItem } from './topics';
 
 const primer = compiled as Primer;
 
@@ -21,7 +21,7 @@ export const PATH: PathSource = {
   confusedSounds: CONFUSED_SOUNDS,
   prompts: labels.letters,
   itemOf: (itemId) => primer.nurseryWords.find(({ id }) => id === itemId) ?? itemById(itemId),
-  topicItemsOf: (itemId) => itemsOf(topicOfItem(itemId)?.id ?? itemId),
+  topicOf: topicOfItem,
 };
 
 const STOPS_TO_READ = new Map(primer.words.map(({ id, stops }) => [id, stops]));

@@ -1,19 +1,18 @@
 import type { LetterId } from '../../contracts/letter';
 import type { Primer } from '../../contracts/primer';
 import type { Progress } from '../../contracts/records';
-import type { Item } from '../../contracts/topic';
+import type { Item, TopicSummary } from '../../contracts/topic';
 import { soundAlike, type ConfusedSounds } from '../confusedSounds';
 import { shuffled, type Random } from '../random';
 
-export const OPTIONS = 4;
+const OPTIONS = 4;
 
 /** The content from which the path's questions are made. */
 export interface PathSource extends Primer {
   confusedSounds: ConfusedSounds;
   prompts: Record<'name' | 'syllable' | 'firstSound' | 'find' | 'gap' | 'read' | 'build', string>;
   itemOf(itemId: string): Item;
-  /** Every item of the topic that holds this one. */
-  topicItemsOf(itemId: string): readonly Item[];
+  topicOf(itemId: string): TopicSummary | undefined;
 }
 
 export type Learner = Pick<Progress, 'path' | 'memory' | 'days' | 'traces'>;

@@ -2,7 +2,7 @@ import { stripMarks } from '../../arabic/marks';
 import { isLetterId, type LetterId } from '../../contracts/letter';
 import { LONG_VOWELS, VOWELS, type LetterTask } from '../../contracts/letterPath';
 import type { PrimerWord } from '../../contracts/primer';
-import { recordOf } from '../memory';
+import { byEar, recordOf } from '../memory';
 import { shuffled } from '../random';
 import { letterTasks } from './practice';
 import { withHeadShuffled, type PathContext } from './source';
@@ -14,14 +14,17 @@ const EASIEST_WORDS = 10;
 /** لَا and آ look like neither of their halves, so each is shown forming before it is first asked. */
 const FUSED_WITH_ALIF: LetterId[] = ['laam', 'alif'];
 
-/** Words not yet read come first, and among them short ones whose pictures the child can name. */
+/** Those whose pictures the child can name. Words not yet read come first, and among them short ones that she has met. */
 export function easiestFirst({ learner: { memory }, random }: PathContext, words: readonly PrimerWord[]): PrimerWord[] {
-  const cost = ({ id: itemId, text, plain }: PrimerWord): number =>
-    (recordOf(memory, { itemId, skill: 'read' }) ? 8 : 0) +
-    (stripMarks(text).length > SHORT_WORD ? 4 : 0) +
-    (recordOf(memory, { itemId, skill: 'hear' }) ? 0 : 2) +
-    (plain ? 0 : 1);
-  const sorted = words.map((word) => ({ word, cost: cost(word) })).sort((a, b) => a.cost - b.cost);
+  const isMet = ({ id }: PrimerWord): boolean => Boolean(recordOf(memory, byEar(id)));
+  const cost = (word: PrimerWord): number =>
+    (recordOf(memory, { itemId: word.id, skill: 'read' }) ? 4 : 0) +
+    (stripMarks(word.text).length > SHORT_WORD ? 2 : 0) +
+    (isMet(word) ? 0 : 1);
+  const sorted = words
+    .filter((word) => word.plain || isMet(word))
+    .map((word) => ({ word, cost: cost(word) }))
+    .sort((a, b) => a.cost - b.cost);
   const tied = sorted.filter((each) => each.cost === sorted[0].cost).length;
   return withHeadShuffled(sorted, Math.min(tied, EASIEST_WORDS), random).map(({ word }) => word);
 }
@@ -29,9 +32,10 @@ export function easiestFirst({ learner: { memory }, random }: PathContext, words
 /** Blend, read and build. A word just blended is not read, since its picture would be fresh in mind. */
 function readingTasks(context: PathContext, isNew: (word: PrimerWord) => boolean, questions: number): LetterTask[] {
   const words = easiestFirst(context, context.source.words.filter(isNew));
-  const candidates = [...context.source.nurseryWords.filter(isNew), ...words];
+  const nursery = context.source.nurseryWords.filter(isNew);
+  const candidates = [...nursery, ...words];
   const share = questions / 3;
-  const blended = candidates.filter(({ blends }) => blends).slice(0, share);
+  const blended = candidates.filter(({ blends }) => blends).slice(0, Math.max(share, nursery.length + 1));
   const built = candidates.filter(({ builds }) => builds).slice(0, share);
   const read = words.filter((word) => !blended.includes(word)).slice(0, questions - built.length);
   return [
