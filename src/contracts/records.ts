@@ -1,4 +1,5 @@
 import type { Day, DayRecord, Memory } from './memory';
+import type { TodayLesson } from './today';
 
 export type Stars = 0 | 1 | 2 | 3;
 export type GameId = 'balloons' | 'ball' | 'cannon' | 'kitchen' | 'body';
@@ -61,6 +62,7 @@ export interface Progress {
   days: ById<DayRecord>;
   /** A stop on the letter path to the day when it was passed. */
   path: ById<Day>;
+  today: TodayLesson;
   /** Topic id to when finishing it was celebrated. */
   celebrated: ById<string>;
   lessons: ById<LessonProgress>;

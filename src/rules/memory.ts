@@ -25,6 +25,11 @@ export function wasAsked(record: MemoryRecord | undefined): boolean {
   return record?.askedOn !== undefined;
 }
 
+/** Missed, and not proved since. */
+export function wasMissed(record: MemoryRecord | undefined): boolean {
+  return record?.missedOn !== undefined && record.run === 0;
+}
+
 export function isDue(record: MemoryRecord | undefined, today: Day): boolean {
   if (!record) return false;
   const wait = (record.due ?? today) - today;
@@ -42,6 +47,11 @@ export function afterMeeting(record: MemoryRecord | undefined, today: Day): Memo
   return record && (wasAsked(record) || record.due === today + 1) ? record : { step: 0, run: 0, due: today + 1 };
 }
 
+/** It came up as a question, whether or not that proved anything. From now on it is reviewed, and not new. */
+export function afterAsking(record: MemoryRecord | undefined, today: Day): MemoryRecord {
+  return record?.askedOn === today ? record : { ...(record ?? afterMeeting(undefined, today)), askedOn: today };
+}
+
 function stepUp({ mistakenFor, ...record }: MemoryRecord, today: Day): MemoryRecord {
   const [step, run] = [Math.min(record.step + 1, GAPS.length - 1), Math.min(record.run + 1, RUN_TO_KNOW)];
   const standing = run === RUN_TO_KNOW ? { everKnown: true as const } : mistakenFor ? { mistakenFor } : {};
@@ -57,9 +67,28 @@ export function afterFirstTry(record: MemoryRecord | undefined, tried: FirstTry,
   // A game teaches nothing new, and a miss in one may be only a slow hand.
   if (tried.timed && !record) return undefined;
   if (tried.timed && !tried.right) return record && !isDue(record, today) ? { ...record, due: today + 1 } : record;
-  const asked = { ...(record ?? afterMeeting(undefined, today)), askedOn: today };
+  const asked = afterAsking(record, today);
   if (!tried.right) return stepDown(asked, tried, today);
   return tried.choices >= FEWEST_CHOICES && !tried.helped && isDue(record, today) ? stepUp(asked, today) : asked;
+}
+
+export function withRecord(
+  memory: Memory,
+  tested: Tested,
+  edit: (record?: MemoryRecord) => MemoryRecord | undefined,
+): Memory {
+  const record = edit(recordOf(memory, tested));
+  return record === recordOf(memory, tested) ? memory : { ...memory, [memoryId(tested)]: record };
+}
+
+/** Finding the picture of a known word from its print shows that the word is still held, too. */
+export function remember(memory: Memory, tried: FirstTry, today: Day): Memory {
+  const heard: FirstTry = { ...tried, skill: 'hear' };
+  const provesBoth = tried.skill === 'read' && tried.right && isKnown(recordOf(memory, heard), today);
+  return (provesBoth ? [tried, heard] : [tried]).reduce(
+    (held, each) => withRecord(held, each, (record) => afterFirstTry(record, each, today)),
+    memory,
+  );
 }
 
 /** Those of `things` that have been asked before and are due, the least secure first. Ties keep their order. */
@@ -67,10 +96,10 @@ export function dueAmong<Thing extends Tested>(things: readonly Thing[], memory:
   return things
     .flatMap((thing) => {
       const record = recordOf(memory, thing);
-      return record && wasAsked(record) && isDue(record, today)
-        ? { thing, step: record.step, due: record.due ?? today }
+      return record?.askedOn !== undefined && isDue(record, today)
+        ? { thing, step: record.step, askedOn: record.askedOn }
         : [];
     })
-    .sort((a, b) => a.step - b.step || a.due - b.due)
+    .sort((a, b) => a.step - b.step || a.askedOn - b.askedOn)
     .map(({ thing }) => thing);
 }

@@ -4,7 +4,7 @@ import type { LetterId } from '../contracts/letter';
 import type { Day, MemoryRecord } from '../contracts/memory';
 import type { GameId, Progress, Records, Stars } from '../contracts/records';
 import { addToDay, dayOf } from '../rules/days';
-import { afterFirstTry, afterMeeting, byEar, memoryId } from '../rules/memory';
+import { afterAsking, afterMeeting, byEar, remember, withRecord } from '../rules/memory';
 import { afterAttempt, betterStars, traceId } from '../rules/stars';
 import { persistence } from './savedData';
 import { getSettings } from './settings';
@@ -39,24 +39,24 @@ export function getToday(): Day {
   return dayOf(new Date());
 }
 
-function changeMemory(tested: Tested, edit: (record?: MemoryRecord) => MemoryRecord | undefined): void {
-  const id = memoryId(tested);
-  changeProgress('memory', (memory) => {
-    const record = edit(memory[id]);
-    return record === memory[id] ? memory : { ...memory, [id]: record };
-  });
+function touchMemory(tested: Tested, rule: (record: MemoryRecord | undefined, today: Day) => MemoryRecord): void {
+  const today = getToday();
+  changeProgress('memory', (memory) => withRecord(memory, tested, (record) => rule(record, today)));
 }
 
 /** The child was shown or taught this. */
 export function markMet(tested: Tested): void {
-  const today = getToday();
-  changeMemory(tested, (record) => afterMeeting(record, today));
+  touchMemory(tested, afterMeeting);
+}
+
+export function markAsked(tested: Tested): void {
+  touchMemory(tested, afterAsking);
 }
 
 /** Every activity's first tries end here. */
 export function recordFirstTry(tried: FirstTry): void {
   const today = getToday();
-  changeMemory(tried, (record) => afterFirstTry(record, tried, today));
+  changeProgress('memory', (memory) => remember(memory, tried, today));
   if (!tried.timed) changeProgress('days', (days) => addToDay(days, today, { tries: 1, right: Number(tried.right) }));
 }
 

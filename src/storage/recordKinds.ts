@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import type { DeviceRecords, Progress, RecordKind, Records } from '../contracts/records';
+import { todayLessonSchema } from '../contracts/today';
 import { GAPS } from '../rules/memory';
 import { AVATAR_COUNT } from '../rules/names';
 import { tracesToLetterIds, wordsToMemory, type Migration } from './migrations';
@@ -59,6 +60,7 @@ const childKinds: Table<Progress> = {
   memory: { schema: byId(memoryRecord), empty: {}, migrations: [wordsToMemory] },
   days: { schema: byId(v.object({ minutes, tries: count, right: count })), empty: {} },
   path: { schema: byId(day), empty: {} },
+  today: { schema: todayLessonSchema, empty: { day: null, steps: [], at: 0 } },
   celebrated: { schema: byId(text), empty: {} },
   lessons: { schema: byId(v.object({ state: v.picklist(['started', 'done']), lastSlide: count })), empty: {} },
   exercises: { schema: byId(v.object({ bestStars: stars, attempts: count, lastScore: v.number() })), empty: {} },

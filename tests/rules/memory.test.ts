@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { addToDay, dayOf } from '../../src/rules/days';
-import { afterFirstTry, afterMeeting, byEar, dueAmong, isDue, isKnown } from '../../src/rules/memory';
+import { afterFirstTry, afterMeeting, byEar, dueAmong, isDue, isKnown, remember } from '../../src/rules/memory';
 
 const RIGHT = { itemId: 'apple', skill: 'hear', right: true, choices: 4 };
 const WRONG = { ...RIGHT, right: false };
@@ -41,6 +41,12 @@ test('a game only makes a missed thing due, and adds nothing that the child has 
   expect(afterFirstTry(climbed(4), { ...WRONG, timed: true }, 125)).toEqual({ ...climbed(4), due: 126 });
   expect(afterFirstTry(undefined, { ...RIGHT, timed: true }, 125)).toBeUndefined();
   expect(afterFirstTry(climbed(1), { ...RIGHT, timed: true }, 103).step).toBe(2);
+});
+
+test('reading a known word reviews it by ear too, and misreading it costs only its reading', () => {
+  const read = (times, right) => remember({ 'apple:hear': climbed(times) }, { ...RIGHT, skill: 'read', right }, 120);
+  expect([read(3, true), read(3, false), read(2, true)].map((memory) => memory['apple:hear'].step)).toEqual([4, 3, 2]);
+  expect(read(3, false)['apple:read']).toMatchObject({ due: 121, missedOn: 120 });
 });
 
 test('a clock set far forward and back again neither blocks nor erases', () => {
