@@ -15,6 +15,8 @@ function route<Params = undefined>(stack: StackName): { stack: StackName; params
 
 /** Every route past Home, with its stack and parameters. screens/sections.ts must export a screen of its name. */
 export const SECTIONS = {
+  Today: route('child'),
+  Album: route('child'),
   Topics: route('child'),
   WordCards: route<{ topicId: string }>('child'),
   TopicQuiz: route<{ topicId: string }>('child'),

@@ -51,8 +51,7 @@ export function hearQuestion(item: Item, source: QuizSource, random: Random): Pi
   const optionOf = (shown: Item): Option => ({
     id: shown.id,
     itemId: shown.id,
-    ...faceOf(shown),
-    ...(showWords && { label: shown.wordAr }),
+    ...faceOf(shown, showWords),
   });
   const others = items.filter(
     (other) => !areAlike(item, other) && !soundAlike(item.wordAr, other.wordAr, confusedSounds),

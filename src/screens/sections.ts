@@ -1,4 +1,6 @@
 // The screens that load after the first one, each under its route's name.
+export { TodayScreen as Today } from './today/TodayScreen';
+export { AlbumScreen as Album } from './album/AlbumScreen';
 export { TopicsScreen as Topics } from './topics/TopicsScreen';
 export { WordCardsScreen as WordCards } from './topics/WordCardsScreen';
 export { ExerciseScreen as Exercise } from './exercises/ExerciseScreen';

@@ -12,7 +12,7 @@ import { Label } from '../Label';
 import { Avatar } from '../profiles/Avatar';
 import { Touchable } from '../Touchable';
 
-export function HomeHeader({ onGear }: { onGear: () => void }): JSX.Element | null {
+export function HomeHeader({ onStars, onGear }: { onStars: () => void; onGear: () => void }): JSX.Element | null {
   const child = useActiveChild();
   const stars = useDigits()(useProgress(starTotal));
   if (!child) return null;
@@ -24,7 +24,13 @@ export function HomeHeader({ onGear }: { onGear: () => void }): JSX.Element | nu
           {child.name}
         </Label>
       </Child>
-      <Total testID="home-stars" label={labels.app.stars} aria-label={`${labels.app.stars} ${stars}`} speaks="press">
+      <Total
+        testID="home-stars"
+        label={labels.today.album}
+        aria-label={`${labels.today.album}. ${labels.app.stars} ${stars}`}
+        speaks="press"
+        onPress={onStars}
+      >
         <Icon name="star" colour={colours.star} filled />
         <Label size="heading">{stars}</Label>
       </Total>

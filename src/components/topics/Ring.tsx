@@ -1,61 +1,45 @@
-import type { JSX, ReactNode } from 'react';
+import type { JSX } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
-import { useTween } from './useTween';
-import { colours } from '../../theme';
+import { labels } from '../../content/labels';
+import type { TopicSummary } from '../../contracts/topic';
+import { colours, tints } from '../../theme';
 import { Badge } from '../Badge';
+import { Picture } from '../Picture';
+import { Arc } from './Arc';
 
-interface RingProps {
-  percent: number;
-  size: number;
-  colour: string;
-  label: string;
-  testID: string;
-  children: ReactNode;
+export interface RingProps {
+  topic: TopicSummary;
+  /** The percent of its cards that were seen, and of its words that are known. */
+  seen: number;
+  known: number;
 }
 
-const FILL_MS = 900;
-
-export function Ring({ percent, size, colour, label, testID, children }: RingProps): JSX.Element {
-  const shown = useTween(percent, FILL_MS);
-  const [centre, stroke] = [size / 2, Math.round(size * 0.075)];
-  const radius = centre - stroke / 2;
-  const round = 2 * Math.PI * radius;
-  // An empty or full ring is only a border, which is far cheaper to draw 41 times.
-  const track = {
-    width: size,
-    height: size,
-    borderRadius: centre,
-    borderWidth: stroke,
-    borderColor: shown === 100 ? colours.right : colours.surface,
-  };
+/** A topic's picture inside its two rings. The inner one is gold, for known words. */
+export function Ring({ topic, seen, known, size }: RingProps & { size: number }): JSX.Element {
+  const stroke = Math.round(size * 0.07);
   return (
-    <View
-      testID={testID}
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={{ width: size, height: size, alignItems: 'center', justifyContent: 'center' }}
-    >
-      <View style={[track, { position: 'absolute' }]} />
-      {shown > 0 && shown < 100 && (
-        <Svg width={size} height={size} style={{ position: 'absolute', transform: [{ rotate: '-90deg' }] }}>
-          <Circle
-            cx={centre}
-            cy={centre}
-            r={radius}
-            fill="none"
-            stroke={colour}
-            strokeWidth={stroke}
-            strokeLinecap="round"
-            strokeDasharray={[(round * shown) / 100, round]}
-          />
-        </Svg>
+    <View style={{ width: size, height: size, alignItems: 'center', justifyContent: 'center' }}>
+      <Arc
+        testID={`ring-${topic.id}`}
+        label={topic.titleAr}
+        percent={seen}
+        size={size}
+        stroke={stroke}
+        colour={seen === 100 ? colours.right : tints[topic.group].deep}
+        track={colours.surface}
+      />
+      {known > 0 && (
+        <Arc
+          testID={`known-${topic.id}`}
+          label={labels.today.album}
+          percent={known}
+          size={size - 2 * stroke - 2}
+          stroke={stroke}
+          colour={colours.star}
+        />
       )}
-      {children}
-      {shown === 100 && <Badge mark="check" size={size * 0.3} />}
+      <Picture image={topic.icon} size={Math.round(size * 0.56)} />
+      {seen === 100 && <Badge mark="check" size={size * 0.3} />}
     </View>
   );
 }

@@ -1,33 +1,20 @@
 import type { JSX } from 'react';
-import styled from 'styled-components/native';
-import {
-  GRID_GAP,
-  Grid,
-  Label,
-  OFFLINE_STATUS_HEIGHT,
-  OfflineStatus,
-  Picture,
-  Screen,
-  Tile,
-  Touchable,
-  cellWidth,
-} from '../../components';
+import { Grid, OFFLINE_STATUS_HEIGHT, OfflineStatus, Screen } from '../../components';
 import { HomeHeader } from '../../components/home/HomeHeader';
-import { labels, pictures } from '../../content/labels';
-import { useIsCaching } from '../../offline/offlineCache';
+import { homeLayout } from '../../components/home/homeLayout';
+import { HomeTile } from '../../components/home/HomeTile';
+import { TodayButton } from '../../components/home/TodayButton';
 import { usePage } from '../../hooks/usePage';
 import type { ScreenProps } from '../../navigation/routes';
-import { colours, radii, space, tints } from '../../theme';
+import { useIsCaching } from '../../offline/offlineCache';
+import { space, tints } from '../../theme';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): JSX.Element {
-  const page = usePage();
+  const { width, height } = usePage();
   const caching = useIsCaching();
-  const { width } = page;
-  const height = page.height - (caching ? OFFLINE_STATUS_HEIGHT + space.md : 0);
-  const columns = width > height ? 3 : 2;
-  const rows = 6 / columns + 1;
-  const rowHeight = Math.max(110, Math.floor((height - GRID_GAP * (rows - 1)) / rows));
+  const layout = homeLayout({ width, height: height - (caching ? OFFLINE_STATUS_HEIGHT + space.md : 0) });
   const tiles = [
+    ['topics', tints.language, () => navigation.navigate('Topics')],
     ['foundation', tints.things, () => navigation.navigate('Foundation')],
     ['board', tints.activities, () => navigation.navigate('Board')],
     ['exercises', tints.time, () => navigation.navigate('Exercises')],
@@ -37,42 +24,16 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): JSX.Element {
   ] as const;
 
   return (
-    <Screen header={<HomeHeader onGear={() => navigation.navigate('Gate')} />}>
+    <Screen
+      header={<HomeHeader onStars={() => navigation.navigate('Album')} onGear={() => navigation.navigate('Gate')} />}
+    >
       <Grid>
-        <Banner
-          testID="home-topics"
-          label={labels.home.topics}
-          speaks="press"
-          onPress={() => navigation.navigate('Topics')}
-          style={{ width, minHeight: rowHeight }}
-        >
-          <Picture image={pictures.home.topics} size={Math.min(rowHeight - space.md, width * 0.42)} />
-          <Label size="hero" colour={colours.surface}>
-            {labels.home.topics}
-          </Label>
-        </Banner>
+        <TodayButton {...layout.today} onPress={() => navigation.navigate('Today')} />
         {tiles.map(([name, tint, open]) => (
-          <Tile
-            key={name}
-            testID={`home-${name}`}
-            label={labels.home[name]}
-            ground={tint.pale}
-            width={cellWidth(width, columns)}
-            onPress={open}
-            style={{ minHeight: rowHeight, justifyContent: 'center' }}
-          >
-            <Picture image={pictures.home[name]} size={Math.min(rowHeight - 56, rowHeight * 0.6)} />
-          </Tile>
+          <HomeTile key={name} name={name} tint={tint} onPress={open} {...layout[name === 'topics' ? name : 'tile']} />
         ))}
       </Grid>
       {caching && <OfflineStatus />}
     </Screen>
   );
 }
-
-const Banner = styled(Touchable)`
-  flex-direction: row;
-  gap: ${space.lg}px;
-  border-radius: ${radii.lg}px;
-  background-color: ${colours.primary};
-`;

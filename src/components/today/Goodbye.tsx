@@ -1,0 +1,59 @@
+import { useEffect, type JSX } from 'react';
+import { View } from 'react-native';
+import { labels } from '../../content/labels';
+import { topicOfItem } from '../../content/topics';
+import type { Room } from '../../contracts/activity';
+import { feedback } from '../../hooks/feedback';
+import { useAutoSay } from '../../hooks/useAutoSay';
+import { useTapShield } from '../../hooks/useTapShield';
+import { TOUCH, space } from '../../theme';
+import { stickerColumns } from '../album/albumRows';
+import { Sticker } from '../album/Sticker';
+import { Button } from '../Button';
+import { Cheer } from '../Cheer';
+import { GRID_GAP, Grid, cellWidth } from '../Grid';
+import { ChickStage } from './ChickStage';
+
+interface GoodbyeProps extends Room {
+  /** The most important first, since only two rows are shown. */
+  itemIds: readonly string[];
+  onDone: () => void;
+}
+
+const [ROWS, MOST_COLUMNS] = [2, 3];
+
+export function Goodbye({ itemIds, width, height, onDone }: GoodbyeProps): JSX.Element {
+  useEffect(() => feedback('finish'), []);
+  useAutoSay('goodbye', [labels.app.great, labels.today.learnt, labels.today.goodbye]);
+  useTapShield(null, 'everywhere');
+
+  const beside = width > height;
+  const pageWidth = beside ? width / 2 : width;
+  const showWords = itemIds.slice(0, ROWS * MOST_COLUMNS).some((id) => topicOfItem(id)?.showWords);
+  const columns = Math.min(MOST_COLUMNS, stickerColumns(pageWidth, showWords));
+  const rows = beside ? ROWS : Math.ceil((ROWS * MOST_COLUMNS) / columns);
+  const free = (beside ? height : height * 0.66) - TOUCH - space.md;
+  const sticker = {
+    width: cellWidth(pageWidth, columns),
+    height: Math.min(cellWidth(pageWidth, columns), cellWidth(free, rows)),
+  };
+  const shown = itemIds.slice(0, rows * columns);
+  const pageHeight = Math.ceil(shown.length / columns) * (sticker.height + GRID_GAP) - GRID_GAP + space.md + TOUCH;
+  const stage = beside
+    ? { width: width - pageWidth - space.md, height }
+    : { width, height: height - pageHeight - space.md };
+  return (
+    <View style={{ flexDirection: beside ? 'row' : 'column', gap: space.md }}>
+      <ChickStage {...stage} pose="cheer" text={labels.today.goodbye} />
+      <View style={{ width: pageWidth, justifyContent: 'space-between', gap: space.md }}>
+        <Grid>
+          {shown.map((itemId, place) => (
+            <Sticker key={itemId} itemId={itemId} place={place} {...sticker} />
+          ))}
+        </Grid>
+        <Button testID="today-done" icon="check" label={labels.app.done} onPress={onDone} />
+      </View>
+      <Cheer stars={14} reach={Math.min(width, height) * 0.6} />
+    </View>
+  );
+}
