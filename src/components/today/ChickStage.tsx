@@ -10,15 +10,16 @@ interface ChickStageProps extends Room {
   pose: Pose;
   /** What the chick is saying. */
   text: string;
+  testID?: string;
   children?: ReactNode;
 }
 
 /** The chick, large on violet, with its words under it or beside it. */
-export function ChickStage({ pose, text, width, height, children }: ChickStageProps): JSX.Element {
+export function ChickStage({ pose, text, width, height, testID, children }: ChickStageProps): JSX.Element {
   const beside = width > 1.3 * height;
   const size = beside ? Math.min(height * 0.78, width * 0.42) : Math.min(height * 0.5, width * 0.78);
   return (
-    <Stage style={{ width, height, flexDirection: beside ? 'row' : 'column' }}>
+    <Stage testID={testID} style={{ width, height, flexDirection: beside ? 'row' : 'column' }}>
       <Sunburst size={size}>
         <Chick pose={pose} size={size} />
       </Sunburst>

@@ -1,0 +1,90 @@
+import { piecesOf } from '../../../src/arabic/rude';
+import { guideOf } from '../../../src/content/guides';
+import { PATH } from '../../../src/content/letterPath';
+import { LETTERS } from '../../../src/contracts/letter';
+import type { Step, TodayLesson } from '../../../src/contracts/today';
+import { optionNamed } from './answers';
+import { expect, type App } from './app';
+
+const SOON = { intervals: [20, 50, 100] };
+const GLYPHS = new Map(Object.values(PATH.letters).map(({ nameAr, glyph }) => [nameAr, glyph]));
+const SHIELD_MS = 800;
+
+/** Of the only child who has begun one. */
+export async function savedLesson(app: App): Promise<TodayLesson> {
+  const stored = await app.page.evaluate(() => Object.entries(localStorage).find(([key]) => key.includes('today:'))![1]);
+  return JSON.parse(stored).data;
+}
+
+async function nameHeard(app: App, names: string[]): Promise<string> {
+  let name = '';
+  const isAnOption = async () => {
+    const clip = (await app.heard()).at(-1)!;
+    return names.includes((name = GLYPHS.get(clip) ?? clip));
+  };
+  await expect.poll(isAnOption, SOON).toBe(true);
+  return name;
+}
+
+/** What to tap, in order. A question that is asked aloud is answered by its clip alone. */
+async function rightNames(app: App, task, names: string[]): Promise<string[]> {
+  const holding = (has) => [names.find((name) => has(name.normalize('NFD'), LETTERS[task.letterId]))!];
+  switch (task.type) {
+    case 'read':
+      return [PATH.itemOf(task.itemId).wordAr];
+    case 'build':
+      return piecesOf(PATH.itemOf(task.itemId).wordAr).map(({ written }) => written);
+    case 'first-sound':
+      return holding((name, letter) => name.startsWith(letter));
+    case 'find':
+    case 'gap':
+      return holding((name, letter) => name.includes(letter));
+    default:
+      return [await nameHeard(app, names)];
+  }
+}
+
+async function trace(app: App, { letterId, form }) {
+  const { x, y, width } = (await app.id('board-canvas').boundingBox())!;
+  for (const stroke of guideOf(letterId, form).strokes) {
+    const sparse = stroke.filter((_, at) => at % 3 === 0 || at === stroke.length - 1);
+    await app.touch(sparse.map((point) => ({ x: x + point.x * width, y: y + point.y * width })));
+  }
+  await app.tap('board-done');
+}
+
+interface Playing {
+  /** Words to get wrong at the first tap, each time they are asked. */
+  misses?: string[];
+  /** Stops as this step is shown. */
+  until?: (step: Step, at: number) => boolean;
+  /** Called as each step is shown. */
+  onStep?: (step: Step, at: number) => Promise<unknown>;
+}
+
+async function playStep(app: App, { task }: Step, at: number, misses: string[]) {
+  if (task.type === 'trace') await trace(app, task);
+  const names = await app.id('option').evaluateAll((tiles) => tiles.map((tile) => tile.getAttribute('aria-label')!));
+  const right = names.length ? await rightNames(app, task, names) : [];
+  const wrong = misses.includes(right[0]) ? [names.find((name) => name !== right[0])!] : [];
+  for (const name of [...wrong, ...right]) await optionNamed(app, name).tap();
+  const moveOn = async () => {
+    if ((await savedLesson(app)).at > at) return true;
+    if (!names.length && (await app.id('today-next').count())) await app.tap('today-next');
+    else await app.page.clock.fastForward(SHIELD_MS);
+    return false;
+  };
+  await expect.poll(moveOn, { ...SOON, timeout: 60_000 }).toBe(true);
+}
+
+/** Plays the open lesson to its goodbye, and gives its steps. It needs a faked clock that runs. */
+export async function playToday(app: App, { misses = [], until, onStep }: Playing = {}): Promise<Step[]> {
+  await app.id('today-progress').waitFor();
+  for (;;) {
+    await expect.poll(() => app.page.clock.fastForward(SHIELD_MS).then(() => app.id('today-intro').count()), SOON).toBe(0);
+    const { steps, at } = await savedLesson(app);
+    if (at === steps.length || until?.(steps[at], at)) return steps;
+    await onStep?.(steps[at], at);
+    await playStep(app, steps[at], at, misses);
+  }
+}
