@@ -25,6 +25,7 @@ export const SECTIONS = {
   Foundation: route('child'),
   Lessons: route<Pick<Lesson, 'kind' | 'level'>>('child'),
   Lesson: route<{ lessonId: string }>('child'),
+  LetterQuiz: route<{ lessonId: string; letterId: LetterId }>('child'),
   Board: route<{ letterId: LetterId } | undefined>('child'),
   Trace: route<Pick<LetterGuide, 'letterId' | 'form'>>('child'),
   Games: route('child'),

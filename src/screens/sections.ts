@@ -9,6 +9,7 @@ export { ExercisesScreen as Exercises } from './exercises/ExercisesScreen';
 export { FoundationScreen as Foundation } from './lessons/FoundationScreen';
 export { LessonsScreen as Lessons } from './lessons/LessonsScreen';
 export { LessonScreen as Lesson } from './lessons/LessonScreen';
+export { LetterQuizScreen as LetterQuiz } from './letters/LetterQuizScreen';
 export { BoardScreen as Board } from './board/BoardScreen';
 export { TraceScreen as Trace } from './board/TraceScreen';
 export { GateScreen as Gate } from './parent/GateScreen';

@@ -4,14 +4,12 @@ import styled from 'styled-components/native';
 import { labels } from '../../content/labels';
 import type { Room } from '../../contracts/activity';
 import type { Lesson } from '../../contracts/lesson';
-import type { LetterId } from '../../contracts/letter';
 import { feedback } from '../../hooks/feedback';
 import { useArrowKeys } from '../../hooks/useArrowKeys';
 import { useAutoSay } from '../../hooks/useAutoSay';
 import { useTapShield } from '../../hooks/useTapShield';
-import { TOUCH, colours, radii, space } from '../../theme';
+import { colours, radii, space } from '../../theme';
 import { Badge } from '../Badge';
-import { Button } from '../Button';
 import { ControlFrame } from '../ControlFrame';
 import { controlLayout } from '../controlLayout';
 import { FaceView } from '../FaceView';
@@ -25,7 +23,8 @@ import { SummaryExercises, exercisesHeight } from './SummaryExercises';
 interface SummaryProps extends Room {
   lesson: Lesson;
   onExercise: (exerciseId: string) => void;
-  onTrace: (letterId: LetterId) => void;
+  /** Draws the ways on from a letter's lesson. */
+  links?: (room: Room) => JSX.Element;
   onPrevious: () => void;
   onDone: () => void;
 }
@@ -35,8 +34,8 @@ const HEAD = { least: 88, tall: 200 };
 const CLIPS = [labels.lessons.summary];
 
 /** The end of a lesson, with all that it leads to in view at once. */
-export function Summary({ lesson, onExercise, onTrace, onPrevious, onDone, ...room }: SummaryProps): JSX.Element {
-  const { kind, cover, letterId, exerciseIds } = lesson;
+export function Summary({ lesson, onExercise, links, onPrevious, onDone, ...room }: SummaryProps): JSX.Element {
+  const { kind, cover, exerciseIds } = lesson;
   useEffect(() => {
     // Worship is not cheered.
     if (kind !== 'islam') feedback('finish');
@@ -49,7 +48,8 @@ export function Summary({ lesson, onExercise, onTrace, onPrevious, onDone, ...ro
 
   const layout = controlLayout(room);
   const { page, button: size } = layout;
-  const free = page.height - (letterId ? TOUCH + space.sm : 0);
+  const linksRoom = { width: page.width, height: Math.min(page.width * 0.4, page.height * 0.5, 240) };
+  const free = page.height - (links ? linksRoom.height + space.sm : 0);
   const listRoom = { width: page.width, height: free - HEAD.least };
   const head = free - exercisesHeight(exerciseIds.length, listRoom);
   const isTall = head >= HEAD.tall;
@@ -83,15 +83,7 @@ export function Summary({ lesson, onExercise, onTrace, onPrevious, onDone, ...ro
           </Cover>
           <Label size="title">{labels.lessons.summary}</Label>
         </Centre>
-        {letterId && (
-          <Button
-            testID="lesson-trace"
-            icon="pencil"
-            label={labels.cards.trace}
-            speaks="press"
-            onPress={() => onTrace(letterId)}
-          />
-        )}
+        {links?.(linksRoom)}
         {exerciseIds.length > 0 && <SummaryExercises ids={exerciseIds} onOpen={onExercise} {...listRoom} />}
       </View>
     </ControlFrame>

@@ -1,7 +1,8 @@
+import type { Tested } from '../../contracts/answer';
 import { isLetterId } from '../../contracts/letter';
 import type { LetterTask } from '../../contracts/letterPath';
 import type { Day } from '../../contracts/memory';
-import { recordOf } from '../memory';
+import { dueAmong, recordOf, wasMissed } from '../memory';
 import { confusionTasks, dueSkills, skillTask, taughtSkills, traceTasks } from './practice';
 import type { Learner, PathContext } from './source';
 import { stopsPassed, taughtBy, type LetterTested } from './standing';
@@ -14,7 +15,7 @@ const MOST_STOPS = 3;
 const MISSES_FOR_A_DAY = 4;
 const MOST_PRACTICE_DAYS = 2;
 /** So many skills due earn a day of practice too. */
-const BACKLOG = 24;
+const BACKLOG = 32;
 
 /** Days on which the child has practised since her last stop, or -1 if that stop was today. */
 function daysPractised({ path, days }: Learner, today: Day): number {
@@ -27,7 +28,7 @@ function daysPractised({ path, days }: Learner, today: Day): number {
 function stopsToday(context: PathContext, today: Day, due: number, quick: boolean): number {
   const records = taughtSkills(context).map((tested) => recordOf(context.learner.memory, tested));
   if (!records.length) return 1;
-  const missed = records.filter((record) => record?.missedOn !== undefined && !record.run).length;
+  const missed = records.filter(wasMissed).length;
   if (quick && missed < MOST_STOPS) return MOST_STOPS - missed;
   const owed = Math.max(Math.floor(missed / MISSES_FOR_A_DAY), Number(due >= BACKLOG));
   return Number(daysPractised(context.learner, today) >= Math.min(owed, MOST_PRACTICE_DAYS));
@@ -40,20 +41,35 @@ function reviewTasks(context: PathContext, skills: readonly LetterTested[], coun
   return [...confusion, ...others.slice(0, count - found.length).map((tested) => skillTask(context, tested))];
 }
 
-/** What is due, then new words to read, then the skills that were asked longest ago. */
-function practiceTasks(context: PathContext, due: readonly LetterTested[], passed: number): LetterTask[] {
+/** Words due to be read again, then new ones, with one to build. None come before the first reading stop. */
+function wordTasks(context: PathContext, today: Day, count: number): LetterTask[] {
   const { source, learner } = context;
-  const askedOn = (tested: LetterTested): Day => recordOf(learner.memory, tested)?.askedOn ?? 0;
+  const passed = stopsPassed(source.stops, learner.path);
+  if (count <= 0 || source.stops.slice(0, passed).every(({ teaches }) => teaches)) return [];
+  const readable = source.words.filter(({ stops }) => stops <= passed);
+  const easiest = easiestFirst(context, readable);
+  const inPrint = readable.map(({ id }): Tested => ({ itemId: id, skill: 'read' }));
+  const toRead = [
+    ...dueAmong(inPrint, learner.memory, today).map(({ itemId }) => itemId),
+    ...easiest.map(({ id }) => id),
+  ];
+  const toBuild = easiest.filter(({ builds }) => builds).slice(0, 1);
+  return [
+    ...[...new Set(toRead)].slice(0, count - toBuild.length).map((itemId): LetterTask => ({ type: 'read', itemId })),
+    ...toBuild.map(({ id }): LetterTask => ({ type: 'build', itemId: id })),
+  ];
+}
+
+/** What is due, then up to half in words, then the skills asked longest ago, going round again if they are few. */
+function practiceTasks(context: PathContext, today: Day, due: readonly LetterTested[]): LetterTask[] {
+  const askedOn = (tested: LetterTested): Day => recordOf(context.learner.memory, tested)?.askedOn ?? 0;
   const resting = taughtSkills(context)
     .filter((tested) => !due.some(({ itemId, skill }) => itemId === tested.itemId && skill === tested.skill))
     .sort((a, b) => askedOn(a) - askedOn(b));
-  const hasBlended = source.stops.slice(0, passed).some(({ teaches }) => !teaches);
-  const readable = source.words.filter(({ stops }) => hasBlended && stops <= passed);
-  const words = easiestFirst(context, readable).slice(0, Math.max(0, Math.min(QUESTIONS / 2, QUESTIONS - due.length)));
-  return [
-    ...reviewTasks(context, [...due, ...resting], QUESTIONS - words.length),
-    ...words.map(({ id, builds }, turn): LetterTask => ({ type: builds && !turn ? 'build' : 'read', itemId: id })),
-  ];
+  const skills = [...due, ...resting];
+  const turns = Array.from({ length: QUESTIONS }, (_, turn) => skills[turn % skills.length]);
+  const words = wordTasks(context, today, Math.min(QUESTIONS / 2, QUESTIONS - due.length));
+  return [...reviewTasks(context, turns, QUESTIONS - words.length), ...words];
 }
 
 /** The letter part of one lesson: a few reviews and the next stop, or else practice, and then one trace. */
@@ -67,7 +83,7 @@ export function planLetters(context: PathContext, today: Day, quick: boolean): L
         ...reviewTasks(context, due, REVIEWS_BEFORE_A_STOP - Number(next.length === MOST_STOPS)),
         ...next.flatMap((_, ahead) => stopTasks(context, passed + ahead, next.length > 1)),
       ]
-    : practiceTasks(context, due, passed);
+    : practiceTasks(context, today, due);
   const fresh = taughtBy(next).filter(isLetterId);
   const older = [...due, ...taughtSkills(context)].map(({ itemId }) => itemId);
   return [...tasks, ...traceTasks(context, fresh.length ? fresh.slice(-1) : older)];

@@ -5,7 +5,7 @@ import type { Item, TopicSummary } from '../../contracts/topic';
 import { soundAlike, type ConfusedSounds } from '../confusedSounds';
 import { shuffled, type Random } from '../random';
 
-const OPTIONS = 4;
+export const OPTIONS = 4;
 
 /** The content from which the path's questions are made. */
 export interface PathSource extends Primer {

@@ -10,13 +10,18 @@ import { areAlike } from '../quiz';
 import { shuffled } from '../random';
 import { rudeTextIn } from '../rudeQuestion';
 import { firstLetterOf } from './decoding';
-import { choicesFor, oneOf, withHeadShuffled, type PathContext } from './source';
+import { OPTIONS, oneOf, withHeadShuffled, type PathContext } from './source';
 
 const FAMILIAR_WORDS = 8;
 
 /** The first two firm consonants, which words as close as وَرْدَة and وَرْدِيّ share. */
 function stemOf(word: string): string {
-  return word[0] + stripMarks(word.slice(1)).replace(/[اويءأؤئة]/g, '').slice(0, 1);
+  return (
+    word[0] +
+    stripMarks(word.slice(1))
+      .replace(/[اويءأؤئة]/g, '')
+      .slice(0, 1)
+  );
 }
 
 /** A familiar thing with the same first letter, from a topic and a stem so far off that its picture can't be right. */
@@ -48,7 +53,7 @@ export function readQuestion(context: PathContext, itemId: string): PickQuestion
     promptAr: source.prompts.read,
     subject: { label: item.wordAr },
     solvedAr: item.wordAr,
-    options: choicesFor(item, [...rivals, ...neighbours], areAlike).map((shown) => ({
+    options: [...new Set([item, ...rivals, ...neighbours])].slice(0, OPTIONS).map((shown) => ({
       id: shown.id,
       itemId: shown.id,
       ...faceOf(shown),

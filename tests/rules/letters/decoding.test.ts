@@ -29,7 +29,13 @@ describe('decoding', () => {
   ])('%s needs each of %s, and no more', (word, needs) => {
     const stops = PATH.stops.filter(({ teaches = '' }) => needs.split(' ').includes(teaches));
     expect(stopsToDecode(word, stops)).toBe(stops.length);
-    for (const without of stops) expect(stopsToDecode(word, stops.filter((stop) => stop !== without))).toBe(Infinity);
+    for (const without of stops)
+      expect(
+        stopsToDecode(
+          word,
+          stops.filter((stop) => stop !== without),
+        ),
+      ).toBe(Infinity);
   });
 
   it.each(['الْقَمَر', 'شُكْرًا', 'حَلْوَى', 'هَٰذَا', 'اِبْن', 'كُرَةُ قَدَم'])('%s is beyond the path', (word) => {
@@ -45,7 +51,8 @@ describe('decoding', () => {
       const marks = new RegExp(`[\u064E-\u0650${known.join('')}]`, 'g');
       const learner = learnerAfter(passed);
       const words = ITEM_IDS.filter((id) => canRead(id, learner)).map((id) => itemById(id).wordAr);
-      const untaught = (word: string) => (taught.includes('long-vowels') ? word.replace(long, '') : word).replace(marks, '');
+      const untaught = (word: string) =>
+        (taught.includes('long-vowels') ? word.replace(long, '') : word).replace(marks, '');
       expect(words.filter(untaught)).toEqual([]);
     }
   });

@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 import * as v from 'valibot';
-import { PATH, letterQuestion, letterTaskEffects, letterTaskExists, planLetterTasks } from '../../../src/content/letterPath';
+import {
+  PATH,
+  letterQuestion,
+  letterTaskEffects,
+  letterTaskExists,
+  planLetterTasks,
+} from '../../../src/content/letterPath';
 import { letterTaskSchema, type LetterTask } from '../../../src/contracts/letterPath';
 import type { MemoryRecord } from '../../../src/contracts/memory';
 import { stopsToDecode } from '../../../src/rules/letters/decoding';
@@ -18,24 +24,30 @@ describe('the letter part of a lesson', () => {
   it('is always about eight questions and one trace, can be saved, and reads nothing untaught', () => {
     const records = fc.constantFrom(SECURE, MISSED, { ...SECURE, due: TODAY }, { ...MISSED, mistakenFor: 'meem' });
     const today = fc.constantFrom(TODAY, TODAY - 1, TODAY - 400, TODAY + 400);
-    const property = fc.property(fc.nat(PATH.stops.length), records, fc.boolean(), today, (from, record, quick, day) => {
-      const tasks = plan(learnerAfter(from, record), quick, day);
-      expect(v.parse(v.array(letterTaskSchema), JSON.parse(JSON.stringify(tasks)))).toEqual(tasks);
-      expect(tasks.filter(({ type }) => type === 'trace')).toHaveLength(1);
-      let [passed, questions] = [from, 0];
-      tasks.forEach((task, at) => {
-        expect(letterTaskExists(task)).toBe(true);
-        const question = letterQuestion(task, learnerAfter(passed, record), random);
-        const taught = passed + Math.min(1, stopsIn(tasks.slice(at)).length);
-        const syllable = 'vowel' in task ? PATH.letters[task.letterId].syllables[task.vowel].sayAr : undefined;
-        const text = 'itemId' in task ? PATH.itemOf(task.itemId).wordAr : syllable;
-        if (text) expect(stopsToDecode(text, PATH.stops)).toBeLessThanOrEqual(taught);
-        if (question) questions++;
-        if (task.passes) expect(task.passes).toBe(PATH.stops[passed++].id);
-      });
-      expect(questions).toBeGreaterThanOrEqual(6);
-      expect(questions).toBeLessThanOrEqual(11);
-    });
+    const property = fc.property(
+      fc.nat(PATH.stops.length),
+      records,
+      fc.boolean(),
+      today,
+      (from, record, quick, day) => {
+        const tasks = plan(learnerAfter(from, record), quick, day);
+        expect(v.parse(v.array(letterTaskSchema), JSON.parse(JSON.stringify(tasks)))).toEqual(tasks);
+        expect(tasks.filter(({ type }) => type === 'trace')).toHaveLength(1);
+        let [passed, questions] = [from, 0];
+        tasks.forEach((task, at) => {
+          expect(letterTaskExists(task)).toBe(true);
+          const question = letterQuestion(task, learnerAfter(passed, record), random);
+          const taught = passed + Math.min(1, stopsIn(tasks.slice(at)).length);
+          const syllable = 'vowel' in task ? PATH.letters[task.letterId].syllables[task.vowel].sayAr : undefined;
+          const text = 'itemId' in task ? PATH.itemOf(task.itemId).wordAr : syllable;
+          if (text) expect(stopsToDecode(text, PATH.stops)).toBeLessThanOrEqual(taught);
+          if (question) questions++;
+          if (task.passes) expect(task.passes).toBe(PATH.stops[passed++].id);
+        });
+        expect(questions).toBeGreaterThanOrEqual(6);
+        expect(questions).toBeLessThanOrEqual(11);
+      },
+    );
     fc.assert(property, { seed: 17, numRuns: 600 });
   });
 

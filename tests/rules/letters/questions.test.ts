@@ -99,7 +99,10 @@ describe('no question can be solved without its skill', () => {
       const isOnlyHeard = Object.keys(subject ?? {}).join() === 'sayAr';
       return isOnlyHeard && right.sayAr === subject?.sayAr && wrong.every(({ sayAr }) => sayAr !== right.sayAr);
     });
-    expectOfEach([...names, ...vowels, ...consonants], ({ letterId, right }) => opening(right.label) === LETTERS[letterId]);
+    expectOfEach(
+      [...names, ...vowels, ...consonants],
+      ({ letterId, right }) => opening(right.label) === LETTERS[letterId],
+    );
   });
 
   it('all 84 short and 84 long syllables are asked, those of alif with their hamza', () => {
@@ -130,8 +133,12 @@ describe('no question can be solved without its skill', () => {
       const { before, after, subject, options } = question as GapQuestion;
       const fill = ({ label = '' }) => before + withoutJoins(label) + after;
       const frames = new Set(options.map(({ label }) => label?.replace(/[ء-غف-ي]/, '')));
-      const isJoined = options.every(({ label = '' }) => label.includes('ـ') && label === formInGap(before, label, after));
-      return isJoined && frames.size === 1 && fill(right) === subject?.sayAr && !wrong.some((each) => words.has(fill(each)));
+      const isJoined = options.every(
+        ({ label = '' }) => label.includes('ـ') && label === formInGap(before, label, after),
+      );
+      return (
+        isJoined && frames.size === 1 && fill(right) === subject?.sayAr && !wrong.some((each) => words.has(fill(each)))
+      );
     });
   });
 
@@ -157,7 +164,10 @@ describe('no question can be solved without its skill', () => {
   });
 
   it('the tiles of a word spell it exactly', () => {
-    expectOfEach(builds, ({ word, question }) => spell(question as ArrangeQuestion, [question.answer].flat()) === word.text);
+    expectOfEach(
+      builds,
+      ({ word, question }) => spell(question as ArrangeQuestion, [question.answer].flat()) === word.text,
+    );
   });
 });
 
