@@ -52,7 +52,7 @@ module.exports = [
     },
   },
   // The voice's packages are installed only by those who make clips.
-  { files: ['{scripts,tests/scripts}/voice/**'], rules: { 'import/no-unresolved': 'off' } },
+  { files: ['scripts/voice/kokoro.ts'], rules: { 'import/no-unresolved': 'off' } },
   { files: ['tests/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { rules: { 'import/no-named-as-default': 'off', 'import/no-named-as-default-member': 'off' } },
 ];

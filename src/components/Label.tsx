@@ -11,7 +11,7 @@ interface LabelProps extends TextProps {
   maxFontSizeMultiplier?: number;
 }
 
-/** Interface text. It grows with the system's text size. Never use it for a lone letter: its ه is drawn joined. */
+/** Interface text. It grows with the system's text size. */
 export function Label({
   size = 'body',
   colour = colours.ink,
@@ -21,7 +21,7 @@ export function Label({
   ...props
 }: LabelProps): JSX.Element {
   const fontSize = scaledSize(textSizes[size], maxFontSizeMultiplier);
-  const type = { fontSize, lineHeight: fontSize * fonts.label.lineHeight, color: colour };
+  const type = { fontSize: fontSize * fonts.label.scale, lineHeight: fontSize * fonts.label.lineHeight, color: colour };
   return <Text allowFontScaling={false} {...props} style={[styles.label, !start && styles.centred, type, style]} />;
 }
 

@@ -1,10 +1,10 @@
-import { NotoNaskhArabic_600SemiBold } from '@expo-google-fonts/noto-naskh-arabic/600SemiBold';
+import { ScheherazadeNew_600SemiBold } from '@expo-google-fonts/scheherazade-new/600SemiBold';
 import { useFonts } from 'expo-font';
 import { Platform } from 'react-native';
 import { fonts } from '../theme';
 
 /** Whether text may be drawn. A browser redraws it when the font arrives; a phone does not. */
 export function useLabelFont(): boolean {
-  const [loaded, error] = useFonts({ [fonts.label.family]: NotoNaskhArabic_600SemiBold });
+  const [loaded, error] = useFonts({ [fonts.label.family]: ScheherazadeNew_600SemiBold });
   return loaded || error !== null || Platform.OS === 'web';
 }

@@ -53,7 +53,8 @@ export const softShadow = '0px 2px 8px rgba(26, 26, 46, 0.1)';
 
 /** Line heights are multiples of the size, and leave room for stacked marks. */
 export const fonts = {
-  label: { family: 'NotoNaskhArabic', lineHeight: 2 },
+  /** Drawn at `scale` times its size, so that the font's own line, 2.04 high, fits ours: iOS centres it only then. */
+  label: { family: 'ScheherazadeNewSemiBold', lineHeight: 2, scale: 0.92 },
   taught: { family: 'ScheherazadeNew', lineHeight: 2.4 },
 } as const;
 
