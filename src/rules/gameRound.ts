@@ -1,8 +1,26 @@
+import type { FirstTry } from '../contracts/answer';
+import type { GameId } from '../contracts/records';
+import type { Turn } from './gameTurns';
+import { byEar } from './memory';
+
 export const ROUND_SECONDS = 60;
-/** How long a hit is shown. A miss is shown as long, so that tapping everything does not pay. */
-export const VERDICT_MS = 900;
+/** How long a hit is shown. */
+export const HIT_MS = 900;
+/** How long a ball, a food or the brush is in the air. */
+export const FLIGHT_MS = 450;
 /** Nobody can finish more turns than this in one round. */
-export const MOST_TURNS = Math.ceil((ROUND_SECONDS * 1000) / VERDICT_MS) + 1;
+export const MOST_TURNS = Math.ceil((ROUND_SECONDS * 1000) / HIT_MS) + 1;
+
+const SHOT_MS: Record<GameId, number> = {
+  balloons: 0,
+  ball: FLIGHT_MS,
+  cannon: FLIGHT_MS,
+  kitchen: FLIGHT_MS,
+  body: FLIGHT_MS / 2,
+};
+// A miss takes no shot while it is named, and a second one while the answer is shown. This is why guessing does not pay.
+const MISS_MS = 2500;
+const ANSWER_MS = 4500;
 
 export interface Round {
   turn: number;
@@ -34,9 +52,21 @@ export function advance(round: Round, targetId: string): Round {
     : { ...round, phase: 'missed', misses: [...misses, shot] };
 }
 
-/** A shot that is still in the air when time runs out counts. */
-export function finalHits(round: Round, targetId: string): number {
-  return advance(round, targetId).hits;
+export function showsAnswer({ misses }: Round): boolean {
+  return misses.length >= 2;
+}
+
+/** How long the phase lasts before the round advances. */
+export function phaseMs(round: Round, gameId: GameId): number {
+  const missed = showsAnswer(round) ? ANSWER_MS : MISS_MS;
+  return { asking: Infinity, flying: SHOT_MS[gameId], hit: HIT_MS, missed }[round.phase];
+}
+
+/** What the shot in the air says about the child, if it is the first of its turn. */
+export function firstTryOf({ phase, shot, misses }: Round, { target, choices }: Turn): FirstTry | undefined {
+  if (phase !== 'flying' || misses.length) return undefined;
+  const right = shot === target.id;
+  return { ...byEar(target.id), right, choices: choices.length, timed: true, ...(!right && { mistakenFor: shot }) };
 }
 
 export function markOf({ phase, shot, misses }: Round, choiceId: string): 'check' | 'cross' | undefined {

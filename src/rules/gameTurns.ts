@@ -1,7 +1,11 @@
 import type { Face } from '../contracts/face';
 import type { Figure, Game } from '../contracts/game';
+import type { Progress } from '../contracts/records';
 import type { Item } from '../contracts/topic';
 import { faceOf } from './cards';
+import { soundAlike, type ConfusedSounds } from './confusedSounds';
+import { MOST_TURNS } from './gameRound';
+import { byEar, recordOf } from './memory';
 import { areAlike } from './quiz';
 import { shuffled, type Random } from './random';
 
@@ -15,6 +19,14 @@ export interface Turn {
 
 export type ItemsOf = (topicId: string) => readonly Item[];
 
+export interface TurnSource {
+  itemsOf: ItemsOf;
+  confusedSounds: ConfusedSounds;
+}
+
+/** One in this many passes through a game's topics asks for things that the child has not met. */
+const UNMET_EVERY = 6;
+
 export function poolOf({ only }: Game, topicId: string, itemsOf: ItemsOf): Item[] {
   return itemsOf(topicId).filter(({ id }) => only?.[topicId]?.includes(id) ?? true);
 }
@@ -24,25 +36,49 @@ export function gameFace(item: Item): Face {
   return item.number === undefined ? faceOf(item) : { number: item.number };
 }
 
-export function turnFor(game: Game, target: Item, pool: readonly Item[], random: Random): Turn {
+/** No choice looks like the target, and no two sound alike. Wrong choices are taken from `pool` in order. */
+export function turnFor(game: Game, target: Item, pool: readonly Item[], confusedSounds: ConfusedSounds): Turn {
   const isIn = ({ regions }: Figure, item: Item): boolean => regions.some(({ id }) => id === item.id);
   const figure = game.figures?.find((candidate) => isIn(candidate, target));
-  const others = pool.filter((item) => !areAlike(item, target));
-  const distractors = figure
-    ? others.filter((item) => isIn(figure, item))
-    : shuffled(others, random).slice(0, game.choices - 1);
-  return { target, figure, choices: shuffled([target, ...distractors], random) };
+  const choices = [target];
+  for (const item of pool) {
+    const wanted = (figure ? isIn(figure, item) : choices.length < game.choices) && !areAlike(item, target);
+    if (wanted && !choices.some(({ wordAr }) => soundAlike(wordAr, item.wordAr, confusedSounds))) choices.push(item);
+  }
+  return { target, figure, choices };
 }
 
-/** Every item of a pool is asked before any is asked again, and none twice running. */
-export function dealTurns(game: Game, itemsOf: ItemsOf, count: number, random: Random): Turn[] {
-  const decks = new Map(game.poolTopicIds.map((id) => [id, shuffled(poolOf(game, id, itemsOf), random)]));
-  return Array.from({ length: count }, (_, index) => {
-    const deck = decks.get(game.poolTopicIds[index % game.poolTopicIds.length]) as Item[];
-    const target = deck.shift() as Item;
-    deck.push(target);
-    return turnFor(game, target, deck, random);
-  });
+/** A round's turns. Most targets are things that the child has met, each in its turn, and none comes twice running. */
+export function dealTurns(
+  game: Game,
+  { itemsOf, confusedSounds }: TurnSource,
+  { seen, memory }: Pick<Progress, 'seen' | 'memory'>,
+  random: Random,
+): Turn[] {
+  const isMet = ({ id }: Item): boolean => Boolean(seen[id] ?? recordOf(memory, byEar(id)));
+  const decks = Object.fromEntries(
+    game.poolTopicIds.map((topicId) => {
+      const pool = shuffled(poolOf(game, topicId, itemsOf), random);
+      return [topicId, { pool, met: pool.filter(isMet), unmet: pool.filter((item) => !isMet(item)) }];
+    }),
+  );
+  const all = game.poolTopicIds.map((topicId) => decks[topicId]);
+  // A colour must come before the thing that it paints, so that game leaves no topic out.
+  const familiar = all.filter(({ met }) => met.length || game.paints);
+
+  const turns: Turn[] = [];
+  for (let pass = 1; turns.length < MOST_TURNS; pass++) {
+    const explores = pass % UNMET_EVERY === 0 || !familiar.length;
+    for (const { pool, met, unmet } of explores ? all : familiar) {
+      const [wanted, spare] = explores ? [unmet, met] : [met, unmet];
+      const deck = wanted.length && wanted[0] !== turns.at(-1)?.target ? wanted : spare;
+      const target = deck.shift() as Item;
+      deck.push(target);
+      const turn = turnFor(game, target, shuffled(pool, random), confusedSounds);
+      turns.push({ ...turn, choices: shuffled(turn.choices, random) });
+    }
+  }
+  return turns;
 }
 
 export interface Colouring {

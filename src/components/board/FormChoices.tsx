@@ -20,11 +20,16 @@ interface FormChoicesProps {
   onChoose: (form: LetterForm) => void;
 }
 
+const PROMPT_HEIGHT = 52;
+/** A tile's padding, stars and name, and the gap under it. */
+const TILE_TRIM = 92;
+
 export function FormChoices({ letterId, onChoose }: FormChoicesProps): JSX.Element {
-  const { width, roomy } = usePage();
+  const { width, height } = usePage();
   const traces = useProgress((progress) => progress.traces);
-  const cell = cellWidth(width, 2);
-  const size = roomy ? 170 : 90;
+  const rows = width > 1.5 * height ? 1 : 2;
+  const cell = cellWidth(width, FORM_ORDER.length / rows);
+  const size = Math.min(170, cell * 0.55, ((height - PROMPT_HEIGHT) / rows - TILE_TRIM) / 1.85);
   return (
     <Grid>
       {FORM_ORDER.map((form) => (

@@ -7,7 +7,7 @@ import { traceId } from '../../rules/stars';
 import { useProgress } from '../../state/progress';
 import { space } from '../../theme';
 import { FaceView } from '../FaceView';
-import { Grid, cellWidth } from '../Grid';
+import { Grid } from '../Grid';
 import { CARD } from '../layout';
 import { FORM_ORDER } from '../LetterForms';
 import { Stars } from '../Stars';
@@ -17,9 +17,10 @@ import { Touchable } from '../Touchable';
 export function LetterChoices({ onChoose }: { onChoose: (letterId: LetterId) => void }): JSX.Element {
   const { width, roomy } = usePage();
   const traces = useProgress((progress) => progress.traces);
-  const cell = cellWidth(width, width >= 700 ? 7 : 4);
+  const columns = width >= 500 ? 7 : 4;
+  const cell = Math.floor((width + space.sm) / columns - space.sm);
   return (
-    <Grid>
+    <Grid style={{ gap: space.sm }}>
       {LETTER_IDS.map((letterId) => (
         <Choice
           key={letterId}

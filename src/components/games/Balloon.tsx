@@ -3,17 +3,16 @@ import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated
 import Svg, { Path } from 'react-native-svg';
 import type { Item } from '../../contracts/topic';
 import { useGlide } from './useGlide';
-import { square, type Box } from './gameLayout';
-import { VERDICT_MS, type Round } from '../../rules/gameRound';
+import { HIT_MS } from '../../rules/gameRound';
 import { colours } from '../../theme';
-import { Burst } from './Burst';
+import { Confetti } from './Confetti';
 import { Choice } from './Choice';
-import { placed } from './field';
-import { Sign } from './Sign';
+import { placed, square, type Box } from './gameLayout';
+import type { SceneProps } from './sceneProps';
+import { TargetText } from './TargetText';
 
-interface BalloonProps {
+interface BalloonProps extends Pick<SceneProps, 'round' | 'turn'> {
   item: Item;
-  round: Round;
   colour: string;
   /** Where it comes to rest, so that it never leaves the screen unanswered. */
   rest: Box;
@@ -27,11 +26,11 @@ interface BalloonProps {
 export const BALLOON_SHAPE = 1.2;
 const SKIN = { position: 'absolute', top: 0, pointerEvents: 'none' } as const;
 
-export function Balloon({ item, round, colour, rest, climb, riseMs, onPop }: BalloonProps): JSX.Element {
+export function Balloon({ item, round, turn, colour, rest, climb, riseMs, onPop }: BalloonProps): JSX.Element {
   const { y, width, height } = rest;
   const popped = round.phase === 'hit' && round.shot === item.id;
   const risen = useGlide(1, riseMs);
-  const escaped = useGlide(round.phase === 'hit' && !popped ? 1 : 0, VERDICT_MS);
+  const escaped = useGlide(round.phase === 'hit' && !popped ? 1 : 0, HIT_MS);
   const floating = useAnimatedStyle(() => {
     const below = climb * (1 - risen.get());
     return {
@@ -44,8 +43,7 @@ export function Balloon({ item, round, colour, rest, climb, riseMs, onPop }: Bal
   });
   return (
     <Animated.View style={[placed(rest), floating]}>
-      {/* It pops as the finger lands: Pressable drops a press that ends outside where the view first stood. */}
-      <Choice item={item} round={round} speaks="never" onPressIn={onPop} onPress={onPop} style={{ width, height }}>
+      <Choice item={item} round={round} turn={turn} instant onPress={onPop} style={{ width, height }}>
         {!popped && (
           <Svg width={width} height={width * 1.8} viewBox="0 0 100 180" style={SKIN} aria-hidden>
             <Path d="M50 122q-10 16 0 28t0 28" fill="none" stroke={colours.surface} strokeWidth={2.5} />
@@ -60,9 +58,9 @@ export function Balloon({ item, round, colour, rest, climb, riseMs, onPop }: Bal
             />
           </Svg>
         )}
-        <Sign item={item} size={width} />
+        <TargetText item={item} size={width} />
       </Choice>
-      {popped && <Burst around={square(width / 2, height / 2, width)} />}
+      {popped && <Confetti around={square(width / 2, height / 2, width)} />}
     </Animated.View>
   );
 }

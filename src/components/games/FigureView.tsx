@@ -1,11 +1,10 @@
 import type { JSX } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import type { Figure } from '../../contracts/game';
-import { GRID, type Box } from './gameLayout';
 import type { Colouring } from '../../rules/gameTurns';
 import { colours } from '../../theme';
-import { scenery } from './field';
-import { Prop } from './Prop';
+import { GRID, scenery, type Box } from './gameLayout';
+import { StillPicture } from './StillPicture';
 
 interface FigureViewProps {
   figure: Figure;
@@ -17,7 +16,7 @@ interface FigureViewProps {
 export function FigureView({ figure, frame, fills }: FigureViewProps): JSX.Element {
   return (
     <>
-      <Prop image={figure.image} box={frame} />
+      <StillPicture image={figure.image} box={frame} />
       <Svg viewBox={`0 0 ${GRID} ${GRID}`} width={frame.width} height={frame.height} style={scenery(frame)} aria-hidden>
         {figure.regions.map(
           ({ id, outline }) =>

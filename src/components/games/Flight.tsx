@@ -1,9 +1,9 @@
 import type { JSX } from 'react';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
+import { FLIGHT_MS } from '../../rules/gameRound';
 import { useGlide } from './useGlide';
-import type { Box } from './gameLayout';
 import { Picture } from '../Picture';
-import { FLIGHT_MS, scenery } from './field';
+import { scenery, type Box } from './gameLayout';
 
 interface FlightProps {
   image: string;

@@ -1,48 +1,62 @@
 import { startTransition, useEffect, useEffectEvent, useState } from 'react';
-import { chime } from '../../audio/narrator';
-import { itemsOf } from '../../content/topics';
+import { chime, useNarration } from '../../audio/narrator';
+import type { FirstTry } from '../../contracts/answer';
 import type { Game } from '../../contracts/game';
-import { MOST_TURNS, NEW_ROUND, VERDICT_MS, advance, finalHits, shoot, type Round } from '../../rules/gameRound';
-import { dealTurns, type Turn } from '../../rules/gameTurns';
-import { recordGame } from '../../state/progress';
 import { feedback } from '../../hooks/feedback';
 import { useAutoSay } from '../../hooks/useAutoSay';
 import { useInFront } from '../../hooks/useInFront';
+import { NEW_ROUND, advance, firstTryOf, phaseMs, shoot, type Round } from '../../rules/gameRound';
+import type { Turn } from '../../rules/gameTurns';
 
-export interface RoundStyle {
+export interface RoundTask {
+  game: Game;
+  turns: readonly Turn[];
+  onFirstTry: (tried: FirstTry) => void;
+  /** The score rose. It is told as the shot is made, so that one still in the air at the end counts. */
+  onScore: (hits: number) => void;
+}
+
+export interface RoundVoice {
   /** The label that is said before the target's word. */
   promptOf: (turn: Turn) => string;
-  /** How long a shot takes to arrive. */
-  flightMs: number;
   /** A hit sounds as a pop. */
   pops?: boolean;
 }
 
-export interface RoundControls {
+interface RoundControls {
   round: Round;
-  /** Every turn that was dealt. The one being played is at `round.turn`. */
-  turns: readonly Turn[];
   prompt: string;
+  /** Sound is off, or the target's clip is missing. */
+  unheard: boolean;
   pick: (choiceId: string) => void;
-  /** Saves the score, and returns it. */
-  finish: () => number;
 }
 
 /** Plays the turns of one round. Nothing moves on while the app is in the background. */
-export function useRound(game: Game, { promptOf, flightMs, pops }: RoundStyle): RoundControls {
+export function useRound(
+  { game, turns, onFirstTry, onScore }: RoundTask,
+  { promptOf, pops }: RoundVoice,
+): RoundControls {
   const inFront = useInFront();
-  const [turns] = useState(() => dealTurns(game, itemsOf, MOST_TURNS, Math.random));
   const [round, setRound] = useState(NEW_ROUND);
   // A transition is drawn in slices, between the frames of whatever is moving.
   const change: typeof setRound = (next) => startTransition(() => setRound(next));
-  const { target, choices } = turns[round.turn];
-  const prompt = promptOf(turns[round.turn]);
+  const turn = turns[round.turn];
+  const { target, choices } = turn;
+  const prompt = promptOf(turn);
+  const unheard = useNarration(({ soundOn, missing }) => !soundOn || Boolean(missing[target.wordAr]));
 
   // A miss is named, so that it is a word heard. Otherwise a prompt that has not changed is not worth the seconds.
   const missed = choices.find(({ id }) => id === round.misses.at(-1));
   const repeats = round.turn > 0 && promptOf(turns[round.turn - 1]) === prompt;
   const leadIn = missed ? [missed.wordAr, prompt] : repeats ? [] : [prompt];
   useAutoSay(`${round.turn}:${round.misses.length}`, [...leadIn, target.wordAr]);
+
+  const report = useEffectEvent(() => {
+    const tried = firstTryOf(round, turn);
+    if (tried) onFirstTry({ ...tried, helped: unheard });
+    if (tried?.right) onScore(advance(round, target.id).hits);
+  });
+  useEffect(() => report(), [round.phase]);
 
   const moveOn = useEffectEvent(() => {
     const next = advance(round, target.id);
@@ -53,14 +67,9 @@ export function useRound(game: Game, { promptOf, flightMs, pops }: RoundStyle): 
   });
   useEffect(() => {
     if (round.phase === 'asking' || !inFront) return;
-    const timer = setTimeout(() => moveOn(), round.phase === 'flying' ? flightMs : VERDICT_MS);
+    const timer = setTimeout(() => moveOn(), phaseMs(round, game.id));
     return () => clearTimeout(timer);
-  }, [round.phase, inFront, flightMs]);
+  }, [round, inFront, game.id]);
 
-  const finish = (): number => {
-    const hits = finalHits(round, target.id);
-    recordGame(game.id, hits);
-    return hits;
-  };
-  return { round, turns, prompt, finish, pick: (choiceId) => change((now) => shoot(now, choiceId)) };
+  return { round, prompt, unheard, pick: (choiceId) => change((now) => shoot(now, choiceId)) };
 }

@@ -22,10 +22,10 @@ const TILE_TRIM = 100;
 export function GamesScreen({ navigation }: ScreenProps<'Games'>): JSX.Element {
   const { width, height } = usePage();
   const bests = useProgress(({ games }) => games);
-  const columns = width > height ? 3 : 2;
+  const columns = width > 2 * height ? GAMES.length : width > height ? 3 : 2;
   const rows = Math.ceil(GAMES.length / columns);
   const tileWidth = cellWidth(width, columns);
-  const tileHeight = Math.max(160, Math.floor((height - GRID_GAP * (rows - 1)) / rows));
+  const tileHeight = Math.max(140, Math.floor((height - GRID_GAP * (rows - 1)) / rows));
   return (
     <Screen title={labels.home.games}>
       <Grid>

@@ -1,19 +1,19 @@
 import type { ComponentType } from 'react';
 import { labels, pictures } from '../../content/labels';
 import type { GameId } from '../../contracts/records';
-import type { RoundStyle } from './useRound';
+import type { RoundVoice } from './useRound';
 import { isColouring, type Turn } from '../../rules/gameTurns';
-import { BallField } from './BallField';
-import { BalloonField } from './BalloonField';
-import { BodyField } from './BodyField';
-import { CannonField } from './CannonField';
-import { FLIGHT_MS, type FieldProps } from './field';
-import { KitchenField } from './KitchenField';
-import type { Backdrop } from './Scene';
+import { BallScene } from './BallScene';
+import { BalloonScene } from './BalloonScene';
+import { BodyScene } from './BodyScene';
+import { CannonScene } from './CannonScene';
+import type { SceneProps } from './sceneProps';
+import { KitchenScene } from './KitchenScene';
+import type { BackdropArt } from './Backdrop';
 
-interface Kind extends RoundStyle {
-  Field: ComponentType<FieldProps>;
-  backdrop: Backdrop;
+interface GameScene extends RoundVoice {
+  Scene: ComponentType<SceneProps>;
+  backdrop: BackdropArt;
 }
 
 const [says, shows] = [labels.games, pictures.games];
@@ -23,37 +23,32 @@ function bodyPrompt({ figure }: Turn): string {
   return isColouring(figure) ? says.paint : says.touch;
 }
 
-/** All that sets one game apart from another, besides its pools. */
-export const KINDS: Record<GameId, Kind> = {
+/** How each game looks and sounds. */
+export const GAME_SCENES: Record<GameId, GameScene> = {
   balloons: {
-    Field: BalloonField,
+    Scene: BalloonScene,
     backdrop: { colour: '#B5E2FF', top: shows.sky, bottom: shows.meadow },
     promptOf: () => says.pop,
-    flightMs: 0,
     pops: true,
   },
   ball: {
-    Field: BallField,
+    Scene: BallScene,
     backdrop: { colour: '#5DBE55', top: shows.stands, bottom: shows.pitch },
     promptOf: () => says.kick,
-    flightMs: FLIGHT_MS,
   },
   cannon: {
-    Field: CannonField,
+    Scene: CannonScene,
     backdrop: { colour: '#3D36A8', top: shows.awning, bottom: shows.ring },
     promptOf: () => says.aim,
-    flightMs: FLIGHT_MS,
   },
   kitchen: {
-    Field: KitchenField,
+    Scene: KitchenScene,
     backdrop: { colour: '#FFE8D1', bottom: shows.counter },
     promptOf: () => says.cook,
-    flightMs: FLIGHT_MS,
   },
   body: {
-    Field: BodyField,
+    Scene: BodyScene,
     backdrop: { colour: '#D2F1EE', top: shows.garland, bottom: shows.playroom },
     promptOf: bodyPrompt,
-    flightMs: FLIGHT_MS / 2,
   },
 };

@@ -2,27 +2,26 @@ import type { JSX } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { pictures } from '../../content/labels';
-import { aimedAt, square } from './gameLayout';
 import { gameFace } from '../../rules/gameTurns';
 import { TOUCH } from '../../theme';
 import { FaceView } from '../FaceView';
 import { Picture } from '../Picture';
-import { Burst } from './Burst';
+import { stopFlings } from '../stopFlings';
+import { Confetti } from './Confetti';
 import { Choice } from './Choice';
-import { placed, shotBox, type FieldProps } from './field';
+import { aimedAt, archIn, placed, scaleOf, square } from './gameLayout';
+import { shotBox, type SceneProps } from './sceneProps';
 import { Flight } from './Flight';
-import { Prop } from './Prop';
+import { StillPicture } from './StillPicture';
 
 const KICK_FROM_PX = 16;
 
 /** A swipe from the ball kicks it that way. A tap on a goal does the same. */
-export function BallField(props: FieldProps): JSX.Element {
+export function BallScene(props: SceneProps): JSX.Element {
   const { round, turn, width, height, onPick } = props;
-  const size = Math.min(width * 0.42, height * 0.29);
-  const far = width * 0.1 + size / 2 + Math.max(0, height - width * 1.3) * 0.2;
-  const near = far + size;
-  const goals = [square(width * 0.22, near, size), square(width / 2, far, size), square(width * 0.78, near, size)];
-  const ball = square(width / 2, height - width * 0.17, Math.max(TOUCH, width * 0.2));
+  const goals = archIn(props);
+  const [size, scale] = [goals[0].width, scaleOf(props)];
+  const ball = square(width / 2, height - scale * 0.17, Math.max(TOUCH, scale * 0.2));
   const goal = shotBox(props, goals);
 
   const kick = Gesture.Pan()
@@ -38,14 +37,24 @@ export function BallField(props: FieldProps): JSX.Element {
   return (
     <>
       {turn.choices.map((item, index) => (
-        <Choice key={item.id} item={item} round={round} onPress={() => onPick(item.id)} style={placed(goals[index])}>
-          <Prop image={pictures.games.goal} box={square(size / 2, size / 2, size)} />
+        <Choice
+          key={item.id}
+          item={item}
+          round={round}
+          turn={turn}
+          onPress={() => onPick(item.id)}
+          style={placed(goals[index])}
+        >
+          <StillPicture image={pictures.games.goal} box={square(size / 2, size / 2, size)} />
           <FaceView face={gameFace(item)} width={size * 0.64} />
         </Choice>
       ))}
-      <Prop image={pictures.games.kicker} box={square(width * 0.25, height - width * 0.23, width * 0.38)} />
+      <StillPicture
+        image={pictures.games.kicker}
+        box={square(ball.x - scale * 0.26, height - scale * 0.23, scale * 0.38)}
+      />
       <GestureDetector gesture={kick}>
-        <View testID="ball" collapsable={false} style={placed(ball)}>
+        <View ref={stopFlings} testID="ball" collapsable={false} style={placed(ball)}>
           {!goal && <Picture image={pictures.games.ball} size={ball.width} />}
         </View>
       </GestureDetector>
@@ -59,7 +68,7 @@ export function BallField(props: FieldProps): JSX.Element {
           spin={720}
         />
       )}
-      {goal && round.phase === 'hit' && <Burst around={goal} />}
+      {goal && round.phase === 'hit' && <Confetti around={goal} />}
     </>
   );
 }
