@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 import { gameSchema, type Game } from '../../src/contracts/game';
 import type { Topic } from '../../src/contracts/topic';
-import { poolOf, turnFor, type ItemsOf } from '../../src/rules/gameTurns';
+import { poolOf, turnFor, type ItemsOf, type TurnSource } from '../../src/rules/gameTurns';
+import { loadConfusedSounds } from './confusedSounds';
 import { readContent } from './read';
 
 const FILE = 'content/games.json';
@@ -20,7 +21,7 @@ const FIT_FOR_TARGETS = [
   'clothes',
 ];
 
-function gameProblems(game: Game, itemsOf: ItemsOf): string[] {
+function gameProblems(game: Game, { itemsOf, confusedSounds }: TurnSource): string[] {
   const pools = [...new Set(game.poolTopicIds)].map((topicId) => ({ topicId, items: poolOf(game, topicId, itemsOf) }));
   const inPools = pools.flatMap(({ items }) => items.map(({ id }) => id));
   const named = [
@@ -35,7 +36,7 @@ function gameProblems(game: Game, itemsOf: ItemsOf): string[] {
     ...[...new Set(named)].filter((id) => !inPools.includes(id)).map((id) => `"${id}" is not an item of its pools`),
     ...pools.flatMap(({ items }) =>
       items
-        .filter((item) => turnFor(game, item, items, Math.random).choices.length < game.choices)
+        .filter((item) => turnFor(game, item, items, confusedSounds).choices.length < game.choices)
         .map(({ id }) => `"${id}" has too few unlike items to stand beside`),
     ),
   ];
@@ -43,7 +44,8 @@ function gameProblems(game: Game, itemsOf: ItemsOf): string[] {
 
 export function checkGames(games: Game[], topics: Topic[]): string[] {
   const itemsOf: ItemsOf = (topicId) => topics.find(({ id }) => id === topicId)?.items ?? [];
-  return games.flatMap((game) => gameProblems(game, itemsOf).map((problem) => `${FILE}: ${game.id}: ${problem}`));
+  const source = { itemsOf, confusedSounds: loadConfusedSounds([]) };
+  return games.flatMap((game) => gameProblems(game, source).map((problem) => `${FILE}: ${game.id}: ${problem}`));
 }
 
 export function loadGames(topics: Topic[], problems: string[]): Game[] {

@@ -1,5 +1,6 @@
 import { letterIdOf } from '../../src/contracts/letter';
 import { content, expect, test, type App, type Point } from './support/app';
+import { openHome, touchesOn } from './support/games';
 import { confirm, openParentArea, stored } from './support/parent';
 
 /** The guide's strokes, where they lie in the window. */
@@ -9,13 +10,15 @@ async function strokesOf(app: App, letter: string, form: string): Promise<Point[
   return strokes.map((stroke) => stroke.map((point) => ({ x: x + point.x * width, y: y + point.y * width })));
 }
 
+const briskly = (stroke: Point[]) => stroke.filter((_, index) => index % 3 === 0 || index === stroke.length - 1);
+
 async function trace(app: App, letter: string, form: string) {
-  for (const stroke of await strokesOf(app, letter, form)) await app.touch(stroke);
+  for (const stroke of await strokesOf(app, letter, form)) await app.touch(briskly(stroke));
   await app.tap('board-done');
 }
 
 async function openBaa(app: App) {
-  await app.startAs();
+  await openHome(app);
   await app.tap('home-board');
   await expect(app.id(/^letter-/)).toHaveCount(28);
   await app.tap('letter-ب', 'form-isolated');
@@ -52,12 +55,10 @@ test('check 5: an accurate trace earns three stars and is saved, and Clear empti
   await expect(app.id('letter-ب').getByRole('progressbar')).toHaveAttribute('aria-valuenow', '3');
 });
 
-test('ink follows the first finger while it moves, and a second finger leaves none', async ({ app, page }) => {
+test('ink follows the first finger while it moves, and a second finger leaves none', async ({ app }) => {
   await openBaa(app);
   const [body, dot] = await strokesOf(app, 'ب', 'isolated');
-  const session = await page.context().newCDPSession(page);
-  const send = (type: 'touchStart' | 'touchMove' | 'touchEnd', ...touchPoints: (Point & { id: number })[]) =>
-    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const send = await touchesOn(app);
   const first = (index: number) => ({ ...body[index], id: 0 });
   const second = (index: number) => ({ x: body[0].x - 4 * index, y: body[0].y - 70, id: 1 });
 
@@ -79,6 +80,58 @@ test('ink follows the first finger while it moves, and a second finger leaves no
   await expectStars(app, 3);
 });
 
+test('a finger that rests on the board leaves no ink, while another traces', async ({ app }) => {
+  await openBaa(app);
+  const { x, y } = (await app.id('board-canvas').boundingBox())!;
+  const resting = { x: x + 30, y: y + 30, id: 0 };
+  const send = await touchesOn(app);
+  await send('touchStart', resting);
+  for (const stroke of await strokesOf(app, 'ب', 'isolated')) {
+    const path = briskly(stroke).map((point) => ({ ...point, id: 1 }));
+    for (const [index, point] of path.entries()) await send(index ? 'touchMove' : 'touchStart', resting, point);
+    await send('touchEnd', path.at(-1)!);
+  }
+  await send('touchEnd');
+  await app.tap('board-done');
+  await expectStars(app, 3);
+});
+
+test('a letter is finished after the phone is turned, with the board and its buttons in view', async ({ app, page }) => {
+  const turnTo = async (width: number, height: number) => {
+    const before = await app.id('board-canvas').boundingBox();
+    await page.setViewportSize({ width, height });
+    await expect.poll(async () => (await app.id('board-canvas').boundingBox())!.width).not.toBe(before!.width);
+    for (const part of await app.id(/^board-(canvas|draw|clear|demo|done|next)$/).all()) {
+      await expect(part).toBeInViewport({ ratio: 0.99 });
+    }
+    await page.screenshot({ path: `/tmp/play/s/${width}-trace.png` }); // SHOT
+  };
+  await openBaa(app);
+  await turnTo(320, 568);
+  await app.touch(briskly((await strokesOf(app, 'ب', 'isolated'))[0]));
+  await app.tap('board-done'); // SHOT
+  await page.screenshot({ path: `/tmp/play/s/320-trace.png` }); // SHOT
+  await turnTo(844, 390);
+  await app.touch((await strokesOf(app, 'ب', 'isolated'))[1]);
+  await app.tap('board-done');
+  await turnTo(820, 1180);
+  await expectStars(app, 3);
+  for (const n of ['forms', 'letters', 'games']) { await app.tap('back'); if (n === 'games') await app.tap('home-games'); for (const [width, height] of [[320, 568], [844, 390], [820, 1180], [390, 844]]) { await page.setViewportSize({ width, height }); await page.waitForTimeout(400); await page.screenshot({ path: `/tmp/play/s/${width}-z${n}.png` }); } } // SHOT
+});
+
+test('a double tap on Done leaves the stars in view', async ({ app, page }) => {
+  await page.clock.install();
+  await openBaa(app);
+  for (const stroke of await strokesOf(app, 'ب', 'isolated')) await app.touch(briskly(stroke));
+  const { x, y } = await app.centre(app.id('board-done'));
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await page.touchscreen.tap(x, y);
+  await expectStars(app, 3);
+  await page.touchscreen.tap(x, y);
+  await page.clock.runFor(1000);
+  await expectStars(app, 3);
+});
+
 test('the demo writes the letter again when asked, and is no drawing', async ({ app }) => {
   await openBaa(app);
   await expect(app.id('board-pencil')).toBeHidden();
@@ -89,7 +142,7 @@ test('the demo writes the letter again when asked, and is no drawing', async ({ 
 });
 
 test('three stars lead to the next letter in the same form', async ({ app }) => {
-  await app.startAs();
+  await openHome(app);
   await app.tap('home-board', 'letter-ت', 'form-medial');
   await trace(app, 'ت', 'medial');
   await app.tap('board-next');
@@ -103,7 +156,7 @@ test('three stars lead to the next letter in the same form', async ({ app }) => 
 });
 
 test("a letter's card and its lesson lead to its forms", async ({ app }) => {
-  await app.startAs();
+  await openHome(app);
   await app.tap('home-topics', 'topic-alphabet', 'card-trace');
   await expect(app.id('form-final')).toContainText('ـا');
   await app.tap('form-isolated');

@@ -1,26 +1,56 @@
 import type { Locator, Page } from '@playwright/test';
-import { content, expect, test, type App } from './support/app';
-import { choicesAt, chooseSettings, poke, runOutOfTime } from './support/games';
+import { between } from '../../src/rules/tracingGeometry';
+import { content, expect, test, type App, type Point } from './support/app';
+import { choicesAt, openHome, poke, runOutOfTime, touchesOn } from './support/games';
 import { confirm, openParentArea, stored } from './support/parent';
 
-const ACTIONS: Record<string, (app: App, choice: Locator) => Promise<void>> = {
-  balloons: poke,
-  ball: (app, goal) => app.drag(app.id('ball'), goal),
-  cannon: poke,
-  kitchen: (app, food) => app.drag(food, app.id('pot')),
-  body: poke,
-};
+const SIZES = [
+  { width: 320, height: 568 },
+  { width: 844, height: 390 },
+  { width: 820, height: 1180 },
+  { width: 390, height: 844 },
+];
 
-async function open(app: App, gameId: string, ...settings: string[]) {
+/** Answers with the game's own gesture. */
+async function answer(app: App, gameId: string, choice: Locator, thumb?: Point) {
+  await app.unshielded();
+  const ends = { ball: [app.id('ball'), choice], kitchen: [choice, app.id('pot')] }[gameId] ?? [choice];
+  const [from, to] = await Promise.all(ends.map((end) => app.centre(end)));
+  const along = (share: number) => between(from, to, share);
+  await app.touch(to ? [0, 0.2, 0.4, 0.6, 0.8, 1, 1].map(along) : [from], 0, thumb);
+}
+
+async function open(app: App, gameId: string, numerals: 'arabic' | 'western' = 'arabic') {
   await app.page.clock.install();
-  await app.startAs();
-  await chooseSettings(app, 'sound-false', ...settings);
+  await openHome(app, { soundOn: false, numerals });
   await app.tap('home-games', `game-${gameId}`);
 }
 
-async function hitTargets(app: App, count: number, act = poke) {
-  for (let turn = 0; turn < count; turn++) await act(app, (await choicesAt(app, turn)).right);
-  await expect(app.id(`turn-${count}`)).toBeVisible();
+/** Hurries the clock until something has appeared, or gone. */
+async function skipTo(app: App, testId: string, count = 1) {
+  const skip = () => app.page.clock.fastForward(450).then(() => app.id(testId).count());
+  await expect.poll(skip, { intervals: [30, 30, 30, 30, 250] }).toBe(count);
+}
+
+async function hitTargets(app: App, count: number, act = (right: Locator, _turn: number) => poke(app, right)) {
+  for (let turn = 0; turn < count; turn++) {
+    await act((await choicesAt(app, turn)).right, turn);
+    await skipTo(app, `turn-${turn + 1}`);
+  }
+}
+
+/** The choices and taught texts that are too small, or that a finger can't reach. */
+function faultsOn(app: App): Promise<string[]> {
+  return app.id(/^(choice-|taught$|prompt-|ball$|game-hint$)/).evaluateAll((views) =>
+    views.flatMap((view) => {
+      const id = view.dataset.testid!;
+      if (/taught|target/.test(id)) return parseFloat(getComputedStyle(view).fontSize) >= 24 ? [] : id;
+      const { x, y, width, height, right, bottom } = view.getBoundingClientRect();
+      const inView = x >= 0 && y >= 0 && right <= innerWidth && bottom <= innerHeight;
+      const onTop = view.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+      return inView && onTop && Math.min(width, height) > 63.5 ? [] : id;
+    }),
+  );
 }
 
 const secondsLeft = async (app: App) => Number(await app.id('game-time').getAttribute('aria-valuenow'));
@@ -31,10 +61,15 @@ const show = (page: Page, state: 'hidden' | 'visible') =>
     document.dispatchEvent(new Event('visibilitychange'));
   }, state);
 
-for (const [gameId, act] of Object.entries(ACTIONS)) {
-  test(`${gameId}: four hits earn a star, and the best score outlives a restart`, async ({ app, page }) => {
+for (const { id: gameId } of content('games')) {
+  test(`${gameId}: four hits beside a resting thumb earn a star, and the best score outlives a restart`, async ({ app, page }) => {
     await open(app, gameId);
-    await hitTargets(app, 4, act);
+    const { x, y, width } = (await app.id('game-field').boundingBox())!;
+    const thumbs = [
+      { x: 5, y: 500 },
+      { x: x + width / 2, y: y + 3 },
+    ];
+    await hitTargets(app, 4, (right, turn) => answer(app, gameId, right, thumbs[turn % 2]));
     await expect(app.id('game-score')).toHaveText('٤');
     await runOutOfTime(app);
     await expect(app.id('result-score')).toContainText('٤');
@@ -51,24 +86,52 @@ for (const [gameId, act] of Object.entries(ACTIONS)) {
     await expect(app.id(`best-${gameId}`)).toHaveText('٤');
   });
 
-  test(`${gameId}: with reduced motion on a small phone, every choice is in view and 64 points wide`, async ({
-    app,
-    page,
-  }) => {
+  test(`${gameId}: with reduced motion, a round goes on through every screen size with all in reach`, async ({ app, page }) => {
     await page.emulateMedia({ reducedMotion: 'reduce' });
-    await page.setViewportSize({ width: 360, height: 640 });
     await open(app, gameId);
-    await hitTargets(app, 4, async (_, right) => {
-      for (const choice of await app.id(/^choice-/).all()) {
-        const { width, height } = (await choice.boundingBox())!;
-        expect(Math.round(Math.min(width, height))).toBeGreaterThanOrEqual(64);
-        await expect(choice).toBeInViewport({ ratio: 0.99 });
+    await hitTargets(app, 4, async (right, turn) => {
+      // Only the body game's turns differ in layout.
+      for (const size of gameId === 'body' ? SIZES : [SIZES[turn]]) {
+        const before = await secondsLeft(app);
+        await page.setViewportSize(size);
+        await expect.poll(async () => (await app.id('game-field').boundingBox())!.height).toBeCloseTo(size.height - (size.width > size.height ? 96 : 208), -2);
+        await expect.poll(() => faultsOn(app)).toEqual([]);
+        expect(await secondsLeft(app)).toBeLessThanOrEqual(before);
+        await page.screenshot({ path: `/tmp/play/s/${size.width}-${gameId}-${turn}.png` }); // SHOT
       }
       await poke(app, right);
     });
     await expect(app.id('game-score')).toHaveText('٤');
   });
 }
+
+test('hits are kept when a round is left, or closed in the background', async ({ app, page }) => {
+  await open(app, 'balloons');
+  await hitTargets(app, 3);
+  await app.tap('back');
+  await expect(app.id('best-balloons')).toHaveText('٣');
+
+  await app.tap('game-cannon');
+  await hitTargets(app, 3);
+  await show(page, 'hidden');
+  await page.reload();
+  await expect(app.id('home-stars')).toHaveText('٢');
+});
+
+test('a thumb that rests on a wrong choice through a turn neither blocks a drag nor chooses', async ({ app, page }) => {
+  await open(app, 'kitchen');
+  const { right, wrong } = await choicesAt(app, 0);
+  const [thumb, food, pot] = await Promise.all([wrong, right, app.id('pot')].map((view) => app.centre(view)));
+  const send = await touchesOn(app);
+  await send('touchStart', { ...thumb, id: 0 });
+  await send('touchStart', { ...thumb, id: 0 }, { ...food, id: 1 });
+  for (let step = 1; step <= 8; step++) await send('touchMove', { ...thumb, id: 0 }, { ...between(food, pot, step / 8), id: 1 });
+  await send('touchEnd', { ...pot, id: 1 });
+  await skipTo(app, 'turn-1');
+  await send('touchEnd');
+  await poke(app, (await choicesAt(app, 1)).right);
+  await expect(app.id('game-score')).toHaveText('٢');
+});
 
 test('balloons rise, and wait in view for a slow child', async ({ app, page }) => {
   await open(app, 'balloons');
@@ -79,19 +142,18 @@ test('balloons rise, and wait in view for a slow child', async ({ app, page }) =
   await expect(right).toBeInViewport({ ratio: 0.99 });
 });
 
-test('the kitchen takes a drop beside the pot as no try, and a wrong food as a miss', async ({ app, page }) => {
+test('the kitchen takes a drop beside the pot as no try, and a wrong food as a miss', async ({ app }) => {
   await open(app, 'kitchen');
   const first = await choicesAt(app, 0);
   await app.slide(await app.centre(first.wrong), { x: 24, y: 560 });
-  await hitTargets(app, 1, ACTIONS.kitchen);
+  await hitTargets(app, 1, (right) => answer(app, 'kitchen', right));
 
   const second = await choicesAt(app, 1);
   await app.drag(second.wrong, app.id('pot'));
   await expect(second.wrong.locator('svg')).toBeVisible();
-  await page.clock.runFor(1000);
-  await expect(app.id('flight')).toHaveCount(0);
+  await skipTo(app, 'flight', 0);
   await app.drag(second.right, app.id('pot'));
-  await expect(app.id('turn-2')).toBeVisible();
+  await skipTo(app, 'turn-2');
   await expect(app.id('game-score')).toHaveText('١');
 });
 
@@ -99,7 +161,7 @@ test('a region takes the colour that was chosen for it', async ({ app, page }) =
   const { paints } = content('games').find(({ id }) => id === 'body');
   const asked: string[] = [];
   await open(app, 'body');
-  await hitTargets(app, 6, async (_, right) => {
+  await hitTargets(app, 6, async (right) => {
     asked.push((await right.getAttribute('data-testid'))!.replace('choice-', ''));
     await poke(app, right);
   });
@@ -112,7 +174,7 @@ for (const [numerals, digits] of [
   ['western', /^[0-9]+$/],
 ] as const) {
   test(`the cannon's targets carry ${numerals} numerals`, async ({ app }) => {
-    await open(app, 'cannon', `numerals-${numerals}`);
+    await open(app, 'cannon', numerals);
     await expect(app.id(/^choice-/)).toHaveText([digits, digits, digits, digits]);
     await expect(app.id('game-hint')).toHaveText(await (await choicesAt(app, 0)).right.innerText());
   });

@@ -1,44 +1,68 @@
 import fc from 'fast-check';
-import { GAMES, gameById } from '../../src/content/games';
+import { CONFUSED_SOUNDS } from '../../src/content/confusedSounds';
+import { GAMES, TURN_SOURCE, gameById } from '../../src/content/games';
 import { itemsOf } from '../../src/content/topics';
-import { aimedAt, fieldIn, frameFor, spotsOf } from '../../src/components/games/gameLayout';
-import { MOST_TURNS, NEW_ROUND, advance, finalHits, shoot } from '../../src/rules/gameRound';
-import { colouringAfter, dealTurns, isColouring, poolOf } from '../../src/rules/gameTurns';
+import type { Game } from '../../src/contracts/game';
+import { soundAlike } from '../../src/rules/confusedSounds';
+import { MOST_TURNS, NEW_ROUND, advance, firstTryOf, shoot } from '../../src/rules/gameRound';
+import { colouringAfter, dealTurns, poolOf, type Turn } from '../../src/rules/gameTurns';
+import { afterMeeting } from '../../src/rules/memory';
 import { areAlike } from '../../src/rules/quiz';
 import { seeded } from '../support/random';
 
-const RUNS = { seed: 9, numRuns: 15 };
 const body = gameById('body');
 
+const deal = (game: Game, seed: number, seen: string[] = []) =>
+  dealTurns(game, TURN_SOURCE, { seen: Object.fromEntries(seen.map((id) => [id, 'once'])), memory: {} }, seeded(seed));
+/** Among the twelve turns that a quick child plays. */
+const shareOf = (turns: Turn[], ids: string[]) =>
+  turns.slice(0, 12).filter(({ target }) => ids.includes(target.id)).length / 12;
+
 describe.each(GAMES)('the turns of $id', (game) => {
-  const forAnyDeal = (check) =>
+  const pools = [...new Set(game.poolTopicIds)].map((topicId) => poolOf(game, topicId, itemsOf));
+  const ids = pools.flat().map(({ id }) => id);
+  const seen = fc.oneof(fc.subarray(ids, { maxLength: 2 }), fc.subarray(ids), fc.subarray(ids, { minLength: ids.length - 1 }));
+
+  test('offer the target once, nothing like it, and no two that sound alike, whatever the child has met', () =>
     fc.assert(
-      fc.property(fc.nat(), (seed) => void check(dealTurns(game, itemsOf, MOST_TURNS, seeded(seed)))),
-      RUNS,
-    );
+      fc.property(fc.nat(), seen, (seed, met) => {
+        const turns = deal(game, seed, met);
+        const isFair = ({ target, choices, figure }: Turn, index: number) =>
+          target !== turns[index - 1]?.target &&
+          choices.includes(target) &&
+          choices.filter((choice) => areAlike(choice, target)).length === 1 &&
+          new Set(choices).size === (figure ? choices.length : game.choices) &&
+          !choices.some((a) => choices.some((b) => soundAlike(a.wordAr, b.wordAr, CONFUSED_SOUNDS)));
+        expect(turns.length).toBeGreaterThanOrEqual(MOST_TURNS);
+        expect(turns.filter((turn, index) => !isFair(turn, index))).toEqual([]);
+      }),
+      { seed: 9, numRuns: 20 },
+    ));
 
-  test('offer the target once, and nothing like it', () =>
-    forAnyDeal((turns) => {
-      for (const { target, choices, figure } of turns) {
-        expect(choices.filter((choice) => areAlike(choice, target))).toEqual([target]);
-        expect(new Set(choices).size).toBe(figure ? choices.length : game.choices);
-      }
-    }));
+  test('ask a new child a whole pool before repeating it', () => {
+    const targets = deal(game, 3).map(({ target }) => target);
+    for (const pool of pools) {
+      const firstPass = targets.filter((target) => pool.includes(target)).slice(0, pool.length);
+      expect(firstPass.length).toBeGreaterThan(4);
+      expect(new Set(firstPass).size).toBe(firstPass.length);
+    }
+  });
 
-  test('ask a whole pool before repeating it, and nothing twice running', () =>
-    forAnyDeal((turns) => {
-      turns.slice(1).forEach(({ target }, index) => expect(target).not.toBe(turns[index].target));
-      for (const topicId of game.poolTopicIds) {
-        const pool = poolOf(game, topicId, itemsOf);
-        const firstPass = turns.filter(({ target }) => pool.includes(target)).slice(0, pool.length);
-        expect(new Set(firstPass.map(({ target }) => target)).size).toBe(firstPass.length);
-      }
-    }));
+  test('are mostly what the child has met', () => {
+    const met = pools.flatMap((pool) => pool.slice(0, 3).map(({ id }) => id));
+    expect(shareOf(deal(game, 4, met), met)).toBeGreaterThan(0.8);
+  });
+});
+
+test.each(['balloons', 'cannon'] as const)('%s mostly asks the few letters that lessons have taught', (gameId) => {
+  const memory = { 'meem:name': afterMeeting(undefined, 1), 'baa:name': afterMeeting(undefined, 1) };
+  const share = shareOf(dealTurns(gameById(gameId), TURN_SOURCE, { seen: {}, memory }, seeded(5)), ['meem', 'baa']);
+  expect(share).toBeGreaterThan(0.8);
+  expect(share).toBeLessThan(1);
 });
 
 test('the target is found in every place', () => {
-  const turns = dealTurns(gameById('cannon'), itemsOf, MOST_TURNS, seeded(1));
-  expect(new Set(turns.map(({ target, choices }) => choices.indexOf(target))).size).toBe(4);
+  expect(new Set(deal(gameById('cannon'), 1).map(({ target, choices }) => choices.indexOf(target))).size).toBe(4);
 });
 
 test('a score is the number of targets hit at the first try', () => {
@@ -61,46 +85,20 @@ test('a second finger, and a choice already missed, take no shot', () => {
   expect(shoot(askingAgain, 'a')).toBe(askingAgain);
 });
 
-test('a shot in the air at the end counts, and a landed one counts once', () => {
-  const flying = shoot(NEW_ROUND, 'target');
-  expect([NEW_ROUND, flying, advance(flying, 'target')].map((round) => finalHits(round, 'target'))).toEqual([0, 1, 1]);
+test('only the first shot of a turn is a first try', () => {
+  const [turn] = deal(gameById('balloons'), 6, ['baa']);
+  const wrong = turn.choices.find(({ id }) => id !== 'baa')!.id;
+  const tried = { itemId: 'baa', skill: 'name', choices: 4, timed: true };
+  const miss = shoot(NEW_ROUND, wrong);
+  expect(firstTryOf(shoot(NEW_ROUND, 'baa'), turn)).toEqual({ ...tried, right: true });
+  expect(firstTryOf(miss, turn)).toEqual({ ...tried, right: false, mistakenFor: wrong });
+  expect(firstTryOf(shoot(advance(advance(miss, 'baa'), 'baa'), 'baa'), turn)).toBeUndefined();
 });
 
 test('each region keeps the colour chosen just before it', () => {
-  const turns = dealTurns(body, itemsOf, 8, seeded(2));
+  const turns = deal(body, 2).slice(0, 8);
   const ids = turns.map(({ target }) => target.id);
   const { fills } = colouringAfter(turns, body.paints);
   expect([fills[ids[3]], fills[ids[7]]]).toEqual([body.paints![ids[2]], body.paints![ids[6]]]);
 });
 
-test('a kick goes to the goal that it points at, and never backwards', () => {
-  const goals = [-80, 0, 80].map((x) => ({ x, y: -200 }));
-  const kick = (x: number, y: number) => aimedAt({ x: 0, y: 0 }, { x, y }, goals);
-  expect([kick(-30, -20), kick(2, -40), kick(10, -25), kick(0, 30)]).toEqual([0, 1, 2, -1]);
-});
-
-test('a field is upright and no wider than its room', () => {
-  const length = fc.integer({ min: 100, max: 1400 });
-  fc.assert(
-    fc.property(length, length, (width, height) => {
-      const field = fieldIn({ width, height });
-      expect(field.width).toBeLessThanOrEqual(Math.min(width, field.height));
-    }),
-    { seed: 9 },
-  );
-});
-
-test.each(body.figures!)('no two spots of $image overlap on a phone 360 points wide', (figure) => {
-  const spots = figure.regions.flatMap(({ id }) =>
-    spotsOf(figure, id, frameFor(figure, { width: 328, height: 416 }, isColouring(figure) ? 77 : 0)),
-  );
-  for (const [index, a] of spots.entries()) {
-    for (const b of spots.slice(index + 1)) {
-      const gap = Math.max(
-        Math.abs(a.x - b.x) - (a.width + b.width) / 2,
-        Math.abs(a.y - b.y) - (a.height + b.height) / 2,
-      );
-      expect(gap).toBeGreaterThanOrEqual(0);
-    }
-  }
-});

@@ -1,6 +1,17 @@
 import type { Locator } from '@playwright/test';
-import { expect, type App } from './app';
-import { openParentArea } from './parent';
+import type { Settings } from '../../../src/contracts/records';
+import { expect, type App, type Point } from './app';
+import { openParentArea, seed } from './parent';
+
+/** Launches on Home, as a child with no progress. */
+export async function openHome(app: App, changes: Partial<Settings> = {}) {
+  const id = '11111111-1111-4111-8111-111111111111';
+  const records = {
+    profiles: [{ id, name: 'Sami', avatar: 3, createdAt: '2026-01-01T00:00:00.000Z' }],
+    settings: { soundOn: true, narrationRate: 1, numerals: 'arabic', crashReports: false, activeChildId: id, ...changes },
+  };
+  await seed(app.page, Object.entries(records).map(([key, data]) => [key, JSON.stringify({ format: 1, data })]));
+}
 
 /** From Home, back to Home. */
 export async function chooseSettings(app: App, ...testIds: string[]) {
@@ -25,6 +36,7 @@ export async function choicesAt(app: App, turn: number): Promise<{ right: Locato
 
 /** A finger does not wait for a thing to stand still, as a locator's tap does. */
 export async function poke(app: App, choice: Locator) {
+  await app.unshielded();
   const { x, y } = await app.centre(choice);
   await app.page.touchscreen.tap(x, y);
 }
@@ -32,4 +44,12 @@ export async function poke(app: App, choice: Locator) {
 export async function runOutOfTime(app: App) {
   await app.page.clock.fastForward(60_000);
   await expect(app.id('result-stars')).toBeVisible();
+}
+
+/** Sends real touches of several fingers. An end names those that lift, or none for all. */
+export async function touchesOn(app: App) {
+  await app.unshielded();
+  const session = await app.page.context().newCDPSession(app.page);
+  return (type: 'touchStart' | 'touchMove' | 'touchEnd', ...touchPoints: (Point & { id: number })[]) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
 }

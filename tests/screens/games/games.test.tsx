@@ -2,7 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { GAMES } from '../../../src/content/games';
 import { labels } from '../../../src/content/labels';
 import { GameScreen } from '../../../src/screens/games/GameScreen';
-import { getProgress } from '../../../src/state/progress';
+import { getProgress, markSeen } from '../../../src/state/progress';
+import { changeSettings } from '../../../src/state/settings';
 import { openScreens, wait } from '../../support/app';
 import { moveAppTo } from '../../support/appState';
 import { startWithChild } from '../../support/savedData';
@@ -10,9 +11,10 @@ import { speaker } from '../../support/speaker';
 
 const TURN_MS = [450, 900];
 
-async function open(gameId: string) {
+async function open(gameId: string, prepare?: () => void) {
   await startWithChild();
   jest.useFakeTimers();
+  prepare?.();
   await openScreens({ Game: GameScreen }, { gameId });
 }
 
@@ -33,7 +35,6 @@ test.each(GAMES)('$id is played by ear, and ten hits earn three stars', async ({
   await open(id);
   expect(screen.queryByTestId('prompt-target')).toBeNull();
   for (let turn = 0; turn < 10; turn++) await choose(listen());
-  expect(getProgress().games[id]).toBeUndefined();
   await wait(47_000);
   expect(screen.getByTestId('result-stars').props['aria-valuenow']).toBe(3);
   expect(getProgress().games[id]).toBe(10);
@@ -46,6 +47,7 @@ test('a miss is named, the target is asked again, and its hit scores nothing', a
   const words = screen.getAllByTestId(/^choice-/).map(({ props }) => props.accessibilityLabel);
   const wrong = words.find((word) => word !== target);
   await choose(wrong);
+  await wait(1600);
   listen();
   expect(speaker.played).toEqual([labels.games.aim, target, wrong, labels.games.aim, target]);
   await choose(target);
@@ -85,10 +87,35 @@ test('a round lasts sixty seconds in front, and falls silent behind', async () =
   expect(screen.getByTestId('result-stars')).toBeTruthy();
 });
 
-test('a round that is left half way saves no score', async () => {
+test('a round that is left half way keeps its hits, with the shot in the air', async () => {
   await open('cannon');
   await choose(listen());
+  fireEvent.press(screen.getByLabelText(listen()));
   screen.rerender(<></>);
-  await wait(60_000);
-  expect(getProgress().games).toEqual({});
+  expect(getProgress().games).toEqual({ cannon: 2 });
+});
+
+test('a second miss rings the answer', async () => {
+  await open('cannon');
+  const target = listen();
+  const words = screen.getAllByTestId(/^choice-/).map(({ props }) => props.accessibilityLabel);
+  for (const wrong of words.filter((word) => word !== target).slice(0, 2)) {
+    expect(screen.queryByTestId('game-answer')).toBeNull();
+    await choose(wrong);
+    await wait(1600);
+  }
+  expect(screen.getByLabelText(target)).toContainElement(screen.getByTestId('game-answer'));
+});
+
+test.each([
+  [true, 1],
+  [false, 0],
+])('with sound %s, a hit on a letter that is due leaves it on step %d', async (soundOn, step) => {
+  await open('balloons', () => {
+    markSeen('baa');
+    changeSettings({ soundOn });
+    jest.setSystemTime(Date.now() + 2 * 86_400_000);
+  });
+  fireEvent.press(screen.getByTestId('choice-baa'));
+  expect(getProgress().memory['baa:name']).toMatchObject({ step, askedOn: expect.any(Number) });
 });

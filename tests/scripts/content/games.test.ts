@@ -34,3 +34,9 @@ test('each paint is the colour of its word card', () => {
     expect(compose(image).svg.toUpperCase()).toContain(`FILL="${game.paints![id]}"`);
   }
 });
+
+test('the pot takes only listed foods, so that a new word never falls into it', () => {
+  const { poolTopicIds, only } = gameById('kitchen');
+  expect(new Set(poolTopicIds)).toEqual(new Set(['vegetables', 'foods']));
+  expect(new Set(Object.keys(only!))).toEqual(new Set(poolTopicIds));
+});
