@@ -19,8 +19,8 @@ const SHOT_MS: Record<GameId, number> = {
   body: FLIGHT_MS / 2,
 };
 // A miss takes no shot while it is named, and a second one while the answer is shown. This is why guessing does not pay.
-const MISS_MS = 2500;
-const ANSWER_MS = 4500;
+const MISS_MS = 3000;
+const ANSWER_MS = 5000;
 
 export interface Round {
   turn: number;

@@ -47,7 +47,7 @@ test('a miss is named, the target is asked again, and its hit scores nothing', a
   const words = screen.getAllByTestId(/^choice-/).map(({ props }) => props.accessibilityLabel);
   const wrong = words.find((word) => word !== target);
   await choose(wrong);
-  await wait(1600);
+  await wait(2100);
   listen();
   expect(speaker.played).toEqual([labels.games.aim, target, wrong, labels.games.aim, target]);
   await choose(target);
@@ -102,7 +102,7 @@ test('a second miss rings the answer', async () => {
   for (const wrong of words.filter((word) => word !== target).slice(0, 2)) {
     expect(screen.queryByTestId('game-answer')).toBeNull();
     await choose(wrong);
-    await wait(1600);
+    await wait(2100);
   }
   expect(screen.getByLabelText(target)).toContainElement(screen.getByTestId('game-answer'));
 });
