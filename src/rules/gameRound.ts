@@ -18,9 +18,9 @@ const SHOT_MS: Record<GameId, number> = {
   kitchen: FLIGHT_MS,
   body: FLIGHT_MS / 2,
 };
-// A miss takes no shot while it is named, and a second one while the answer is shown. This is why guessing does not pay.
-const MISS_MS = 3000;
-const ANSWER_MS = 5000;
+// From a wrong shot to the next, while the miss is named or the answer shown. This is why guessing does not pay.
+const MISS_MS = 3400;
+const ANSWER_MS = 5400;
 
 export interface Round {
   turn: number;
@@ -58,7 +58,7 @@ export function showsAnswer({ misses }: Round): boolean {
 
 /** How long the phase lasts before the round advances. */
 export function phaseMs(round: Round, gameId: GameId): number {
-  const missed = showsAnswer(round) ? ANSWER_MS : MISS_MS;
+  const missed = (showsAnswer(round) ? ANSWER_MS : MISS_MS) - SHOT_MS[gameId];
   return { asking: Infinity, flying: SHOT_MS[gameId], hit: HIT_MS, missed }[round.phase];
 }
 

@@ -1,7 +1,9 @@
 import type { Point, Stroke } from '../contracts/guide';
 
 export function distance(a: Point, b: Point): number {
-  return ((a.x - b.x) ** 2 + (a.y - b.y) ** 2) ** 0.5;
+  const dx = a.x - b.x;
+  const dy = a.y - b.y;
+  return (dx * dx + dy * dy) ** 0.5;
 }
 
 export function between(a: Point, b: Point, share: number): Point {

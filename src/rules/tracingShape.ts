@@ -35,8 +35,10 @@ function dashesOf(strokes: Stroke[]): Dash[] {
 function bestFit({ x, y, dx, dy }: Dash, others: Dash[]): Point & { misfit: number } {
   let best = others[0];
   let least = Infinity;
-  for (const other of others) {
+  for (let index = 0; index < others.length; index++) {
+    const other = others[index];
     const across = other.x - x;
+    if (across * across >= least) continue;
     const down = other.y - y;
     const turn = CROSSING * (dx * other.dy - dy * other.dx);
     const squared = across * across + down * down + turn * turn;
