@@ -96,7 +96,10 @@ test('a finger that rests on the board leaves no ink, while another traces', asy
   await expectStars(app, 3);
 });
 
-test('a letter is finished after the phone is turned, with the board and its buttons in view', async ({ app, page }) => {
+test('a letter is finished after the phone is turned, with the board and its buttons in view', async ({
+  app,
+  page,
+}) => {
   const turnTo = async (width: number, height: number) => {
     const before = await app.id('board-canvas').boundingBox();
     await page.setViewportSize({ width, height });
@@ -104,19 +107,15 @@ test('a letter is finished after the phone is turned, with the board and its but
     for (const part of await app.id(/^board-(canvas|draw|clear|demo|done|next)$/).all()) {
       await expect(part).toBeInViewport({ ratio: 0.99 });
     }
-    await page.screenshot({ path: `/tmp/play/s/${width}-trace.png` }); // SHOT
   };
   await openBaa(app);
   await turnTo(320, 568);
   await app.touch(briskly((await strokesOf(app, 'ب', 'isolated'))[0]));
-  await app.tap('board-done'); // SHOT
-  await page.screenshot({ path: `/tmp/play/s/320-trace.png` }); // SHOT
   await turnTo(844, 390);
   await app.touch((await strokesOf(app, 'ب', 'isolated'))[1]);
   await app.tap('board-done');
   await turnTo(820, 1180);
   await expectStars(app, 3);
-  for (const n of ['forms', 'letters', 'games']) { await app.tap('back'); if (n === 'games') await app.tap('home-games'); for (const [width, height] of [[320, 568], [844, 390], [820, 1180], [390, 844]]) { await page.setViewportSize({ width, height }); await page.waitForTimeout(400); await page.screenshot({ path: `/tmp/play/s/${width}-z${n}.png` }); } } // SHOT
 });
 
 test('a double tap on Done leaves the stars in view', async ({ app, page }) => {

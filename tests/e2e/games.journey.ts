@@ -62,13 +62,13 @@ const show = (page: Page, state: 'hidden' | 'visible') =>
   }, state);
 
 for (const { id: gameId } of content('games')) {
-  test(`${gameId}: four hits beside a resting thumb earn a star, and the best score outlives a restart`, async ({ app, page }) => {
+  test(`${gameId}: four hits beside a resting thumb earn a star, and the best score outlives a restart`, async ({
+    app,
+    page,
+  }) => {
     await open(app, gameId);
-    const { x, y, width } = (await app.id('game-field').boundingBox())!;
-    const thumbs = [
-      { x: 5, y: 500 },
-      { x: x + width / 2, y: y + 3 },
-    ];
+    const { x, y, width, height } = (await app.id('game-field').boundingBox())!;
+    const thumbs = [5, x + width - 25].map((across) => ({ x: across, y: y + height - 130 }));
     await hitTargets(app, 4, (right, turn) => answer(app, gameId, right, thumbs[turn % 2]));
     await expect(app.id('game-score')).toHaveText('٤');
     await runOutOfTime(app);
@@ -86,7 +86,10 @@ for (const { id: gameId } of content('games')) {
     await expect(app.id(`best-${gameId}`)).toHaveText('٤');
   });
 
-  test(`${gameId}: with reduced motion, a round goes on through every screen size with all in reach`, async ({ app, page }) => {
+  test(`${gameId}: with reduced motion, a round goes on through every screen size with all in reach`, async ({
+    app,
+    page,
+  }) => {
     await page.emulateMedia({ reducedMotion: 'reduce' });
     await open(app, gameId);
     await hitTargets(app, 4, async (right, turn) => {
@@ -94,10 +97,11 @@ for (const { id: gameId } of content('games')) {
       for (const size of gameId === 'body' ? SIZES : [SIZES[turn]]) {
         const before = await secondsLeft(app);
         await page.setViewportSize(size);
-        await expect.poll(async () => (await app.id('game-field').boundingBox())!.height).toBeCloseTo(size.height - (size.width > size.height ? 96 : 208), -2);
+        await expect
+          .poll(async () => (await app.id('game-field').boundingBox())!.height)
+          .toBeCloseTo(size.height - (size.width > size.height ? 96 : 208), -2);
         await expect.poll(() => faultsOn(app)).toEqual([]);
         expect(await secondsLeft(app)).toBeLessThanOrEqual(before);
-        await page.screenshot({ path: `/tmp/play/s/${size.width}-${gameId}-${turn}.png` }); // SHOT
       }
       await poke(app, right);
     });
@@ -125,7 +129,8 @@ test('a thumb that rests on a wrong choice through a turn neither blocks a drag 
   const send = await touchesOn(app);
   await send('touchStart', { ...thumb, id: 0 });
   await send('touchStart', { ...thumb, id: 0 }, { ...food, id: 1 });
-  for (let step = 1; step <= 8; step++) await send('touchMove', { ...thumb, id: 0 }, { ...between(food, pot, step / 8), id: 1 });
+  for (let step = 1; step <= 8; step++)
+    await send('touchMove', { ...thumb, id: 0 }, { ...between(food, pot, step / 8), id: 1 });
   await send('touchEnd', { ...pot, id: 1 });
   await skipTo(app, 'turn-1');
   await send('touchEnd');

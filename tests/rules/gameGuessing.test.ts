@@ -41,7 +41,9 @@ function shareEarning(stars: number, game: Game, player: Player, tapMs: number):
 
 describe.each(GAMES)('$id', (game) => {
   test('guessing at any speed earns two stars in under one round of ten', () => {
-    const shares = [blind, watchful].flatMap((player) => [1, 200, 1000].map((tapMs) => shareEarning(2, game, player, tapMs)));
+    const shares = [blind, watchful].flatMap((player) =>
+      [1, 200, 1000].map((tapMs) => shareEarning(2, game, player, tapMs)),
+    );
     expect(Math.max(...shares)).toBeLessThan(0.1);
   });
 

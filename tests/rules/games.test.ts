@@ -21,7 +21,11 @@ const shareOf = (turns: Turn[], ids: string[]) =>
 describe.each(GAMES)('the turns of $id', (game) => {
   const pools = [...new Set(game.poolTopicIds)].map((topicId) => poolOf(game, topicId, itemsOf));
   const ids = pools.flat().map(({ id }) => id);
-  const seen = fc.oneof(fc.subarray(ids, { maxLength: 2 }), fc.subarray(ids), fc.subarray(ids, { minLength: ids.length - 1 }));
+  const seen = fc.oneof(
+    fc.subarray(ids, { maxLength: 2 }),
+    fc.subarray(ids),
+    fc.subarray(ids, { minLength: ids.length - 1 }),
+  );
 
   test('offer the target once, nothing like it, and no two that sound alike, whatever the child has met', () =>
     fc.assert(
@@ -101,4 +105,3 @@ test('each region keeps the colour chosen just before it', () => {
   const { fills } = colouringAfter(turns, body.paints);
   expect([fills[ids[3]], fills[ids[7]]]).toEqual([body.paints![ids[2]], body.paints![ids[6]]]);
 });
-

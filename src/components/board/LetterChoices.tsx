@@ -30,7 +30,7 @@ export function LetterChoices({ onChoose }: { onChoose: (letterId: LetterId) => 
           onPress={() => onChoose(letterId)}
           style={CARD}
         >
-          <FaceView face={{ label: LETTERS[letterId] }} width={cell} height={roomy ? 130 : 68} />
+          <FaceView face={{ label: LETTERS[letterId] }} width={cell} height={roomy ? 130 : Math.min(68, cell * 0.88)} />
           <Stars
             count={Math.max(...FORM_ORDER.map((form) => traces[traceId(letterId, form)] ?? 0))}
             size={roomy ? 24 : 18}

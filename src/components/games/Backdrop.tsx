@@ -11,17 +11,21 @@ export interface BackdropArt {
   /** Square pictures as wide as the scene, held to its top and bottom edges, so that any height is filled. */
   top?: string;
   bottom: string;
+  /** Held to the top too, but behind the ground where they meet. */
+  sky?: string;
 }
 
 interface BackdropProps extends Room, BackdropArt {
   children: ReactNode;
 }
 
-export function Backdrop({ width, height, colour, top, bottom, children }: BackdropProps): JSX.Element {
+export function Backdrop({ width, height, colour, sky, top, bottom, children }: BackdropProps): JSX.Element {
+  const upper = square(width / 2, width / 2, width);
   return (
     <Frame testID="game-field" dir="ltr" style={{ width, height, backgroundColor: colour }}>
+      {sky && <StillPicture image={sky} box={upper} />}
       <StillPicture image={bottom} box={square(width / 2, height - width / 2, width)} />
-      {top && <StillPicture image={top} box={square(width / 2, width / 2, width)} />}
+      {top && <StillPicture image={top} box={upper} />}
       {children}
     </Frame>
   );

@@ -27,7 +27,7 @@ function bodyPrompt({ figure }: Turn): string {
 export const GAME_SCENES: Record<GameId, GameScene> = {
   balloons: {
     Scene: BalloonScene,
-    backdrop: { colour: '#B5E2FF', top: shows.sky, bottom: shows.meadow },
+    backdrop: { colour: '#B5E2FF', sky: shows.sky, bottom: shows.meadow },
     promptOf: () => says.pop,
     pops: true,
   },

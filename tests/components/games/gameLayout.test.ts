@@ -5,10 +5,13 @@ import { isColouring } from '../../../src/rules/gameTurns';
 
 const gap = (a: Box, b: Box) =>
   Math.max(Math.abs(a.x - b.x) - (a.width + b.width) / 2, Math.abs(a.y - b.y) - (a.height + b.height) / 2);
-const leastGap = (boxes: Box[]) => Math.min(...boxes.flatMap((a, index) => boxes.slice(index + 1).map((b) => gap(a, b))));
+const leastGap = (boxes: Box[]) =>
+  Math.min(...boxes.flatMap((a, index) => boxes.slice(index + 1).map((b) => gap(a, b))));
 const spotsIn = (scene: Room) =>
   gameById('body').figures!.map((figure) =>
-    figure.regions.flatMap(({ id }) => spotsOf(figure, id, frameFor(figure, scene, isColouring(figure) ? 77 : 0), scene)),
+    figure.regions.flatMap(({ id }) =>
+      spotsOf(figure, id, frameFor(figure, scene, isColouring(figure) ? 77 : 0), scene),
+    ),
   );
 
 test('a kick goes to the goal that it points at, and never backwards', () => {
