@@ -17,7 +17,7 @@ async function answer(app: App, gameId: string, choice: Locator, thumb?: Point) 
   const ends = { ball: [app.id('ball'), choice], kitchen: [choice, app.id('pot')] }[gameId] ?? [choice];
   const [from, to] = await Promise.all(ends.map((end) => app.centre(end)));
   const along = (share: number) => between(from, to, share);
-  await app.touch(to ? [0, 0.2, 0.4, 0.6, 0.8, 1, 1].map(along) : [from], 0, thumb);
+  await app.touch(to ? [0, 0.05, 0.1, 0.3, 0.6, 0.9, 1].map(along) : [from], 0, thumb);
 }
 
 async function open(app: App, gameId: string, numerals: 'arabic' | 'western' = 'arabic') {

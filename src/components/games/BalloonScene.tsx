@@ -27,6 +27,7 @@ export function BalloonScene({ round, turn, width, height, onPick }: SceneProps)
             key={`${round.turn}:${item.id}`}
             item={item}
             round={round}
+            turn={turn}
             colour={SKINS[(index + 2 * round.turn) % SKINS.length]}
             rest={{ x: space.xs + lane * (index + 0.5), y, width: size, height: tall }}
             climb={height - tall * (bottom + 0.5) - y}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { pictures } from '../../content/labels';
 import type { Figure } from '../../contracts/game';
 import { colouringAfter, isColouring } from '../../rules/gameTurns';
-import { TOUCH, space } from '../../theme';
+import { space } from '../../theme';
 import { CARD } from '../layout';
 import { Picture } from '../Picture';
 import { Confetti } from './Confetti';
