@@ -1,7 +1,7 @@
 import type { JSX } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { splitAround } from '../arabic/joining';
-import { widthInEms } from '../arabic/width';
+import { roomInEms } from '../arabic/width';
 import type { Span } from '../contracts/face';
 import { colours, fonts } from '../theme';
 import { scaledSize } from './textScale';
@@ -15,8 +15,8 @@ interface TaughtTextProps extends Omit<TextProps, 'children'> {
   colour?: string;
 }
 
-/** Side room in ems for marks that overhang. It is not padding, since Android clips text at its padding. */
-const MARGIN = 0.15;
+/** Becomes `data-taught` in a browser, where journeys measure taught text. Phones ignore it. */
+const MARK = { dataSet: { taught: true } };
 
 /** Letters, words and sentences that the child learns from, in school-book shapes. */
 export function TaughtText({
@@ -28,7 +28,7 @@ export function TaughtText({
   style,
   ...props
 }: TaughtTextProps): JSX.Element {
-  const ems = widthInEms(text) + 2 * MARGIN;
+  const ems = roomInEms(text);
   const fontSize = fitWidth ? Math.min(size, Math.floor(fitWidth / ems)) : scaledSize(size, 1.3);
   const [before, inside, after] = lit ? splitAround(text, lit) : [text];
   const type = {
@@ -40,7 +40,7 @@ export function TaughtText({
     color: colour,
   } as const;
   return (
-    <Text testID="taught" allowFontScaling={false} {...props} style={[styles.taught, type, style]}>
+    <Text {...MARK} allowFontScaling={false} {...props} style={[styles.taught, type, style]}>
       {before}
       {inside ? <Text style={{ color: colours.lit }}>{inside}</Text> : null}
       {after}

@@ -20,6 +20,10 @@ export function isRight(question: Question, answer: Answer): boolean {
   return typeof answer !== 'string' && spell(question, answer) === spell(question, question.answer);
 }
 
+export function fitsPlace(question: ArrangeQuestion, id: string | undefined, place: number): boolean {
+  return id !== undefined && place >= 0 && spell(question, [id]) === spell(question, [question.answer[place]]);
+}
+
 /** Shuffles the options. Bins keep their places, and tiles never start solved. */
 export function deal(question: Question, random: Random): Question {
   if (question.type === 'classify') return question;
@@ -58,10 +62,10 @@ export function hintedOption(
 ): string | undefined {
   if (solved || misses.length < MISSES_BEFORE_HINT) return undefined;
   if (!isArrangement(question)) return question.answer;
-  const fits = (id: string | undefined, place: number): boolean =>
-    id !== undefined && place >= 0 && spell(question, [id]) === spell(question, [question.answer[place]]);
-  const place = question.answer.findIndex((_, at) => !fits(placed[at], at));
-  return question.options.find(({ id }) => fits(id, place) && !fits(id, placed.indexOf(id)))?.id;
+  const place = question.answer.findIndex((_, at) => !fitsPlace(question, placed[at], at));
+  const isWanted = (id: string): boolean =>
+    fitsPlace(question, id, place) && !fitsPlace(question, id, placed.indexOf(id));
+  return question.options.map(({ id }) => id).find(isWanted);
 }
 
 /** How many different rows of `length` these tiles make. */

@@ -1,7 +1,6 @@
-import { withoutJoins } from '../arabic/joining';
 import { stripMarks } from '../arabic/marks';
 import type { Question } from '../contracts/exercise';
-import { isArrangement, spell } from './answers';
+import { writtenWith } from './questionFaces';
 
 /** What becomes of a question whose subject can't be heard. */
 export type Unheard = 'unchanged' | 'printed' | 'left-out';
@@ -13,12 +12,7 @@ const CASE_ENDING = /(\u064B\u0651?ا|[\u064B-\u0652]+)(?=$|[ .،؟!])/g;
 function writings(question: Question): string[] {
   const rightIds = [question.answer].flat();
   const wrongIds = question.options.map(({ id }) => id).filter((id) => !rightIds.includes(id));
-  if (isArrangement(question)) {
-    return [rightIds, ...wrongIds.map((id) => [...rightIds.slice(0, -1), id])].map((ids) => spell(question, ids));
-  }
-  const { before, after } = question.type === 'missing-letter' ? question : { before: '', after: '' };
-  const labelOf = (id: string): string => question.options.find((option) => option.id === id)?.label ?? '';
-  return [...rightIds, ...wrongIds].map((id) => before + withoutJoins(labelOf(id)) + after);
+  return [rightIds, ...wrongIds.map((id) => [...rightIds.slice(0, -1), id])].map((ids) => writtenWith(question, ids));
 }
 
 /** A picture shows which word is meant, but not its ending: كِتَابٌ and كِتَابٍ look the same. */
@@ -29,10 +23,8 @@ function pictureDecides(question: Question): boolean {
 
 /** A question stays if the screen alone decides it, or if its subject can be printed without showing the answer. */
 export function whenUnheard(question: Question): Unheard {
-  const { type, subject, options, solvedAr, bySight } = question;
+  const { type, subject, options, bySight } = question;
   if (!subject?.sayAr || subject.label || bySight) return 'unchanged';
-  const saysOnlyWhatIsShown = type === 'missing-letter' && solvedAr && solvedAr !== subject.sayAr;
-  if (saysOnlyWhatIsShown) return 'unchanged';
   // A word to be sorted is hidden only when its spelling is the answer.
   if (type === 'classify') return 'left-out';
   if (!options.some(({ label }) => label)) return subject.image ? 'unchanged' : 'printed';

@@ -15,9 +15,10 @@ const listed = content('exercises').filter(({ level }) => level === null);
 for (const type of TYPES) {
   test(`${type} questions are answered with real touches`, async ({ app }) => {
     const exercise = listed.find(({ questions }) => questions.some((question) => question.type === type));
+    await app.page.clock.install();
     await app.startAs();
     await app.tap('home-exercises', `exercise-${exercise.id}`);
-    await playExercise(app, exercise);
+    await playExercise(app, exercise, undefined, { hurry: true });
     await expect(app.id('result-stars')).toHaveAttribute('aria-valuenow', '3');
   });
 }

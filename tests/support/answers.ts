@@ -7,8 +7,10 @@ const tiles = () => screen.UNSAFE_getAllByType(FaceTile).filter(({ props }) => p
 
 export const optionIds = () => tiles().map(({ props }) => props.face.id);
 
+export const tileStates = () => Object.fromEntries(tiles().map(({ props }) => [props.face.id, props.state]));
+
 export function tapOption(id: string) {
-  fireEvent.press(within(tiles()[optionIds().indexOf(id)]).getByTestId('option'));
+  fireEvent.press(within(tiles().find(({ props }) => props.face.id === id)).getByTestId('option'));
 }
 
 /** Gives an answer by tapping alone. */

@@ -3,83 +3,88 @@ import { View } from 'react-native';
 import { say } from '../../audio/narrator';
 import type { ArrangeQuestion, Option } from '../../contracts/exercise';
 import { useDropZones } from '../../hooks/useDropZones';
-import { layOutTiles } from './optionLayout';
-import { TOUCH, space } from '../../theme';
+import { fitsPlace, hintedOption } from '../../rules/answers';
+import { colours, radii } from '../../theme';
 import { Draggable } from '../Draggable';
-import { FaceTile } from './FaceTile';
-import { Tiles } from './Options';
+import { FaceTile, type TileState } from './FaceTile';
+import { Places } from './Places';
+import { PART_GAP } from './questionLayout';
 import type { RendererProps } from './renderer';
-import { EmptyPlace } from './EmptyPlace';
-import { Spelling } from './Spelling';
+import { SpellingCard } from './SpellingCard';
+import { Tiles } from './Tiles';
 
 const WRONG_SHOWN_MS = 1100;
+/** What a tile leaves behind. */
+const HOLLOW = { borderRadius: radii.md, backgroundColor: colours.line, opacity: 0.4 };
 
-/** Drag or tap tiles into the slots. The word is judged once every slot is full. */
-export function BuildWord({ question, tries, width, height, onAnswer }: RendererProps<ArrangeQuestion>): JSX.Element {
-  const { options, answer } = question;
-  const [slots, setSlots] = useState<(Option | undefined)[]>(() => answer.map(() => undefined));
+/** Drag or tap tiles into their places. The word is judged once every place is full. */
+export function BuildWord(props: RendererProps<ArrangeQuestion>): JSX.Element {
+  const { question, tries, layout, answer } = props;
+  const { tiles, place } = layout.answers;
+  const [placed, setPlaced] = useState<(Option | undefined)[]>(() => question.answer.map(() => undefined));
   const { zone, dropAt } = useDropZones();
-  const { heightOf, ...size } = layOutTiles(options, { width, gap: space.sm, touch: TOUCH });
-  const idsIn = (filled: typeof slots): string[] => filled.flatMap((option) => option?.id ?? []);
-  const full = slots.every(Boolean);
+  const idsIn = (row: typeof placed): string[] => row.flatMap((option) => option?.id ?? []);
+  const full = placed.every(Boolean);
   const refused = full && !tries.solved;
+  const hintedId = hintedOption(
+    question,
+    tries,
+    placed.map((option) => option?.id),
+  );
 
   useEffect(() => {
     if (!refused) return;
-    const timer = setTimeout(() => setSlots((filled) => filled.map(() => undefined)), WRONG_SHOWN_MS);
+    const timer = setTimeout(() => setPlaced((row) => row.map(() => undefined)), WRONG_SHOWN_MS);
     return () => clearTimeout(timer);
   }, [refused]);
 
-  const put = (option: Option | undefined, slot: number): void => {
+  const put = (option: Option | undefined, at: number): void => {
     if (full) return;
-    const next = slots.map((held, index) => (index === slot ? option : held));
-    setSlots(next);
-    if (next.every(Boolean)) onAnswer(idsIn(next));
-    else if (option?.sayAr) say(option.sayAr);
+    const next = placed.map((held, index) => (index === at ? option : held));
+    setPlaced(next);
+    if (next.every(Boolean)) answer(idsIn(next));
+    // Before the first try, tiles that spoke could be matched to the word by ear alone.
+    else if (option?.sayAr && tries.misses.length) say(option.sayAr);
   };
+  const stateAt = (at: number): TileState => {
+    if (tries.solved) return 'right';
+    return refused && !fitsPlace(question, placed[at]?.id, at) ? 'wrong' : 'lit';
+  };
+  const stateOf = ({ id }: Option): TileState =>
+    tries.solved ? 'passed' : id === hintedId && !full ? 'hinted' : 'plain';
 
   return (
     <>
-      <Spelling
-        question={question}
-        ids={idsIn(slots)}
-        width={width}
-        height={height - heightOf(slots.length) - heightOf(options.length) - space.sm}
-      />
-      <Tiles>
-        {slots.map((option, slot) => (
-          <View key={slot} {...zone(String(slot))}>
-            {option ? (
-              <FaceTile
-                testID="placed"
-                face={option}
-                {...size}
-                state={full ? (refused ? 'wrong' : 'right') : undefined}
-                onPress={() => put(undefined, slot)}
-              />
-            ) : (
-              <EmptyPlace {...size} />
-            )}
-          </View>
-        ))}
-      </Tiles>
-      <Tiles>
-        {options.map((option) =>
-          slots.includes(option) ? (
-            <View key={option.id} style={size} />
-          ) : (
-            <Draggable
-              key={option.id}
-              name={option.id}
-              disabled={full}
-              onTap={() => put(option, slots.indexOf(undefined))}
-              onDrop={(at) => dropAt(at, (slot) => put(option, Number(slot)))}
-            >
-              {(onPress) => <FaceTile testID="option" face={option} {...size} onPress={onPress} />}
-            </Draggable>
-          ),
+      <SpellingCard {...props} ids={idsIn(placed)} />
+      <View style={{ alignItems: 'center', gap: PART_GAP }}>
+        {place && (
+          <Places placed={placed} size={place} stateAt={stateAt} zone={zone} onTakeBack={(at) => put(undefined, at)} />
         )}
-      </Tiles>
+        <Tiles options={question.options} layout={tiles}>
+          {(option) =>
+            placed.includes(option) ? (
+              <View style={[HOLLOW, { width: tiles.sizeOf(option).width, height: tiles.sizeOf(option).height }]} />
+            ) : (
+              <Draggable
+                name={option.id}
+                disabled={full}
+                onTap={() => put(option, placed.indexOf(undefined))}
+                onDrop={(point) => dropAt(point, (at) => put(option, Number(at)))}
+              >
+                {(onPress) => (
+                  <FaceTile
+                    testID="option"
+                    face={option}
+                    {...tiles.sizeOf(option)}
+                    state={stateOf(option)}
+                    onPress={onPress}
+                  />
+                )}
+              </Draggable>
+            )
+          }
+        </Tiles>
+      </View>
     </>
   );
 }

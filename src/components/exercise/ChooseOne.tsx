@@ -1,34 +1,24 @@
 import type { JSX } from 'react';
 import type { GapQuestion, PickQuestion } from '../../contracts/exercise';
-import { Options } from './Options';
+import { gapFace, isVisible } from '../../rules/questionFaces';
 import { OptionTile } from './OptionTile';
-import { isVisible, shareRoom, type RendererProps } from './renderer';
-import { Subject } from './Subject';
+import { QuestionCard } from './QuestionCard';
+import type { RendererProps } from './renderer';
+import { Subject, saySubject } from './Subject';
+import { Tiles } from './Tiles';
 
-/** Tap the right option. Odd one out is the same, with no subject. */
-export function ChooseOne({
-  question,
-  tries,
-  width,
-  height,
-  onAnswer,
-}: RendererProps<PickQuestion | GapQuestion>): JSX.Element {
-  const { subject, options } = question;
-  const { layout, subjectHeight } = shareRoom(options, width, height, isVisible(subject));
+/** Tap the right option: the one asked for, the odd one out, or the one that fills the gap. */
+export function ChooseOne(props: RendererProps<PickQuestion | GapQuestion>): JSX.Element {
+  const { question, tries, layout } = props;
+  const face = question.type === 'missing-letter' ? gapFace(question, tries.solved) : question.subject;
   return (
     <>
-      {isVisible(subject) && <Subject face={subject} width={width} height={subjectHeight} />}
-      <Options options={options} layout={layout}>
-        {(option) => (
-          <OptionTile
-            option={option}
-            question={question}
-            tries={tries}
-            layout={layout}
-            onPress={() => onAnswer(option.id)}
-          />
-        )}
-      </Options>
+      <QuestionCard {...props}>
+        {isVisible(face) && <Subject face={face} {...layout.subject} onPress={() => saySubject(props)} />}
+      </QuestionCard>
+      <Tiles options={question.options} layout={layout.answers.tiles}>
+        {(option) => <OptionTile {...props} option={option} />}
+      </Tiles>
     </>
   );
 }

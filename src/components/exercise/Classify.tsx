@@ -1,53 +1,44 @@
 import type { JSX } from 'react';
 import { View } from 'react-native';
-import { say } from '../../audio/narrator';
 import type { PickQuestion } from '../../contracts/exercise';
 import { useDropZones } from '../../hooks/useDropZones';
+import { isVisible } from '../../rules/questionFaces';
 import { Draggable } from '../Draggable';
 import { FaceTile } from './FaceTile';
-import { Options } from './Options';
 import { OptionTile } from './OptionTile';
-import { isVisible, shareRoom, type RendererProps } from './renderer';
+import { QuestionCard } from './QuestionCard';
+import type { RendererProps } from './renderer';
+import { saySubject } from './Subject';
+import { Tiles } from './Tiles';
 
 /** Drag the word into its bin, or tap the bin. */
-export function Classify({ question, tries, width, height, onAnswer }: RendererProps<PickQuestion>): JSX.Element {
+export function Classify(props: RendererProps<PickQuestion>): JSX.Element {
+  const { question, tries, layout, answer } = props;
   const { subject, options } = question;
   const { zone, dropAt } = useDropZones();
-  const { layout, subjectHeight } = shareRoom(options, width, height, isVisible(subject));
   return (
     <>
-      {isVisible(subject) && (
-        <Draggable
-          name="subject"
-          disabled={tries.solved}
-          onTap={() => say(subject.sayAr ?? [])}
-          onDrop={(at) => dropAt(at, onAnswer)}
-        >
-          {(onPress) => (
-            <FaceTile
-              testID="subject"
-              face={subject}
-              width={width * 0.7}
-              height={Math.min(subjectHeight, width * (subject.image ? 0.6 : 0.4))}
-              state="held"
-              onPress={onPress}
-            />
-          )}
-        </Draggable>
-      )}
-      <Options options={options} layout={layout}>
+      <QuestionCard {...props}>
+        {isVisible(subject) && (
+          <Draggable
+            name="subject"
+            disabled={tries.solved}
+            onTap={() => saySubject(props)}
+            onDrop={(at) => dropAt(at, answer)}
+          >
+            {(onPress) => (
+              <FaceTile testID="subject" face={subject} {...layout.subject} state="loose" onPress={onPress} />
+            )}
+          </Draggable>
+        )}
+      </QuestionCard>
+      <Tiles options={options} layout={layout.answers.tiles}>
         {(bin) => (
           <View {...zone(bin.id)}>
-            <OptionTile
-              option={bin}
-              question={question}
-              tries={tries}
-              layout={layout}
-              onPress={() => onAnswer(bin.id)}
-            />
+            <OptionTile {...props} option={bin} />
           </View>
         )}
-      </Options>
+      </Tiles>
     </>
   );
 }

@@ -1,50 +1,61 @@
 import type { JSX } from 'react';
 import { View } from 'react-native';
+import type { Room } from '../../contracts/activity';
 import type { PickQuestion } from '../../contracts/exercise';
 import { useDropZones } from '../../hooks/useDropZones';
+import { isVisible } from '../../rules/questionFaces';
 import { TOUCH, space } from '../../theme';
 import { Draggable } from '../Draggable';
-import { Row } from '../layout';
-import { FaceTile } from './FaceTile';
-import { Options } from './Options';
-import { OptionTile } from './OptionTile';
-import { isVisible, shareRoom, type RendererProps } from './renderer';
 import { EmptyPlace } from './EmptyPlace';
-import { Subject } from './Subject';
+import { PlacedTile } from './FaceTile';
+import { OptionTile } from './OptionTile';
+import { QuestionCard } from './QuestionCard';
+import type { RendererProps } from './renderer';
+import { Subject, saySubject } from './Subject';
+import { Tiles } from './Tiles';
 
-/** Drag the right option to the empty place beside the subject. */
-export function DragToTarget({ question, tries, width, height, onAnswer }: RendererProps<PickQuestion>): JSX.Element {
-  const { subject, options, answer } = question;
+const TARGET = { alignItems: 'center', justifyContent: 'space-evenly' } as const;
+
+/** A word's place is under its picture, and a picture's is beside it. */
+function shareTarget({ width, height }: Room, isCaption: boolean): { picture: Room; place: Room } {
+  const side = Math.min(height, width / 2 - space.sm);
+  if (!isCaption) return { picture: { width: side, height: side }, place: { width: side, height: side } };
+  const place = { width: width * 0.7, height: Math.max(TOUCH, height * 0.34) };
+  return { picture: { width, height: height - place.height - space.sm }, place };
+}
+
+/** Drag the right option to the empty place by the subject. */
+export function DragToTarget(props: RendererProps<PickQuestion>): JSX.Element {
+  const { question, tries, layout, answer } = props;
+  const { subject, options } = question;
   const { zone, dropAt } = useDropZones();
-  const { layout, subjectHeight } = shareRoom(options, width, height, true);
-  const side = Math.max(TOUCH, Math.min(subjectHeight, width * 0.4));
-  const placed = tries.solved ? options.find(({ id }) => id === answer) : undefined;
+  const isCaption = !options.some(({ image }) => image);
+  const { picture, place } = shareTarget(layout.subject, isCaption);
+  const placed = tries.solved && options.find(({ id }) => id === question.answer);
   return (
     <>
-      <View {...zone('target')} testID="drop-target">
-        <Row>
-          {placed ? (
-            <FaceTile face={placed} width={side} height={side} state="right" />
-          ) : (
-            <EmptyPlace width={side} height={side} />
-          )}
-          {isVisible(subject) && <Subject face={subject} width={width - side - space.sm} height={subjectHeight} />}
-        </Row>
-      </View>
-      <Options options={options} layout={layout}>
+      <QuestionCard {...props}>
+        <View
+          {...zone('target')}
+          testID="drop-target"
+          style={[TARGET, layout.subject, { flexDirection: isCaption ? 'column' : 'row' }]}
+        >
+          {isVisible(subject) && <Subject face={subject} {...picture} onPress={() => saySubject(props)} />}
+          {placed ? <PlacedTile face={placed} {...place} state="right" /> : <EmptyPlace {...place} />}
+        </View>
+      </QuestionCard>
+      <Tiles options={options} layout={layout.answers.tiles}>
         {(option) => (
           <Draggable
             name={option.id}
             disabled={tries.solved}
-            onTap={() => onAnswer(option.id)}
-            onDrop={(at) => dropAt(at, () => onAnswer(option.id))}
+            onTap={() => answer(option.id)}
+            onDrop={(at) => dropAt(at, () => answer(option.id))}
           >
-            {(onPress) => (
-              <OptionTile option={option} question={question} tries={tries} layout={layout} onPress={onPress} />
-            )}
+            {(onPress) => <OptionTile {...props} option={option} onPress={onPress} />}
           </Draggable>
         )}
-      </Options>
+      </Tiles>
     </>
   );
 }

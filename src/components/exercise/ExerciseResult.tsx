@@ -5,6 +5,7 @@ import type { ExerciseScore } from '../../rules/exerciseScore';
 import { exerciseStars } from '../../rules/stars';
 import { Label } from '../Label';
 import { Result } from '../Result';
+import { MissedWords } from './MissedWords';
 
 interface ExerciseResultProps {
   score: ExerciseScore;
@@ -13,10 +14,14 @@ interface ExerciseResultProps {
   onBack: () => void;
 }
 
-export function ExerciseResult({ score: { right, total }, ...props }: ExerciseResultProps): JSX.Element {
+export function ExerciseResult({ score: { right, total, missed }, ...props }: ExerciseResultProps): JSX.Element {
   const digits = useDigits();
   return (
-    <Result stars={exerciseStars(right / total)} {...props}>
+    <Result
+      stars={exerciseStars(right / total)}
+      review={missed.length ? (room) => <MissedWords missed={missed} {...room} /> : undefined}
+      {...props}
+    >
       <Label testID="result-score" size="title">{`${digits(right)} ${labels.runner.outOf} ${digits(total)}`}</Label>
     </Result>
   );

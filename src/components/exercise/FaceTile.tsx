@@ -1,57 +1,99 @@
 import type { JSX } from 'react';
-import styled from 'styled-components/native';
-import { say } from '../../audio/narrator';
+import { Animated, StyleSheet, View, type ViewStyle } from 'react-native';
 import { labels } from '../../content/labels';
+import type { Room } from '../../contracts/activity';
 import type { Face } from '../../contracts/face';
 import { useDigits } from '../../hooks/useDigits';
+import { usePlayhead } from '../../hooks/usePlayhead';
 import { colours, radii } from '../../theme';
 import { Badge } from '../Badge';
 import { FaceView } from '../FaceView';
 import { Touchable } from '../Touchable';
-import type { TileState } from './renderer';
+import { Pulse } from './Pulse';
+import { TILE_BORDER, TILE_EDGE, insideTile } from './tileLayout';
 
-interface FaceTileProps {
+/** `loose` lies on the card to be dragged, `lit` is picked up or being named, and `passed` is left over at the end. */
+export type TileState = 'plain' | 'loose' | 'lit' | 'hinted' | 'right' | 'wrong' | 'passed';
+
+interface PlateProps extends Room {
   face: Face;
-  width: number;
-  height: number;
+  textSize?: number;
   state?: TileState;
-  /** Left out, a tap says the face. */
-  onPress?: () => void;
   testID?: string;
 }
 
-const BORDER = 3;
-const PADDING = 4;
-const LOOKS = {
-  plain: { borderColor: colours.primaryPale, backgroundColor: colours.primaryPale },
-  held: { borderColor: colours.primaryDeep, backgroundColor: colours.surface, borderStyle: 'dashed' },
-  right: { borderColor: colours.right, backgroundColor: colours.rightPale },
-  wrong: { borderColor: colours.wrong, backgroundColor: colours.wrongPale },
-} as const;
+const MOVE_MS = 450;
+const BEATS = [0, 0.25, 0.5, 0.75, 1];
 
-/** An option, a tile or a subject. A state shows as a mark as well as a colour. */
-export function FaceTile({ face, width, height, state, onPress, testID }: FaceTileProps): JSX.Element {
-  const digits = useDigits();
-  const speak = (): void => void (face.sayAr && say(face.sayAr));
-  const name = face.label ?? face.sayAr ?? (face.number === undefined ? labels.runner.choice : digits(face.number));
-  const outcome = state === 'right' || state === 'wrong' ? ` ${labels.runner[state]}` : '';
-  const inset = 2 * (BORDER + (face.image ? PADDING : 0));
+function radiusOf({ width, height }: Room): number {
+  return Math.min(radii.lg, Math.min(width, height) / 4);
+}
+
+function plateStyle({ width, height, state = 'plain' }: PlateProps): ViewStyle[] {
+  return [looks.plain, looks[state], { width, height, borderRadius: radiusOf({ width, height }) }];
+}
+
+/** Right and wrong show as a mark as well as a colour. */
+function Contents({ face, width, height, textSize, state }: PlateProps): JSX.Element {
+  const badge = Math.max(20, Math.min(40, width * 0.24, height * 0.34));
   return (
-    <Plate
-      testID={testID}
-      label={name + outcome}
-      speaks="never"
-      onPress={onPress ?? speak}
-      onLongPress={face.sayAr ? speak : undefined}
-      style={[{ width, height }, LOOKS[state ?? 'plain']]}
-    >
-      <FaceView face={face} width={width - inset} height={height - inset} />
-      {outcome ? <Badge mark={state === 'right' ? 'check' : 'cross'} size={Math.min(36, width * 0.34)} /> : null}
-    </Plate>
+    <>
+      <FaceView face={face} {...insideTile(face, { width, height })} textSize={textSize} />
+      {state === 'right' && <Badge mark="check" size={badge} />}
+      {state === 'wrong' && <Badge mark="cross" size={badge} />}
+    </>
   );
 }
 
-const Plate = styled(Touchable)`
-  border-width: ${BORDER}px;
-  border-radius: ${radii.md}px;
-`;
+/** A tile that lies in its place, and is no touch target of its own. */
+export function PlacedTile(props: PlateProps): JSX.Element {
+  return (
+    <View testID="placed" style={plateStyle(props)}>
+      <Contents {...props} />
+    </View>
+  );
+}
+
+/** A tile to tap. It never speaks by itself, since an option's name could give the answer away. */
+export function FaceTile({ onPress, ...props }: PlateProps & { onPress: () => void }): JSX.Element {
+  const { face, state, testID } = props;
+  const digits = useDigits();
+  const isJudged = state === 'right' || state === 'wrong';
+  const playhead = usePlayhead(isJudged ? state : null, MOVE_MS);
+  const through = (outputRange: number[]): Animated.AnimatedInterpolation<number> =>
+    playhead.interpolate({ inputRange: BEATS, outputRange });
+  const move =
+    state === 'wrong' ? { translateX: through([0, -7, 7, -4, 0]) } : { scale: through([1, 1.07, 0.98, 1.02, 1]) };
+  const name = face.label ?? face.sayAr ?? (face.number === undefined ? labels.runner.choice : digits(face.number));
+  return (
+    <Animated.View style={{ transform: [move] }}>
+      {state === 'hinted' && <Pulse testID="hint" colour={colours.star} radius={radiusOf(props)} reach={7} />}
+      <Touchable
+        testID={testID}
+        label={isJudged ? `${name} ${labels.runner[state]}` : name}
+        speaks="never"
+        onPress={onPress}
+        style={plateStyle(props)}
+      >
+        <Contents {...props} />
+      </Touchable>
+    </Animated.View>
+  );
+}
+
+const looks = StyleSheet.create({
+  plain: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: TILE_BORDER,
+    borderBottomWidth: TILE_EDGE,
+    borderColor: `${colours.primary}4D`,
+    backgroundColor: colours.primaryPale,
+  },
+  loose: { borderColor: `${colours.star}80`, backgroundColor: colours.surface },
+  lit: { borderColor: colours.primaryDeep },
+  hinted: { borderColor: colours.star, backgroundColor: colours.starPale },
+  right: { borderColor: colours.right, backgroundColor: colours.rightPale },
+  wrong: { borderColor: colours.wrong, backgroundColor: colours.wrongPale },
+  passed: { opacity: 0.35 },
+});

@@ -1,29 +1,33 @@
 import type { JSX } from 'react';
-import type { Option, Question } from '../../contracts/exercise';
-import type { Tries } from '../../rules/answers';
-import type { OptionLayout } from './optionLayout';
-import { FaceTile } from './FaceTile';
+import type { Option } from '../../contracts/exercise';
+import { hintedOption } from '../../rules/answers';
+import { FaceTile, type TileState } from './FaceTile';
+import type { RendererProps } from './renderer';
 
-interface OptionTileProps {
+interface OptionTileProps extends RendererProps {
   option: Option;
-  question: Question;
-  tries: Tries;
-  layout: OptionLayout;
-  onPress: () => void;
+  /** Left out, a tap gives this option as the answer. */
+  onPress?: () => void;
+}
+
+function stateOf({ option: { id }, question, tries, namedId }: OptionTileProps): TileState {
+  if (tries.solved) return id === question.answer ? 'right' : 'passed';
+  if (tries.misses.includes(id)) return 'wrong';
+  if (id === hintedOption(question, tries)) return 'hinted';
+  return id === namedId ? 'lit' : 'plain';
 }
 
 /** One of the options to pick from, marked once it has been tried. */
-export function OptionTile({ option, question, tries, layout, onPress }: OptionTileProps): JSX.Element {
-  const isFound = tries.solved && option.id === question.answer;
-  const state = isFound ? 'right' : tries.misses.includes(option.id) ? 'wrong' : undefined;
+export function OptionTile(props: OptionTileProps): JSX.Element {
+  const { option, layout, answer, onPress } = props;
+  const size = layout.answers.tiles.sizeOf(option);
   return (
     <FaceTile
       testID="option"
       face={option}
-      width={layout.width}
-      height={layout.height}
-      state={state}
-      onPress={onPress}
+      {...size}
+      state={stateOf(props)}
+      onPress={onPress ?? (() => answer(option.id))}
     />
   );
 }

@@ -1,87 +1,85 @@
 import { useState, type JSX } from 'react';
+import { View } from 'react-native';
 import { say } from '../../audio/narrator';
 import { labels } from '../../content/labels';
 import type { ArrangeQuestion, Option } from '../../contracts/exercise';
 import { useDropZones } from '../../hooks/useDropZones';
-import { layOutTiles } from './optionLayout';
-import { TOUCH, space } from '../../theme';
+import { fitsPlace, hintedOption } from '../../rules/answers';
 import { Button } from '../Button';
 import { Draggable } from '../Draggable';
-import { FaceTile } from './FaceTile';
-import { Tiles } from './Options';
-import type { RendererProps, TileState } from './renderer';
-import { Spelling } from './Spelling';
+import { FaceTile, type TileState } from './FaceTile';
+import { PART_GAP } from './questionLayout';
+import type { RendererProps } from './renderer';
+import { SpellingCard } from './SpellingCard';
+import { Tiles } from './Tiles';
 
 /** Drag a tile onto another to swap them, or tap one and then the other. */
-export function OrderLetters({
-  question,
-  tries,
-  width,
-  height,
-  onAnswer,
-}: RendererProps<ArrangeQuestion>): JSX.Element {
+export function OrderLetters(props: RendererProps<ArrangeQuestion>): JSX.Element {
+  const { question, tries, layout, answer } = props;
+  const { tiles, width } = layout.answers;
   const [order, setOrder] = useState(question.options);
   const [heldId, setHeldId] = useState<string>();
   const { zone, dropAt } = useDropZones();
-  const tile = layOutTiles(order, { width, gap: space.sm, touch: TOUCH });
   const ids = order.map(({ id }) => id);
+  const misplaced = ids.filter((id, place) => !fitsPlace(question, id, place));
   const refused = String(tries.misses.at(-1)) === String(ids);
+  const hintedId = hintedOption(question, tries, ids);
 
   const swap = (a: string, b: string): void => {
     setOrder(ids.map((id) => order[ids.indexOf(id === a ? b : id === b ? a : id)]));
     setHeldId(undefined);
   };
   const tap = ({ id, sayAr }: Option): void => {
-    if (sayAr) say(sayAr);
     if (tries.solved) return;
+    // Before the first try, tiles that spoke could be matched to the word by ear alone.
+    if (sayAr && tries.misses.length) say(sayAr);
     if (heldId) swap(heldId, id);
     else setHeldId(id);
   };
-  const stateOf = (id: string): TileState | undefined => {
+  const stateOf = (id: string): TileState => {
     if (tries.solved) return 'right';
-    if (heldId) return id === heldId ? 'held' : undefined;
-    return refused ? 'wrong' : undefined;
+    if (id === heldId) return 'lit';
+    // The hint is the next two tiles to swap.
+    if (hintedId && (id === hintedId || id === misplaced[0])) return 'hinted';
+    return refused && !heldId && misplaced.includes(id) ? 'wrong' : 'plain';
   };
 
   return (
     <>
-      <Spelling
-        question={question}
-        ids={ids}
-        width={width}
-        height={height - tile.heightOf(ids.length) - TOUCH - space.lg}
-      />
-      <Tiles style={{ zIndex: 1 }}>
-        {order.map((option) => (
-          <Draggable
-            key={option.id}
-            ref={zone(option.id).ref}
-            name={option.id}
-            disabled={tries.solved}
-            onTap={() => tap(option)}
-            onDrop={(at) => dropAt(at, (id) => swap(option.id, id))}
-          >
-            {(onPress) => (
-              <FaceTile
-                testID="option"
-                face={option}
-                width={tile.width}
-                height={tile.height}
-                state={stateOf(option.id)}
-                onPress={onPress}
-              />
+      <SpellingCard {...props} ids={ids} />
+      <View style={{ width, alignItems: 'center', gap: PART_GAP }}>
+        <View style={{ zIndex: 1 }}>
+          <Tiles options={order} layout={tiles}>
+            {(option) => (
+              <Draggable
+                ref={zone(option.id).ref}
+                name={option.id}
+                disabled={tries.solved}
+                onTap={() => tap(option)}
+                onDrop={(at) => dropAt(at, (id) => swap(option.id, id))}
+              >
+                {(onPress) => (
+                  <FaceTile
+                    testID="option"
+                    face={option}
+                    {...tiles.sizeOf(option)}
+                    state={stateOf(option.id)}
+                    onPress={onPress}
+                  />
+                )}
+              </Draggable>
             )}
-          </Draggable>
-        ))}
-      </Tiles>
-      <Button
-        testID="order-check"
-        icon="check"
-        label={labels.runner.check}
-        disabled={tries.solved || order === question.options}
-        onPress={() => onAnswer(ids)}
-        style={{ alignSelf: 'stretch' }}
-      />
+          </Tiles>
+        </View>
+        <Button
+          testID="order-check"
+          icon="check"
+          label={labels.runner.check}
+          disabled={tries.solved || order === question.options}
+          onPress={() => answer(ids)}
+          style={{ width: Math.min(width, 480) }}
+        />
+      </View>
     </>
   );
 }

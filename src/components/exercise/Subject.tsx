@@ -1,29 +1,29 @@
 import type { JSX } from 'react';
 import { say } from '../../audio/narrator';
 import { labels } from '../../content/labels';
+import type { Room } from '../../contracts/activity';
 import type { Face } from '../../contracts/face';
-import { radii, space, tints } from '../../theme';
 import { FaceView } from '../FaceView';
 import { Touchable } from '../Touchable';
+import type { RendererProps } from './renderer';
 
-interface SubjectProps {
-  face: Face;
-  width: number;
-  height: number;
+/** Says the subject again. A word that is there to be read has no clip, so the prompt is said in its place. */
+export function saySubject({ question: { subject }, tries, repeat }: RendererProps): void {
+  if (tries.solved) return;
+  if (subject?.sayAr) say(subject.sayAr, { aside: true });
+  else repeat();
 }
 
-/** What a question is about. A tap says it again. */
-export function Subject({ face, width, height }: SubjectProps): JSX.Element {
-  const look = { width, height, borderRadius: radii.lg, backgroundColor: tints.time.pale };
+/** What a question is about. */
+export function Subject({ face, width, height, onPress }: Room & { face: Face; onPress: () => void }): JSX.Element {
   return (
     <Touchable
       testID="subject"
       label={face.label?.trim() || (face.sayAr ?? labels.app.listen)}
       speaks="never"
-      onPress={() => face.sayAr && say(face.sayAr)}
-      style={look}
+      onPress={onPress}
     >
-      <FaceView face={face} width={width - space.md} height={height - space.md} />
+      <FaceView face={face} width={width} height={height} />
     </Touchable>
   );
 }

@@ -27,9 +27,9 @@ export interface QuestionOptions {
   onLeftOut?: () => void;
 }
 
-export interface QuestionInPlay extends Omit<QuestionVoice, 'ask'> {
+export interface QuestionInPlay<Asked extends Question = Question> extends Omit<QuestionVoice, 'ask'> {
   /** As dealt, and with its subject printed if that can't be heard. */
-  question: Question;
+  question: Asked;
   tries: Tries;
   answer: (given: Answer) => void;
   repeat: () => void;

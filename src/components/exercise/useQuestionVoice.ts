@@ -3,9 +3,8 @@ import { say } from '../../audio/narrator';
 import type { Question } from '../../contracts/exercise';
 import { openingClips, questionClips } from '../../rules/questionSpeech';
 
-/** The quiet before a child who does nothing is asked once more, and before a question that was cut off is. */
+/** The quiet before a child who does nothing is asked once more. */
 const IDLE_MS = 6000;
-const CUT_OFF_MS = 1500;
 
 interface Asking {
   clips: readonly string[];
@@ -35,28 +34,23 @@ export function useQuestionVoice({ question, promptHeard, open, onAsked }: Voice
   const [asking, setAsking] = useState<Asking>(() => ({ clips: openingClips(question, promptHeard), wait: true }));
   const [playing, setPlaying] = useState<number | null>(null);
   const asked = useEffectEvent(onAsked);
-  const askAgain = useEffectEvent((isReminder?: boolean) =>
-    setAsking({ clips: questionClips(question), wait: true, isReminder }),
-  );
+  const remind = useEffectEvent(() => setAsking({ clips: questionClips(question), wait: true, isReminder: true }));
 
   useEffect(() => {
     if (!open) return;
     const { clips, wait, isReminder } = asking;
     let [reached, stopped] = [0, false];
     // Speech that is dropped while it waits for its turn reports nothing.
-    let timer = setTimeout(() => askAgain(isReminder), IDLE_MS);
+    let timer = setTimeout(remind, IDLE_MS);
     const onClip = (index: number | null): void => {
       if (stopped) return;
       clearTimeout(timer);
       setPlaying(index);
-      if (index !== null) reached = index;
-      else if (reached < clips.length - 1) timer = setTimeout(() => askAgain(isReminder), CUT_OFF_MS);
-      else {
-        if (!isReminder) timer = setTimeout(() => askAgain(true), IDLE_MS);
-        asked();
-      }
+      if (index !== null) return void (reached = index);
+      if (!isReminder) timer = setTimeout(remind, IDLE_MS);
+      if (reached === clips.length - 1) asked();
     };
-    const stop = say(clips, { wait, onClip });
+    const stop = say(clips, { wait, resumes: true, onClip });
     return () => {
       stopped = true;
       clearTimeout(timer);

@@ -37,13 +37,35 @@ export async function solve(app: App, { type, options, answer }) {
   await app.tap('order-check');
 }
 
-/** Plays the open exercise to its end. Questions after the first `rightFirstTries` get a wrong tap first. */
-export async function playExercise(app: App, { questions }, rightFirstTries = questions.length) {
-  for (const [index, question] of questions.entries()) {
-    await expect(app.id(`question-${index}`)).toBeVisible();
-    if (index >= rightFirstTries)
-      await optionNamed(app, nameOf(question.options.find(({ id }) => id !== question.answer))).tap();
+/** Taps a wrong option of a question that is answered by one pick. */
+export function miss(app: App, { options, answer }) {
+  return optionNamed(app, nameOf(options.find(({ id }) => id !== answer))).tap();
+}
+
+/** Ends a solved question at once. It needs a faked clock. */
+export async function skipConfirmation(app: App, turn: number) {
+  await app.id(`question-${turn}`).getByTestId('asking-card').waitFor({ state: 'detached' });
+  await app.page.clock.fastForward(6000);
+  await app.id(`question-${turn}`).waitFor({ state: 'detached' });
+  // Past the shield against double taps.
+  await app.page.clock.fastForward(800);
+}
+
+/**
+ * Plays the open exercise to its end. Questions after the first `rightFirstTries` get a wrong tap first, and so return.
+ * `hurry` needs a faked clock.
+ */
+export async function playExercise(
+  app: App,
+  { questions },
+  rightFirstTries = questions.length,
+  { hurry = false } = {},
+) {
+  for (const [turn, question] of [...questions, ...questions.slice(rightFirstTries)].entries()) {
+    await app.id(`question-${turn}`).waitFor();
+    if (turn >= rightFirstTries && turn < questions.length) await miss(app, question);
     await solve(app, question);
+    if (hurry) await skipConfirmation(app, turn);
   }
-  await expect(app.id('result-stars')).toBeVisible();
+  await expect(app.id('result-again')).toBeVisible();
 }
