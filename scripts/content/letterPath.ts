@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { DAMMA, FATHA, KASRA } from '../../src/arabic/marks';
 import { piecesOf, rudeWordFrom } from '../../src/arabic/rude';
+import { vowellingProblems } from '../../src/arabic/vowelling';
 import { slugSchema, textSchema } from '../../src/contracts/fields';
 import type { Lesson } from '../../src/contracts/lesson';
 import { LETTERS, LETTER_IDS, type LetterId } from '../../src/contracts/letter';
@@ -12,6 +13,7 @@ import { firstLetterOf, stopsToDecode } from '../../src/rules/letters/decoding';
 import { placesOf } from '../../src/rules/letters/shapeQuestions';
 import { taughtBy } from '../../src/rules/letters/standing';
 import { readContent } from './read';
+import { whileClean } from './report';
 
 const FILE = 'content/letter-path.json';
 const MOST_SYLLABLES = 4;
@@ -40,6 +42,8 @@ const pathSchema = v.strictObject({
 });
 
 export type PathFile = v.InferOutput<typeof pathSchema>;
+
+const NO_PATH: PathFile = { stops: [], lookAlikes: [], nurseryWords: [], plainTopics: [], neverInPieces: [] };
 
 /** The content that the path draws on. */
 interface Bank {
@@ -78,7 +82,8 @@ export function compilePath(file: PathFile, { topics, confusedSounds }: Bank, wo
   const cards = new Map(topics.flatMap((topic) => topic.items.map((item) => [item.id, { item, topic }] as const)));
   const wordOf = (id: string, text: string, isPlain: boolean): PrimerWord[] => {
     const stops = stopsToDecode(text, file.stops);
-    if (stops > file.stops.length) return [];
+    // Wrong marks are reported with their card, and can't be cut into syllables.
+    if (stops > file.stops.length || vowellingProblems(text).length) return [];
     if (file.neverInPieces.includes(id)) return [{ id, text, stops }];
     return [{ id, text, stops, ...(isPlain && { plain: true }), ...puzzlesOf(text, confusedSounds) }];
   };
@@ -139,12 +144,8 @@ export function pathProblems(file: PathFile, { topics, lessons }: Bank, { words 
 }
 
 export function loadPrimer(bank: Bank, wordOrder: string[][], problems: string[]): Primer {
-  // A word with wrong marks can't be cut into syllables, and what failed to load would look deleted.
-  const file = readContent(FILE, pathSchema, problems);
-  if (!file || problems.length) {
-    return compilePath({ stops: [], lookAlikes: [], nurseryWords: [], plainTopics: [], neverInPieces: [] }, bank, []);
-  }
+  const file = readContent(FILE, pathSchema, problems) ?? NO_PATH;
   const primer = compilePath(file, bank, wordOrder);
-  problems.push(...pathProblems(file, bank, primer));
+  whileClean(problems).push(...pathProblems(file, bank, primer));
   return primer;
 }
