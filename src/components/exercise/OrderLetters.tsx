@@ -26,7 +26,8 @@ export function OrderLetters(props: RendererProps<ArrangeQuestion>): JSX.Element
   const hintedId = hintedOption(question, tries, ids);
 
   const swap = (a: string, b: string): void => {
-    setOrder(ids.map((id) => order[ids.indexOf(id === a ? b : id === b ? a : id)]));
+    // Zones are measured in turn, so a dropped tile may also be found in its own new place, which must undo nothing.
+    if (a !== b) setOrder(ids.map((id) => order[ids.indexOf(id === a ? b : id === b ? a : id)]));
     setHeldId(undefined);
   };
   const tap = ({ id, sayAr }: Option): void => {

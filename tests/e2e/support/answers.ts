@@ -29,8 +29,8 @@ export async function solve(app: App, { type, options, answer }) {
   for (const [place, name] of names.entries()) {
     const from = (await namesShown(app)).indexOf(name, place);
     if (from === place) continue;
-    // A trial tap waits until the tiles have stopped moving.
-    for (const index of [from, place]) await app.id('option').nth(index).tap({ trial: true });
+    // This waits until the tiles have stopped moving.
+    for (const index of [from, place]) await app.id('option').nth(index).scrollIntoViewIfNeeded();
     await app.drag(app.id('option').nth(from), app.id('option').nth(place));
     await expect(app.id('option').nth(place)).toHaveAttribute('aria-label', name);
   }

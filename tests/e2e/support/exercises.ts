@@ -4,7 +4,7 @@ import { content, type App } from './app';
 /** From Home to any exercise: one of the list, or one at the end of its lesson. */
 export async function openExercise(app: App, { id, level }) {
   if (level === null) return app.tap('home-exercises', `exercise-${id}`);
-  const lesson = content('lessons').find(({ exerciseIds }) => exerciseIds.includes(id));
+  const lesson = content('lessons').find((each) => each.level === level && each.exerciseIds.includes(id));
   await app.tap('home-foundation', `level-${level}`, `lesson-${lesson.id}`);
   await app
     .id(/^(slide-next|lesson-summary)$/)
