@@ -1,9 +1,12 @@
 import type { RecordKind, Records } from '../contracts/records';
-import { encode, readGroup, type Reading } from '../storage/format';
+import { encode } from '../storage/format';
+import { keyOf, ownerOf, spareKeyOf } from '../storage/keys';
 import type { KeyValueStore } from '../storage/keyValueStore';
-import { keyOf, ownerOf, recordKinds, type RecordGroup } from '../storage/recordKinds';
+import { withOldKeys } from '../storage/oldKeys';
+import { readGroup, type Reading } from '../storage/readGroup';
+import { childGroups, deviceGroups, recordKinds, type RecordGroup } from '../storage/recordKinds';
 import { createWriteQueue } from '../storage/writeQueue';
-import { groupAt, setGroupInMemory, useSaved, type Fault } from './store';
+import { faultOf, groupAt, setGroupInMemory, useSaved, type Fault } from './store';
 
 type Edit<Data = unknown> = (data: Data) => Data;
 
@@ -16,14 +19,15 @@ export interface Persistence {
   overwrite(group: RecordGroup): void;
   /** Empties the groups in memory and removes them from storage. */
   erase(groups: readonly RecordGroup[]): void;
-  /** Removes the groups of children who are not in the list. */
-  sweep(): Promise<void>;
+  /** Removes the groups of children who are not in the list, and moves loaded groups off release 1.0's keys. */
+  tidy(): Promise<void>;
   /** Says whether every change so far is stored. */
   flush(): Promise<boolean>;
   close(): void;
 }
 
-export function createPersistence(store: KeyValueStore): Persistence {
+export function createPersistence(deviceStore: KeyValueStore): Persistence {
+  const store = withOldKeys(deviceStore);
   const loaded = new Set<string>();
   /** Edits to groups that are not loaded, to be replayed on what is read. */
   const waiting = new Map<string, Edit[]>();
@@ -35,8 +39,12 @@ export function createPersistence(store: KeyValueStore): Persistence {
     reportSaving();
   });
 
+  function isSound(group: RecordGroup): boolean {
+    return loaded.has(keyOf(group)) && !faultOf(group);
+  }
+
   function save(group: RecordGroup, data: unknown): void {
-    queue.put(keyOf(group), () => encode(group.kind, data));
+    queue.put(isSound(group) ? keyOf(group) : spareKeyOf(group), () => encode(group.kind, data));
   }
 
   function reportSaving(): void {
@@ -53,10 +61,10 @@ export function createPersistence(store: KeyValueStore): Persistence {
     reportSaving();
   }
 
-  function markLoaded(group: RecordGroup): void {
+  function markLoaded(group: RecordGroup, cause: 'damaged' | null = null): void {
     loaded.add(keyOf(group));
     waiting.delete(keyOf(group));
-    setFault(group, null);
+    setFault(group, cause);
   }
 
   function close(): void {
@@ -64,21 +72,22 @@ export function createPersistence(store: KeyValueStore): Persistence {
     queue.close();
   }
 
-  function accept(group: RecordGroup, reading: Reading): void {
+  function accept(group: RecordGroup, { outcome, data: read }: Reading): void {
     const key = keyOf(group);
     // A reset or a second read may have settled the group while this read was under way.
     if (closed || loaded.has(key)) return;
-    if (reading.outcome === 'newer') {
+    if (outcome === 'newer') {
       close();
       useSaved.setState({ status: 'newer' });
-    } else if (reading.outcome === 'damaged' || reading.outcome === 'unreadable') {
-      setFault(group, reading.outcome);
+    } else if (outcome === 'unreadable') {
+      setFault(group, outcome);
     } else {
-      const stored = reading.outcome === 'whole' ? reading.data : recordKinds[group.kind].empty;
-      const data = (waiting.get(key) ?? []).reduce((current, edit) => edit(current), stored);
+      const { empty } = recordKinds[group.kind];
+      const found: unknown = read ?? empty;
+      const data = (waiting.get(key) ?? []).reduce((current, edit) => edit(current), found);
       if (data !== groupAt(group)) setGroupInMemory(group, data);
-      markLoaded(group);
-      if (data !== stored) save(group, data);
+      markLoaded(group, outcome === 'damaged' ? outcome : null);
+      if (data !== (outcome === 'absent' ? empty : found)) save(group, data);
     }
   }
 
@@ -101,23 +110,29 @@ export function createPersistence(store: KeyValueStore): Persistence {
       }
     },
     overwrite(group) {
+      const wasDamaged = faultOf(group)?.cause === 'damaged';
       markLoaded(group);
       save(group, groupAt(group));
+      // The spare goes only once what it holds is safe under the group's own key.
+      if (wasDamaged) void queue.flush().then((saved) => saved && queue.remove([spareKeyOf(group)]));
     },
     erase(groups) {
       for (const group of groups) {
         setGroupInMemory(group, recordKinds[group.kind].empty);
         markLoaded(group);
       }
-      queue.remove(groups.map(keyOf));
+      queue.remove(groups.flatMap((group) => [spareKeyOf(group), keyOf(group)]));
     },
-    async sweep() {
-      // Orphans harm nothing, so after a failure they can wait for the next launch.
+    async tidy() {
+      // Orphans and old keys harm nothing, so after a failure they can wait for the next launch.
       const keys = await store.getAllKeys().catch(() => []);
-      const { profiles } = useSaved.getState();
-      if (closed || !loaded.has('profiles')) return;
-      const children = new Set([undefined, ...profiles.map(({ id }) => id)]);
-      queue.remove(keys.filter((key) => !children.has(ownerOf(key))));
+      if (closed || !isSound({ kind: 'profiles' })) return;
+      const childIds = useSaved.getState().profiles.map(({ id }) => id);
+      const owners = new Set([undefined, ...childIds]);
+      queue.remove(keys.filter((key) => !owners.has(ownerOf(key))));
+      [...deviceGroups, ...childIds.flatMap(childGroups)]
+        .filter((group) => isSound(group) && store.hasOldKey(keyOf(group)))
+        .forEach((group) => save(group, groupAt(group)));
     },
     flush: async () => (await queue.flush()) && waiting.size === 0,
     close,

@@ -1,10 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { RecordKind } from '../contracts/records';
 import type { KeyValueStore } from '../storage/keyValueStore';
-import { childGroups, deviceGroups, emptyDeviceRecords } from '../storage/recordKinds';
+import { childGroups, deviceGroups } from '../storage/recordKinds';
 import { claimStorage } from '../storage/soleTab';
 import { createPersistence, type Persistence } from './persistence';
-import { setGroupInMemory, useSaved, type LoadStatus } from './store';
+import { faultOf, setGroupInMemory, useSaved, type LoadStatus } from './store';
 
 let current: Persistence | undefined;
 
@@ -17,15 +16,11 @@ export function useLoadStatus(): LoadStatus {
   return useSaved((state) => state.status);
 }
 
-/** Makes the copy of the profile list match the list, or stand in for a list that is damaged or gone. */
-function reconcileProfiles(): void {
-  const { profiles, profilesCopy, faults } = useSaved.getState();
-  const faulty = (kind: RecordKind): boolean => faults.some((fault) => fault.kind === kind);
-  if (faulty('profiles')) {
-    setGroupInMemory({ kind: 'profiles' }, profilesCopy);
-  } else if (profiles === emptyDeviceRecords.profiles && profilesCopy.length > 0) {
-    persistence().change({ kind: 'profiles' }, () => profilesCopy);
-  } else if (faulty('profilesCopy') || JSON.stringify(profiles) !== JSON.stringify(profilesCopy)) {
+/** The copy follows the list, once the list can be trusted. */
+function refreshProfilesCopy(): void {
+  const { profiles, profilesCopy } = useSaved.getState();
+  if (faultOf({ kind: 'profiles' })) return;
+  if (faultOf({ kind: 'profilesCopy' }) || JSON.stringify(profiles) !== JSON.stringify(profilesCopy)) {
     setGroupInMemory({ kind: 'profilesCopy' }, profiles);
     persistence().overwrite({ kind: 'profilesCopy' });
   }
@@ -44,7 +39,7 @@ export async function openSavedData(store: KeyValueStore = AsyncStorage): Promis
 
   await opened.load(deviceGroups);
   if (!stillLoading()) return;
-  reconcileProfiles();
+  refreshProfilesCopy();
   const { profiles, settings } = useSaved.getState();
   const onlyChild = profiles.length === 1 ? profiles[0] : undefined;
   if (onlyChild) await opened.load(childGroups(onlyChild.id));
@@ -57,14 +52,14 @@ export function openSavedDataOnce(): void {
   if (!current) void openSavedData();
 }
 
-/** For after the first screen: reads the other children, one to a task, and clears up after a cut-off deletion. */
+/** For after the first screen: reads the other children, one to a task, and then tidies the keys. */
 export async function loadTheRest(): Promise<void> {
   const opened = persistence();
   for (const { id } of useSaved.getState().profiles) {
     await new Promise((resume) => setTimeout(resume));
     await opened.load(childGroups(id));
   }
-  await opened.sweep();
+  await opened.tidy();
 }
 
 /** Reads again what could not be read, and writes again what could not be written. */
@@ -73,16 +68,13 @@ export async function retrySaving(): Promise<void> {
   await persistence().load(faults);
   // Settings that have only now been read name the last launch's child.
   setGroupInMemory({ kind: 'settings' }, { ...useSaved.getState().settings, activeChildId: settings.activeChildId });
-  reconcileProfiles();
+  refreshProfilesCopy();
   await persistence().flush();
 }
 
-/** Only for a parent who has confirmed it. A group that merely failed to be read is left alone. */
-export function resetDamaged(): void {
-  const { faults } = useSaved.getState();
-  // The list is restored from its copy, so a copy that may yet be read must not be given up.
-  const copyUnread = faults.some(({ kind, cause }) => kind === 'profilesCopy' && cause === 'unreadable');
-  faults
-    .filter(({ kind, cause }) => cause === 'damaged' && !(kind === 'profiles' && copyUnread))
-    .forEach((fault) => persistence().overwrite(fault));
+/** Only for a parent who has confirmed it. What was played meanwhile replaces the damage. */
+export function repairDamaged(): void {
+  const damaged = useSaved.getState().faults.filter(({ cause }) => cause === 'damaged');
+  damaged.forEach((fault) => persistence().overwrite(fault));
+  refreshProfilesCopy();
 }

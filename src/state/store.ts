@@ -12,7 +12,7 @@ export interface Fault extends RecordGroup {
 export interface SavedState extends DeviceRecords {
   status: LoadStatus;
   progress: ById<Progress>;
-  /** Groups that could not be loaded. They work in memory, and what is stored for them is left alone. */
+  /** Groups that could not be loaded. Play goes on, and what is stored for them is left alone. */
   faults: readonly Fault[];
   /** Some change is in memory only. */
   saveFailed: boolean;
@@ -37,6 +37,10 @@ export function groupAt<Kind extends RecordKind>({ kind, childId }: RecordGroup<
   const state = useSaved.getState();
   const groups: Partial<Records> = childId === undefined ? state : progressOf(state, childId);
   return groups[kind] as Records[Kind];
+}
+
+export function faultOf({ kind, childId }: RecordGroup): Fault | undefined {
+  return useSaved.getState().faults.find((fault) => fault.kind === kind && fault.childId === childId);
 }
 
 /** Changes memory only. */

@@ -88,21 +88,6 @@ export interface RecordGroup<Kind extends RecordKind = RecordKind> {
 
 export const deviceGroups: RecordGroup[] = Object.keys(deviceKinds).map((kind) => ({ kind: kind as RecordKind }));
 
-export function childGroups(childId: string): RecordGroup[] {
-  return Object.keys(childKinds).map((kind) => ({ kind: kind as RecordKind, childId }));
-}
-
-/** The memory keeps the key that it had in format 1, so that one write migrates it. */
-function storedName(kind: string): string {
-  return kind === 'memory' ? 'words' : kind;
-}
-
-export function keyOf({ kind, childId }: RecordGroup): string {
-  return childId === undefined ? kind : `${storedName(kind)}:${childId}`;
-}
-
-/** The child whose group is stored under `key`, if it is a child's key. */
-export function ownerOf(key: string): string | undefined {
-  const [kind = '', childId] = key.split(':');
-  return Object.keys(childKinds).map(storedName).includes(kind) ? childId : undefined;
+export function childGroups(childId: string): RecordGroup<keyof Progress>[] {
+  return Object.keys(childKinds).map((kind) => ({ kind: kind as keyof Progress, childId }));
 }

@@ -1,4 +1,4 @@
-import type { RecordKind } from '../contracts/records';
+import { keyOf } from './keys';
 import type { KeyValueStore } from './keyValueStore';
 
 const RETRY_MS = 5000;
@@ -10,7 +10,7 @@ type Unsaved = (() => string) | typeof REMOVED;
  * Written first, and nothing follows while they fail. So progress is never stored for a child whom
  * the list lacks, and never removed for one whom it still holds.
  */
-const LIST_KEYS: readonly string[] = ['profiles', 'profilesCopy'] satisfies RecordKind[];
+const LIST_KEYS = [keyOf({ kind: 'profiles' }), keyOf({ kind: 'profilesCopy' })];
 
 export interface WriteQueue {
   /** `encode` is called only if the value is still the newest when its turn comes. */

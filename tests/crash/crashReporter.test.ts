@@ -35,7 +35,7 @@ it("stores neither a child's name nor their id", async () => {
   crashReporter.enable();
   crashReporter.record(new Error(`No tile for SAMI under seen:${childId}`));
   await persistence().flush();
-  expect(JSON.parse(store.values.get('crashes')!).data[0].message).toBe('error: no tile for … under seen: [id]');
+  expect(JSON.parse(store.values.get('hurufi:crashes')!).data[0].message).toBe('error: no tile for … under seen: [id]');
 });
 
 it.each([

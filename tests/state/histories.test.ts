@@ -3,9 +3,11 @@ import type { Progress, Stars } from '../../src/contracts/records';
 import { starTotal } from '../../src/rules/stars';
 import { addProfile, chooseChild, deleteProfile, resetProgress } from '../../src/state/profiles';
 import * as play from '../../src/state/progress';
-import { persistence, openSavedData } from '../../src/state/savedData';
+import { persistence, openSavedData, repairDamaged } from '../../src/state/savedData';
 import { progressOf, useSaved } from '../../src/state/store';
-import { childGroups, ownerOf } from '../../src/storage/recordKinds';
+import { keyOf, ownerOf, spareKeyOf } from '../../src/storage/keys';
+import { childGroups } from '../../src/storage/recordKinds';
+import { OTHER_APPS } from '../support/otherApps';
 import { createUnreliableStore, FATES, type Fate } from '../support/unreliableStore';
 
 const HISTORIES = Number(process.env.HISTORIES ?? 150);
@@ -78,7 +80,13 @@ const activities: Record<Kind, Activity> = {
 };
 const kinds = Object.keys(activities) as Kind[];
 
-const actions = { play: 14, answer: 10, answerAll: 2, acknowledge: 3, add: 2, reset: 1, delete: 1, restart: 2 };
+const DAMAGE = '{"format":1,"da';
+const LISTS = [keyOf({ kind: 'profiles' }), keyOf({ kind: 'profilesCopy' })];
+
+const actions = {
+  ...{ play: 14, answer: 10, answerAll: 2, acknowledge: 3, add: 2, reset: 1, delete: 1, restart: 2 },
+  ...{ damage: 1, repair: 1, loseLists: 1 },
+};
 const step = fc.record({
   action: fc.constantFrom(...Object.entries(actions).flatMap(([action, weight]) => Array<string>(weight).fill(action))),
   child: fc.nat(5),
@@ -90,7 +98,7 @@ const step = fc.record({
 type Step = typeof step extends fc.Arbitrary<infer Value> ? Value : never;
 
 async function live(steps: Step[]): Promise<void> {
-  const disk = createUnreliableStore();
+  const disk = createUnreliableStore(OTHER_APPS);
   /** Every value that each group has held since it was last acknowledged. A restart may show any, and no other. */
   const versions = new Map<string, Tally[]>();
   const versionsOf = (key: string) => versions.get(key) ?? versions.set(key, [{}]).get(key)!;
@@ -117,13 +125,47 @@ async function live(steps: Step[]): Promise<void> {
     versions.set(key, [found]);
   }
 
-  async function restart(fate: Fate): Promise<void> {
+  async function relaunch(fate: Fate): Promise<void> {
     persistence().close();
     disk.cutOff(fate);
     await openSavedData(disk.store);
     await persistence().load(children().flatMap(childGroups));
-    await persistence().sweep();
-    expect(useSaved.getState().faults).toEqual([]);
+    await persistence().tidy();
+  }
+
+  /** Leaves no write under way, and no key of a deleted child. */
+  async function settle(): Promise<void> {
+    await restart('lands');
+    await disk.answerAll();
+  }
+
+  async function damage(kind: Kind, childId: string): Promise<void> {
+    const group = { kind, childId };
+    if (!children().includes(childId) || disk.values.has(spareKeyOf(group))) return;
+    disk.values.set(keyOf(group), DAMAGE);
+    versions.set(`${kind}:${childId}`, [{}]);
+    await restart('lands');
+  }
+
+  /** Each list is damaged or removed, by a bit of `ways`. Only a child with nothing stored may be lost. */
+  async function loseLists(ways: number): Promise<void> {
+    const owners = new Set([...disk.values.keys()].flatMap((key) => ownerOf(key) ?? []));
+    LISTS.forEach((key, bit) => (ways & (1 << bit) ? disk.values.delete(key) : disk.values.set(key, DAMAGE)));
+    await relaunch('lands');
+    await disk.answerAll();
+    repairDamaged();
+    await disk.answerAll();
+    expect(new Set(children())).toEqual(owners);
+    versions.set('list', [list()]);
+    await restart('lands');
+  }
+
+  async function restart(fate: Fate): Promise<void> {
+    await relaunch(fate);
+    const damaged = children()
+      .flatMap(childGroups)
+      .filter((group) => disk.values.get(keyOf(group)) === DAMAGE);
+    expect(useSaved.getState().faults).toEqual(damaged.map((group) => ({ ...group, cause: 'damaged' })));
     expectKept('list', list());
     for (const id of children()) {
       const progress = progressOf(useSaved.getState(), id);
@@ -144,6 +186,8 @@ async function live(steps: Step[]): Promise<void> {
     else if (action === 'answerAll') await disk.answerAll();
     else if (action === 'acknowledge') acknowledge();
     else if (action === 'restart') await restart(fate);
+    else if (action === 'repair') repairDamaged();
+    else if (action === 'loseLists') await settle().then(() => loseLists(level));
     else if (action === 'add' || !childId) add();
     else if (action === 'reset') {
       resetProgress(childId);
@@ -153,6 +197,8 @@ async function live(steps: Step[]): Promise<void> {
       play.addMinutes(childId, 1);
       versionsOf('list').push(list());
     } else {
+      if (action === 'damage') await settle().then(() => damage(kind, childId));
+      if (!children().includes(childId)) continue;
       await chooseChild(childId);
       const held = versionsOf(`${kind}:${childId}`);
       held.push(activities[kind].play(held.at(-1)!, id, level, childId));
@@ -162,11 +208,12 @@ async function live(steps: Step[]): Promise<void> {
   await restart('halfLands');
   await disk.answerAll();
   expect([...disk.values.keys()].map(ownerOf).filter((owner) => owner && !children().includes(owner))).toEqual([]);
-  expect(disk.values.get('profilesCopy')).toBe(disk.values.get('profiles'));
+  if (children().length > 0) expect(disk.values.get(LISTS[1])).toBe(disk.values.get(LISTS[0]));
+  expect([...disk.values]).toEqual(expect.arrayContaining(OTHER_APPS));
 }
 
 it(
-  `loses and invents nothing in ${HISTORIES} histories of rejected, late and cut-off writes`,
+  `loses and invents nothing in ${HISTORIES} histories of damage and of rejected, late and cut-off writes`,
   () =>
     fc.assert(fc.asyncProperty(fc.array(step, { minLength: 20, maxLength: 120, size: 'max' }), live), {
       seed: 1,

@@ -5,7 +5,8 @@ import { persistence, openSavedData } from '../../src/state/savedData';
 import { getSettings } from '../../src/state/settings';
 import { useSaved } from '../../src/state/store';
 import { createMemoryStore } from '../support/memoryStore';
-import { format1, sami } from '../support/format1';
+import { sami } from '../support/format1';
+import { format2 } from '../support/format2';
 import { startWithChild } from '../support/savedData';
 
 describe('profiles', () => {
@@ -24,15 +25,15 @@ describe('profiles', () => {
   });
 
   it("resets all of one child's progress and nothing else", async () => {
-    const store = createMemoryStore(format1);
+    const store = createMemoryStore(format2);
     await openSavedData(store);
     resetProgress(sami.id);
     await persistence().flush();
-    expect(store.values).toEqual(new Map(format1.filter(([key]) => !key.includes(sami.id))));
+    expect(store.values).toEqual(new Map([...format2].filter(([key]) => !key.includes(sami.id))));
   });
 
   it('leaves no trace of a deleted child', async () => {
-    const store = createMemoryStore(format1);
+    const store = createMemoryStore(format2);
     await openSavedData(store);
     await chooseChild(sami.id);
     deleteProfile(sami.id);

@@ -11,8 +11,8 @@ interface Call {
 }
 
 /** A store whose writes hang until the test decides their fate. */
-export function createUnreliableStore() {
-  const values = new Map<string, string>();
+export function createUnreliableStore(entries: Iterable<[string, string]> = []) {
+  const values = new Map(entries);
   const calls: Call[] = [];
   const hang = (effects: Call['effects']) =>
     new Promise<void>((resolve, reject) => calls.push({ effects, resolve, reject }));

@@ -6,7 +6,7 @@ import { Spoken } from '../../components/parent/Spoken';
 import { labels, pictures } from '../../content/labels';
 import { closeGate, useGateOpen } from '../../state/gate';
 import { useProfiles } from '../../state/profiles';
-import { resetDamaged, retrySaving } from '../../state/savedData';
+import { repairDamaged, retrySaving } from '../../state/savedData';
 import { useSaved, type Fault } from '../../state/store';
 import { colours } from '../../theme';
 
@@ -64,7 +64,7 @@ export function RecoveryScreen({ onPostpone }: { onPostpone: () => void }): JSX.
         <ConfirmDialog
           action={labels.parent.repair}
           effect={onlyTheList ? labels.parent.restoreEffect : labels.parent.repairEffect}
-          onConfirm={resetDamaged}
+          onConfirm={repairDamaged}
           onClose={leaveGate}
         />
       )}

@@ -1,19 +1,7 @@
-import type { Page } from '@playwright/test';
 import { numberInWords } from '../../../src/arabic/numberWords';
 import { expect, type App } from './app';
 
-/** Fills the browser's storage before the first launch, and not again on a reload. */
-export async function seed(page: Page, entries: Iterable<[string, string]>) {
-  await page.addInitScript(
-    (stored) => {
-      if (localStorage.length === 0) stored.forEach(([key, value]) => localStorage.setItem(key, value));
-    },
-    [...entries],
-  );
-  await page.goto('./');
-}
-
-export const stored = (page: Page): Promise<Record<string, string>> => page.evaluate(() => ({ ...localStorage }));
+export { seed, stored } from './storage';
 
 export async function answerGate(app: App, answer: 'rightly' | 'wrongly') {
   await (await app.gateChoice(answer)).tap();
