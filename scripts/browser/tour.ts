@@ -7,33 +7,46 @@ export interface Stop {
   path: string[];
   /** A test id, or the start of one, that only this screen shows. */
   shows: string;
+  /** A child's activity shows everything at once; her menus may scroll; an adult's screens teach nothing. */
+  kind: 'activity' | 'menu' | 'adult';
 }
 
 const PASS_GATE = 'right answer';
 const PARENT = ['home-gear', PASS_GATE];
 export const GAMES = ['balloons', 'ball', 'cannon', 'kitchen', 'body'];
 
+export function stops(kind: Stop['kind'], rows: [name: string, path: string[], shows: string][]): Stop[] {
+  return rows.map(([name, path, shows]) => ({ name, path, shows, kind }));
+}
+
 /** Every screen past Home. The journeys, the screenshots and the benchmark all walk this list. */
-export const TOUR: Stop[] = (
-  [
+export const TOUR: Stop[] = [
+  ...stops('menu', [
     ['topics', ['home-topics'], 'ring-'],
-    ['cards', ['home-topics', 'topic-animals'], 'card-word'],
-    ['letter-card', ['home-topics', 'topic-alphabet'], 'card-word'],
     ['overview', ['home-topics', 'topic-animals', 'card-overview'], 'overview-'],
-    ['quiz', ['home-topics', 'topic-animals', 'card-overview', 'overview-exercise'], 'option'],
     ['foundation', ['home-foundation'], 'level-1'],
     ['lessons', ['home-foundation', 'level-1'], 'lesson-letter-'],
-    ['lesson', ['home-foundation', 'level-1', 'lesson-letter-baa'], 'slide-text'],
     ['manners', ['home-manners'], 'lesson-manners-'],
-    ['ablution', ['home-islam', 'lesson-islam-ablution'], 'slide-text'],
     ['exercises', ['home-exercises'], 'exercise-missing'],
-    ['missing-letter', ['home-exercises', 'exercise-missing-letter'], 'option'],
-    ['build-word', ['home-exercises', 'exercise-build-words'], 'option'],
     ['board-letters', ['home-board'], 'letter-'],
     ['board-forms', ['home-board', 'letter-ب'], 'form-'],
-    ['board', ['home-board', 'letter-ب', 'form-isolated'], 'board-canvas'],
     ['games', ['home-games'], 'game-balloons'],
-    ...GAMES.map((game) => [game, ['home-games', `game-${game}`], 'game-field']),
+  ]),
+  ...stops('activity', [
+    ['cards', ['home-topics', 'topic-animals'], 'card-word'],
+    ['letter-card', ['home-topics', 'topic-alphabet'], 'card-word'],
+    ['quiz', ['home-topics', 'topic-animals', 'card-overview', 'overview-exercise'], 'option'],
+    ['lesson', ['home-foundation', 'level-1', 'lesson-letter-baa'], 'slide-text'],
+    ['ablution', ['home-islam', 'lesson-islam-ablution'], 'slide-text'],
+    ['missing-letter', ['home-exercises', 'exercise-missing-letter'], 'option'],
+    ['build-word', ['home-exercises', 'exercise-build-words'], 'option'],
+    ['board', ['home-board', 'letter-ب', 'form-isolated'], 'board-canvas'],
+  ]),
+  ...stops(
+    'activity',
+    GAMES.map((game) => [game, ['home-games', `game-${game}`], 'game-field']),
+  ),
+  ...stops('adult', [
     ['gate', ['home-gear'], 'gate-question'],
     ['parent', PARENT, 'parent-area'],
     ['report', [...PARENT, 'parent-topics'], 'report-'],
@@ -41,8 +54,8 @@ export const TOUR: Stop[] = (
     ['edit-profile', [...PARENT, 'profile-edit'], 'profile-name'],
     ['confirm', [...PARENT, 'profile-delete'], 'confirm-code'],
     ['about', [...PARENT, 'parent-about'], 'licence'],
-  ] as [string, string[], string][]
-).map(([name, path, shows]) => ({ name, path, shows }));
+  ]),
+];
 
 /** Walks to just before a stop, and gives what is left to tap. */
 export async function approach(app: Driver, { path }: Stop): Promise<Locator> {

@@ -22,8 +22,8 @@ export function LetterForms({ forms, width, height = 76 }: LetterFormsProps): JS
   return (
     <Row testID="letter-forms" style={{ gap }}>
       {FORM_ORDER.map((form) => (
-        <Box key={form} label={labels.cards[form]} speaks="press">
-          <FaceView face={{ label: forms[form] }} width={cell} height={height} />
+        <Box key={form} label={labels.cards[form]} speaks="press" style={{ height }}>
+          <FaceView face={{ label: forms[form] }} width={cell} height={height * 0.9} />
         </Box>
       ))}
     </Row>

@@ -18,18 +18,26 @@ const MARGIN_EMS = 0.3;
 /** The blank above the first line and below the last, which may lie outside the box. */
 const LEADING_EMS = 0.5;
 
+const wordWidths = new Map<string, number>();
+
+/** Remembered, since a layout tries each word at many sizes. */
+function emsOf(word: string): number {
+  const ems = wordWidths.get(word) ?? widthInEms(word);
+  wordWidths.set(word, ems);
+  return ems;
+}
+
 /** The largest size at which a text is one line. */
 export function fittingSize(text: string, width: number): number {
-  return Math.floor(width / (widthInEms(text) + MARGIN_EMS));
+  return Math.floor(width / (emsOf(text) + MARGIN_EMS));
 }
 
 /** Breaks the text between words, before it is drawn. The box is tall enough to be tapped. */
 export function textBox(text: string, size: number, width: number): TextBox {
-  let [lines, line] = [1, ''];
-  for (const word of text.split(' ')) {
-    const breaks = line !== '' && fittingSize(`${line} ${word}`, width) < size;
-    if (breaks) lines++;
-    line = breaks || !line ? word : `${line} ${word}`;
+  let [lines, left] = [0, 0];
+  for (const ems of text.split(' ').map(emsOf)) {
+    if (ems > left) [lines, left] = [lines + 1, width / size - MARGIN_EMS];
+    left -= ems + emsOf(' ');
   }
   const height = Math.ceil(size * (lines * fonts.taught.lineHeight - LEADING_EMS));
   return { size, lines, width, height: Math.max(TOUCH, height) };

@@ -26,7 +26,15 @@ test.each([true, false])('the card that settles is the one in view, with right-t
   jest.replaceProperty(I18nManager, 'isRTL', isRTL);
   const [items, width, onSettle] = [itemsOf('fruits'), 400, jest.fn()];
   render(
-    <Pager ref={null} items={items} firstIndex={0} width={width} renderPage={() => <View />} onSettle={onSettle} />,
+    <Pager
+      ref={null}
+      items={items}
+      firstIndex={0}
+      width={width - 32}
+      height={584}
+      renderPage={() => <View />}
+      onSettle={onSettle}
+    />,
   );
   const list = screen.getByTestId('card-list');
   const [layoutMeasurement, contentSize] = [1, items.length].map((pages) => ({ width: pages * width, height: 600 }));

@@ -1,6 +1,6 @@
 import type { Room } from '../../contracts/activity';
 import type { Item } from '../../contracts/topic';
-import { TOUCH } from '../../theme';
+import { TOUCH, space } from '../../theme';
 import { LEAST_PICTURE, LEAST_TEXT, fittingSize, textBox, type TextBox } from '../textBox';
 
 interface CardTexts {
@@ -26,10 +26,10 @@ export interface LetterCardLayout {
 
 /** Tried in turn. Even the last is larger than a sentence. */
 const WORD_SIZES = [104, 88, 76, 66, 58, 50, 44, 38, 33, 28];
-/** The most of an upright card that the words take, while they can still shrink. */
-const TEXT_SHARE = 0.46;
+/** Up to this size a word may take room from the picture. Past it, the texts keep to their share of the card. */
+const [AMPLE_WORD, TEXT_SHARE] = [44, 0.46];
 /** Four forms, each large enough to tap. */
-const FORMS_WIDTH = 4 * TOUCH + 12;
+const FORMS_WIDTH = 4 * TOUCH + 3 * space.xs;
 const LETTER_WORDS_WIDTH = 2 * TOUCH + 80;
 
 const heightOf = ({ word, also, sentence }: CardTexts): number =>
@@ -46,9 +46,10 @@ export function wordCardLayout(item: Item, { width, height }: Room, textScale = 
     const boxOf = (text?: string): TextBox | undefined => (text ? textBox(text, small, textWidth) : undefined);
     return { word: textBox(item.wordAr, size, textWidth), also: boxOf(item.alsoAr), sentence: boxOf(item.sentenceAr) };
   });
-  const most = beside ? height : height * TEXT_SHARE;
+  const roomFor = ({ word }: CardTexts): number =>
+    beside ? height - space.md : word.size > AMPLE_WORD ? height * TEXT_SHARE : height - LEAST_PICTURE;
   const least = Math.min(...choices.map(heightOf));
-  const [texts] = choices.filter((choice) => heightOf(choice) <= Math.max(most, least));
+  const [texts] = choices.filter((choice) => heightOf(choice) <= Math.max(roomFor(choice), least));
   const stage = { width: stageWidth, height: Math.max(LEAST_PICTURE, beside ? height : height - heightOf(texts)) };
   const needs = beside ? Math.max(stage.height, heightOf(texts)) : stage.height + heightOf(texts);
   return { ...texts, beside, stage, needs };
@@ -67,5 +68,5 @@ export function letterCardLayout({ width, height }: Room): LetterCardLayout {
 
 /** The side of a picture on a stage, with a margin where there is room for one. */
 export function pictureOn({ width, height }: Room): number {
-  return Math.max(LEAST_PICTURE, Math.min(width, height) - 24);
+  return Math.max(LEAST_PICTURE, Math.min(width, height) - space.lg);
 }

@@ -34,12 +34,17 @@ export function ListRow({ testID, title, cover, large, mark, onOpen, children }:
   return (
     <Plate style={CARD}>
       <Opener testID={testID} label={title} speaks="press" onPress={onOpen}>
-        <Cover>
+        <Cover testID="cover">
           <FaceView face={cover} width={side} height={large ? page.height * 0.22 : side} />
           {mark}
         </Cover>
         <Words>
-          <Label start size={row.title} numberOfLines={2} maxFontSizeMultiplier={ROW_TEXT_SCALE}>
+          <Label
+            start
+            size={large && !page.roomy ? 'body' : row.title}
+            numberOfLines={2}
+            maxFontSizeMultiplier={ROW_TEXT_SCALE}
+          >
             {title}
           </Label>
           {children}

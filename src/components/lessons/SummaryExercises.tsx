@@ -58,7 +58,9 @@ export function SummaryExercises({ ids, onOpen, ...room }: SummaryExercisesProps
           onPress={() => onOpen(id)}
           style={[CARD, cell, { borderColor: results[id] ? colours.surface : colours.primary }]}
         >
-          <FaceView face={cover} width={Math.min(height - GAP, width * 0.45)} />
+          <View testID="cover">
+            <FaceView face={cover} width={Math.min(height - GAP, width * 0.45)} />
+          </View>
           {width >= TITLED && (
             <View style={{ flex: 1, paddingHorizontal: space.xs }}>
               <Label start size={height >= 88 ? 'body' : 'caption'} numberOfLines={2} maxFontSizeMultiplier={1.1}>

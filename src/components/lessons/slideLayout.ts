@@ -61,6 +61,7 @@ function layOutExamples(examples: readonly Face[], stage: Room): ExampleLayout |
   return examples
     .flatMap((_, index) => [false, true].map((beside) => cellsOf(examples, stage, index + 1, beside)))
     .filter(({ width, height, textSize }) => Math.min(width, height) >= TOUCH && textSize >= LEAST_TEXT)
+    .filter(({ beside, width, height }) => !beside || width > 1.25 * height)
     .filter(({ picture }) => !pictured || picture >= LEAST_EXAMPLE_PICTURE)
     .sort((a, b) => merit(b) - merit(a) || b.columns - a.columns)[0];
 }
@@ -69,7 +70,7 @@ function layOutExamples(examples: readonly Face[], stage: Room): ExampleLayout |
 export function slideLayout({ textAr, image, examples }: Slide, { width, height }: Room, textScale = 1): SlideLayout {
   const beside = Boolean(image) && width > 1.6 * height;
   const stageWidth = beside ? Math.floor(Math.min(height, width * 0.4)) : width;
-  const size = Math.min(width, height) >= 560 ? 38 : height > 520 ? 28 : LEAST_TEXT;
+  const size = Math.min(width, height) >= 560 ? 38 : height > 520 || (beside && width > 640) ? 28 : LEAST_TEXT;
   const text = textBox(textAr, Math.floor(size * textScale), beside ? width - stageWidth : width);
   const stage = {
     width: stageWidth,
