@@ -41,6 +41,8 @@ test('check 5: an accurate trace earns three stars and is saved, and Clear empti
   await openBaa(app);
   await trace(app, 'ب', 'isolated');
   await expectStars(app, 3);
+  await app.tap('board-canvas');
+  await expectStars(app, 3);
   await expect(app.id('board-next')).toBeVisible();
   expect(await inkOn(app, 'board-ink')).not.toBe('');
 

@@ -118,6 +118,7 @@ test('three stars outlast a touch, and Next outlasts Clear', async () => {
   await open('baa');
   await draw(body, dot);
   press('board-done');
+  await wait(1);
   await draw(dot);
   expect([stars(), screen.queryByTestId('board-done')]).toEqual([3, null]);
   press('board-clear');

@@ -68,7 +68,9 @@ test('the speaker button says the whole prompt again', async () => {
 
 test('a balloon pops as the finger lands', async () => {
   await open('balloons');
-  fireEvent(screen.getByLabelText(listen()), 'pressIn');
+  const finger = { identifier: 0, pageX: 100, pageY: 400 };
+  const nativeEvent = { ...finger, touches: [finger], changedTouches: [finger] };
+  fireEvent(screen.getByLabelText(listen()), 'touchStart', { nativeEvent });
   await wait(0);
   expect(speaker.effects.at(-1)).toBe('effect-pop');
 });
