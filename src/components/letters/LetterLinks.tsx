@@ -34,7 +34,7 @@ export function LetterLinks({ lesson, next, width, height, onQuiz, onTrace, onNe
         onPress={onQuiz}
         style={[CARD, cell, unplayed]}
       >
-        <FaceView face={{ image: pictures.chick.remember }} width={side} />
+        <FaceView face={{ image: pictures.letters.quiz }} width={side} />
         <Stars testID={`stars-${lesson.id}`} count={result?.bestStars ?? 0} size={sign} />
       </Touchable>
       <Touchable testID="lesson-trace" label={labels.cards.trace} speaks="press" onPress={onTrace} style={[CARD, cell]}>

@@ -16,12 +16,12 @@ interface RevealProps {
 
 const POP_MS = 500;
 
-/** The chick wonders what the word is, until reading it brings out its picture. */
+/** The chick waits, until reading the word brings out its picture. */
 export function Reveal({ picture, shown, size }: RevealProps): JSX.Element {
   const playhead = usePlayhead(shown ? 'shown' : null, POP_MS);
   const scale = playhead.interpolate({ inputRange: [0, 0.7, 1], outputRange: [0.3, 1.12, 1] });
   const backgroundColor = shown ? tints.concepts.pale : colours.primaryPale;
-  const face = shown ? (picture ?? { image: pictures.chick.cheer }) : { image: pictures.chick.remember };
+  const face = shown ? (picture ?? { image: pictures.chick.cheer }) : { image: pictures.chick.wave };
   return (
     <View style={[styles.disc, { width: size, height: size, backgroundColor }]}>
       <Animated.View testID={shown ? 'blend-picture' : undefined} style={{ transform: [{ scale }] }}>
