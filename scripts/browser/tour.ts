@@ -13,6 +13,7 @@ export interface Stop {
 
 const PASS_GATE = 'right answer';
 const PARENT = ['home-gear', PASS_GATE];
+const BAA_SUMMARY = ['home-foundation', 'level-1', 'lesson-letter-baa', ...Array<string>(4).fill('slide-next')];
 export const GAMES = ['balloons', 'ball', 'cannon', 'kitchen', 'body'];
 
 export function stops(kind: Stop['kind'], rows: [name: string, path: string[], shows: string][]): Stop[] {
@@ -23,6 +24,7 @@ export function stops(kind: Stop['kind'], rows: [name: string, path: string[], s
 export const TOUR: Stop[] = [
   ...stops('menu', [
     ['topics', ['home-topics'], 'ring-'],
+    ['album', ['home-stars'], 'album'],
     ['overview', ['home-topics', 'topic-animals', 'card-overview'], 'overview-'],
     ['foundation', ['home-foundation'], 'level-1'],
     ['lessons', ['home-foundation', 'level-1'], 'lesson-letter-'],
@@ -33,10 +35,13 @@ export const TOUR: Stop[] = [
     ['games', ['home-games'], 'game-balloons'],
   ]),
   ...stops('activity', [
+    ['today', ['home-today'], 'today-next'],
     ['cards', ['home-topics', 'topic-animals'], 'card-word'],
     ['letter-card', ['home-topics', 'topic-alphabet'], 'card-word'],
     ['quiz', ['home-topics', 'topic-animals', 'card-overview', 'overview-exercise'], 'option'],
     ['lesson', ['home-foundation', 'level-1', 'lesson-letter-baa'], 'slide-text'],
+    ['letter-summary', BAA_SUMMARY, 'lesson-quiz'],
+    ['letter-quiz', [...BAA_SUMMARY, 'lesson-quiz'], 'option'],
     ['ablution', ['home-islam', 'lesson-islam-ablution'], 'slide-text'],
     ['missing-letter', ['home-exercises', 'exercise-missing-letter'], 'option'],
     ['build-word', ['home-exercises', 'exercise-build-words'], 'option'],

@@ -31,11 +31,13 @@ export function Draggable({ onDrop, onTap, disabled, name, children, ref }: Drag
   const [lifted, setLifted] = useState(false);
   const x = useSharedValue(0);
   const y = useSharedValue(0);
+  // A pan's own translation leaves out the move that set it off, which in a quick drag is long.
+  const grabbed = useSharedValue({ x: 0, y: 0 });
   // In a browser the thing's own press ends too when a drag does, and must not act as well.
   const dragged = useSharedValue(false);
 
   const drop = (dx: number, dy: number): void => {
-    if (Math.hypot(dx, dy) <= SLIP - DRAG_FROM_PX) return onTap();
+    if (Math.hypot(dx, dy) <= SLIP) return onTap();
     home?.measureInWindow((left, top, width, height) => onDrop({ x: left + width / 2 + dx, y: top + height / 2 + dy }));
   };
   const putDown = (): void => {
@@ -46,16 +48,17 @@ export function Draggable({ onDrop, onTap, disabled, name, children, ref }: Drag
     .withTestId(`drag-${name}`)
     .enabled(!disabled)
     .minDistance(DRAG_FROM_PX)
+    .onBegin(({ absoluteX, absoluteY }) => grabbed.set({ x: absoluteX, y: absoluteY }))
     .onStart(() => {
       dragged.set(true);
       scheduleOnRN(setLifted, true);
     })
-    .onUpdate(({ translationX, translationY }) => {
-      x.set(translationX);
-      y.set(translationY);
+    .onUpdate(({ absoluteX, absoluteY }) => {
+      x.set(absoluteX - grabbed.get().x);
+      y.set(absoluteY - grabbed.get().y);
     })
-    .onEnd(({ translationX, translationY }, completed) => {
-      if (completed) scheduleOnRN(drop, translationX, translationY);
+    .onEnd(({ absoluteX, absoluteY }, completed) => {
+      if (completed) scheduleOnRN(drop, absoluteX - grabbed.get().x, absoluteY - grabbed.get().y);
       scheduleOnRN(putDown);
       x.set(withTiming(0, { duration: RETURN_MS }));
       y.set(withTiming(0, { duration: RETURN_MS }));

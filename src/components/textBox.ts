@@ -1,4 +1,4 @@
-import { widthInEms } from '../arabic/width';
+import { roomInEms, widthInEms } from '../arabic/width';
 import { TOUCH, fonts } from '../theme';
 
 /** Taught text at a size, and the room that it takes. */
@@ -9,13 +9,11 @@ export interface TextBox {
   height: number;
 }
 
-/** No letter, word or sentence that is taught is drawn smaller. */
-export const LEAST_TEXT = 24;
-/** Nor is the picture of a card or a slide. */
+/** The picture of a card or a slide is never drawn smaller. */
 export const LEAST_PICTURE = 140;
 /** Room for marks that overhang the two ends of a line. */
-const MARGIN_EMS = 0.3;
-/** The blank above the first line and below the last, which may lie outside the box. */
+const MARGIN_EMS = roomInEms('');
+/** The blank above the first line and below the last, which may lie outside a trimmed box. */
 const LEADING_EMS = 0.5;
 
 const wordWidths = new Map<string, number>();
@@ -33,12 +31,12 @@ export function fittingSize(text: string, width: number): number {
 }
 
 /** Breaks the text between words, before it is drawn. The box is tall enough to be tapped. */
-export function textBox(text: string, size: number, width: number): TextBox {
+export function textBox(text: string, size: number, width: number, trimmed = true): TextBox {
   let [lines, left] = [0, 0];
   for (const ems of text.split(' ').map(emsOf)) {
     if (ems > left) [lines, left] = [lines + 1, width / size - MARGIN_EMS];
     left -= ems + emsOf(' ');
   }
-  const height = Math.ceil(size * (lines * fonts.taught.lineHeight - LEADING_EMS));
+  const height = Math.ceil(size * (lines * fonts.taught.lineHeight - (trimmed ? LEADING_EMS : 0)));
   return { size, lines, width, height: Math.max(TOUCH, height) };
 }

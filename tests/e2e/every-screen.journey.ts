@@ -4,6 +4,7 @@ import { TOUR, approach, stops, type Stop } from '../../scripts/browser/tour';
 import { content, expect, test, type App } from './support/app';
 import { spilledTexts } from './support/ink';
 import { sizeFaults } from './support/sizes';
+import { launchWith } from './support/storage';
 
 const SIZES = [
   { width: 320, height: 568 },
@@ -107,7 +108,7 @@ test('screens of the first launch fit every size, and are accessible', async ({ 
 
 for (const stop of [...TOUR, ...TIGHTEST]) {
   test(`screen ${stop.name} fits every size`, async ({ app }) => {
-    await app.startAs('سَامِي');
+    await launchWith(app.page, [{ name: 'سَامِي' }]);
     await (await approach(app, stop)).tap();
     await app
       .id(new RegExp(`^${stop.shows}`))
@@ -119,7 +120,7 @@ for (const stop of [...TOUR, ...TIGHTEST]) {
 }
 
 test('every letter lies whole on its card, at every size and in a wide window', async ({ app, page }) => {
-  await app.startAs();
+  await launchWith(app.page);
   await app.tap('home-topics', 'topic-alphabet');
   for (const viewport of [...SIZES, { width: 1180, height: 820 }]) {
     await page.setViewportSize(viewport);
@@ -138,7 +139,7 @@ test('every word fits the one line that is reckoned for it, with room for its ma
   const words = content('topics').flatMap(({ id }) =>
     content(`topics/${id}`).flatMap(({ wordAr, alsoAr }) => [wordAr, alsoAr ?? []].flat()),
   );
-  await app.startAs();
+  await launchWith(app.page);
   await app.tap('home-topics', 'topic-fruits');
   const inks = await app.id('card-word').evaluate(async (shown, texts: string[]) => {
     const { fontFamily, fontSize, lineHeight } = getComputedStyle(shown);

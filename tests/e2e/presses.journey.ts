@@ -1,6 +1,7 @@
 import { numberInWords } from '../../src/arabic/numberWords';
 import { content, expect, test, type App } from './support/app';
 import { openParentArea } from './support/parent';
+import { launchWith } from './support/storage';
 import { doubleTap, stopClock } from './support/touches';
 
 const fruits = content('topics/fruits');
@@ -21,7 +22,7 @@ test.beforeEach(async ({ app, page }) => {
     window.touched = [];
     addEventListener('touchstart', ({ target }) => touched.push((target.closest('button') ?? target).dataset.testid));
   `);
-  await app.startAs();
+  await launchWith(app.page);
   await app.tap('home-games', 'back');
 });
 

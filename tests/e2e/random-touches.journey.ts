@@ -1,6 +1,6 @@
 import { seeded } from '../support/random';
 import { expect, test } from './support/app';
-import { stored } from './support/parent';
+import { launchWith, saved } from './support/storage';
 import { stopClock } from './support/touches';
 
 /** CI takes a quick share; TOUCHES=5000 is the full run. */
@@ -11,8 +11,8 @@ const TOUCH_GAP_MS = 500;
 test(`${TOUCHES} random taps and swipes reach no crash or dead end, and delete no child`, async ({ app, page }) => {
   test.setTimeout(60_000 + TOUCHES * 500);
   await page.clock.install();
-  await app.startAs();
-  const children = async () => JSON.parse((await stored(page)).profiles).data.map(({ id }) => id);
+  await launchWith(app.page);
+  const children = async () => (await saved(page, 'profiles')).map(({ id }) => id);
   const [child] = await children();
   const met = new Set<string>();
   const gear = await app.centre(app.id('home-gear'));

@@ -1,5 +1,6 @@
 import { content, expect, test, type App } from './support/app';
-import { optionNamed } from './support/answers';
+import { optionNamed, skipConfirmation } from './support/answers';
+import { launchWith } from './support/storage';
 import { stopClock } from './support/touches';
 import { labels } from '../../src/content/labels';
 
@@ -11,7 +12,7 @@ const swipeBack = (app: App) => app.slide({ x: 350, y: 380 }, { x: 50, y: 380 })
 
 async function open(app: App, topicId: string) {
   await app.page.clock.install();
-  await app.startAs();
+  await launchWith(app.page);
   await app.tap('home-topics', `topic-${topicId}`);
 }
 
@@ -25,9 +26,9 @@ const expectSeen = (app: App, count: number) =>
   expect(app.id('card-progress')).toHaveAttribute('aria-valuenow', `${count}`);
 
 test('check 2: a new child has 41 topics, each at 0%', async ({ app }) => {
-  await app.startAs();
+  await launchWith(app.page);
   await app.tap('home-topics');
-  const [first, second] = [await app.centre(app.id('topic-alphabet')), await app.centre(app.id('topic-numbers'))];
+  const [first, second] = await Promise.all([0, 1].map((place) => app.centre(app.id(/^topic-/).nth(place))));
   expect(first.x).toBeGreaterThan(second.x);
   expect(Object.values(await app.listed(/^ring-/, 'aria-valuenow'))).toEqual(Array(41).fill('0'));
 });
@@ -162,6 +163,7 @@ test('the last card offers an exercise that is played by ear', async ({ app }) =
     await expect.poll(async () => unasked.includes(await lastHeard())).toBe(true);
     asked.push(await lastHeard());
     await optionNamed(app, asked[index]).tap();
+    await skipConfirmation(app, index);
   }
   await expect(app.id('result-stars')).toHaveAttribute('aria-valuenow', '3');
   await app.tap('result-back');

@@ -3,9 +3,10 @@ import type { ById } from '../../contracts/records';
 import type { Item } from '../../contracts/topic';
 import { usePage } from '../../hooks/usePage';
 import { space, type Tint } from '../../theme';
+import { LEAST_TAUGHT_SIZE } from '../faceLayout';
 import { GRID_GAP, cellWidth } from '../Grid';
 import { List } from '../List';
-import { LEAST_TEXT, fittingSize } from '../textBox';
+import { fittingSize } from '../textBox';
 import { OverviewCell, WORD_HEIGHT } from './OverviewCell';
 
 interface OverviewProps {
@@ -24,7 +25,7 @@ export function Overview({ items, tint, seen, currentId, showWords, onPick }: Ov
   const { width, roomy } = usePage();
   const most = Math.max(3, Math.floor(width / ((roomy ? 148 : 104) + GRID_GAP)));
   const holdsWords = (columns: number): boolean =>
-    items.every(({ wordAr }) => fittingSize(wordAr, cellWidth(width, columns) - space.sm) >= LEAST_TEXT);
+    items.every(({ wordAr }) => fittingSize(wordAr, cellWidth(width, columns) - space.sm) >= LEAST_TAUGHT_SIZE);
   let columns = most;
   while (showWords && columns > 1 && !holdsWords(columns)) columns--;
   const side = cellWidth(width, most);

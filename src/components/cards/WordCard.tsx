@@ -32,7 +32,7 @@ export function WordCard(card: CardProps): JSX.Element {
       </Stage>
       <View>
         <SpokenText testID={voice && 'card-word'} text={wordAr} box={word} lit={voice?.lit} onSay={onSay} />
-        {also && <SpokenText text={alsoAr} box={also} colour={card.tint.deep} onSay={onSay} />}
+        {also && <SpokenText text={alsoAr} box={also} colour={colours.primaryDeep} onSay={onSay} />}
         {sentence && (
           <SpokenText
             testID={voice && 'card-sentence'}

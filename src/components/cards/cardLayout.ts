@@ -1,7 +1,8 @@
 import type { Room } from '../../contracts/activity';
 import type { Item } from '../../contracts/topic';
 import { TOUCH, space } from '../../theme';
-import { LEAST_PICTURE, LEAST_TEXT, fittingSize, textBox, type TextBox } from '../textBox';
+import { LEAST_TAUGHT_SIZE } from '../faceLayout';
+import { LEAST_PICTURE, fittingSize, textBox, type TextBox } from '../textBox';
 
 interface CardTexts {
   word: TextBox;
@@ -24,8 +25,10 @@ export interface LetterCardLayout {
   needs: number;
 }
 
-/** Tried in turn. Even the last is larger than a sentence. */
-const WORD_SIZES = [104, 88, 76, 66, 58, 50, 44, 38, 33, 28];
+/** Still larger than a sentence. */
+const LEAST_WORD = 30;
+/** Tried in turn. */
+const WORD_SIZES = [104, 88, 76, 66, 58, 50, 44, 38, 33, LEAST_WORD];
 /** Up to this size a word may take room from the picture. Past it, the texts keep to their share of the card. */
 const [AMPLE_WORD, TEXT_SHARE] = [44, 0.46];
 /** Four forms, each large enough to tap. */
@@ -41,10 +44,12 @@ export function wordCardLayout(item: Item, { width, height }: Room, textScale = 
   const stageWidth = beside ? Math.max(LEAST_PICTURE, Math.floor(Math.min(width * 0.42, height * 1.2))) : width;
   const textWidth = beside ? width - stageWidth : width;
   const choices = WORD_SIZES.map((most): CardTexts => {
-    const size = Math.min(most, Math.max(Math.min(...WORD_SIZES), fittingSize(item.wordAr, textWidth)));
-    const small = Math.floor(Math.min(size * 0.9, Math.max(LEAST_TEXT, size * 0.36) * textScale));
+    const size = Math.min(most, Math.max(LEAST_WORD, fittingSize(item.wordAr, textWidth)));
+    const small = Math.floor(Math.min(size * 0.9, Math.max(LEAST_TAUGHT_SIZE, size * 0.36) * textScale));
     const boxOf = (text?: string): TextBox | undefined => (text ? textBox(text, small, textWidth) : undefined);
-    return { word: textBox(item.wordAr, size, textWidth), also: boxOf(item.alsoAr), sentence: boxOf(item.sentenceAr) };
+    // Only the smallest word gives up the blank that keeps a tall mark, as on أُ, clear of the picture.
+    const word = textBox(item.wordAr, size, textWidth, size === LEAST_WORD);
+    return { word, also: boxOf(item.alsoAr), sentence: boxOf(item.sentenceAr) };
   });
   const roomFor = ({ word }: CardTexts): number =>
     beside ? height - space.md : word.size > AMPLE_WORD ? height * TEXT_SHARE : height - LEAST_PICTURE;

@@ -23,9 +23,6 @@ interface ListRowProps {
   children: ReactNode;
 }
 
-/** The least distance from one row to the next. */
-export const LIST_ROW_PITCH = 104;
-
 /** A child who can't read finds a row by its cover, and can hear its title without opening it. */
 export function ListRow({ testID, title, cover, large, mark, onOpen, children }: ListRowProps): JSX.Element {
   const page = usePage();

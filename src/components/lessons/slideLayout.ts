@@ -2,7 +2,8 @@ import type { Room } from '../../contracts/activity';
 import type { Face } from '../../contracts/face';
 import type { Slide } from '../../contracts/lesson';
 import { TOUCH, space } from '../../theme';
-import { LEAST_PICTURE, LEAST_TEXT, fittingSize, textBox, type TextBox } from '../textBox';
+import { LEAST_TAUGHT_SIZE } from '../faceLayout';
+import { LEAST_PICTURE, fittingSize, textBox, type TextBox } from '../textBox';
 
 /** A grid of equal cells, and what each holds. */
 export interface ExampleLayout extends Room {
@@ -48,7 +49,7 @@ function cellsOf(examples: readonly Face[], stage: Room, columns: number, beside
     const picture = Math.floor(Math.min(down - space.xs, across * 0.38));
     return { ...cell, picture, textSize: sizeIn(across - picture, down / EXAMPLE_EMS) };
   }
-  const textSize = sizeIn(across, Math.max(LEAST_TEXT, (down * 0.45) / EXAMPLE_EMS));
+  const textSize = sizeIn(across, Math.max(LEAST_TAUGHT_SIZE, (down * 0.45) / EXAMPLE_EMS));
   return { ...cell, textSize, picture: Math.floor(Math.min(across, down - textSize * EXAMPLE_EMS) - space.xs) };
 }
 
@@ -60,7 +61,7 @@ function layOutExamples(examples: readonly Face[], stage: Room): ExampleLayout |
     (examples.length % columns ? RAGGED : 1);
   return examples
     .flatMap((_, index) => [false, true].map((beside) => cellsOf(examples, stage, index + 1, beside)))
-    .filter(({ width, height, textSize }) => Math.min(width, height) >= TOUCH && textSize >= LEAST_TEXT)
+    .filter(({ width, height, textSize }) => Math.min(width, height) >= TOUCH && textSize >= LEAST_TAUGHT_SIZE)
     .filter(({ beside, width, height }) => !beside || width > 1.25 * height)
     .filter(({ picture }) => !pictured || picture >= LEAST_EXAMPLE_PICTURE)
     .sort((a, b) => merit(b) - merit(a) || b.columns - a.columns)[0];
@@ -70,7 +71,7 @@ function layOutExamples(examples: readonly Face[], stage: Room): ExampleLayout |
 export function slideLayout({ textAr, image, examples }: Slide, { width, height }: Room, textScale = 1): SlideLayout {
   const beside = Boolean(image) && width > 1.6 * height;
   const stageWidth = beside ? Math.floor(Math.min(height, width * 0.4)) : width;
-  const size = Math.min(width, height) >= 560 ? 38 : height > 520 || (beside && width > 640) ? 28 : LEAST_TEXT;
+  const size = Math.min(width, height) >= 560 ? 38 : height > 520 || (beside && width > 640) ? 28 : LEAST_TAUGHT_SIZE;
   const text = textBox(textAr, Math.floor(size * textScale), beside ? width - stageWidth : width);
   const stage = {
     width: stageWidth,

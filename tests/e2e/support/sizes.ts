@@ -12,7 +12,7 @@ export function sizeFaults(page: Page, kind: Stop['kind']): Promise<string[]> {
     const fontOf = (view: HTMLElement) => parseFloat(getComputedStyle(view).fontSize);
     const targets = all('button, input, [role=button], [role=radio], [role=tab], [role=switch]');
     const texts = all('[dir=auto]').filter((text) => text.innerText);
-    const taught = texts.filter((text) => getComputedStyle(text).fontFamily.includes('Scheherazade'));
+    const taught = all('[data-taught]');
     const faults: string[] = [];
 
     if (document.documentElement.scrollWidth > innerWidth) faults.push('the page is too wide');
