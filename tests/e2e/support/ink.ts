@@ -4,10 +4,10 @@ import type { Page } from '@playwright/test';
 export function spilledTexts(page: Page): Promise<string[]> {
   return page.evaluate(() => {
     const pen = document.createElement('canvas').getContext('2d')!;
-    return [...document.querySelectorAll<HTMLElement>('button [dir=auto]')].flatMap((text) => {
+    return [...document.querySelectorAll<HTMLElement>('button [data-taught]')].flatMap((text) => {
       const [{ fontFamily, fontSize }, tile] = [getComputedStyle(text), text.closest('button')!];
       const isClear = getComputedStyle(tile).backgroundColor === 'rgba(0, 0, 0, 0)';
-      if (!text.checkVisibility() || !fontFamily.includes('Scheherazade') || isClear) return [];
+      if (!text.checkVisibility() || isClear) return [];
       pen.font = `${fontSize} ${fontFamily}`;
       const [ink, line, box] = [pen.measureText(text.innerText), new Range(), tile.getBoundingClientRect()];
       line.selectNodeContents(text);
