@@ -35,7 +35,7 @@ function fitText({ image, number, label = '' }: Face, box: Room, largest: number
   const ink = number !== undefined ? digits : REACHES_HIGH.test(label) ? INK.marked : INK.bare;
   const fitting = Math.min(box.height / ink.ems, box.width / roomInEms(String(number ?? label)));
   const size = Math.floor(Math.min(largest, ink.largest, fitting));
-  return { ...box, size, lift: ink.sag * size };
+  return { width: box.width, height: box.height, size, lift: ink.sag * size };
 }
 
 /** Shares a box between a face's picture and its text, so that both sizes are known before they are drawn. */

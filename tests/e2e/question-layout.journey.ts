@@ -1,7 +1,7 @@
 import { layOutQuestion } from '../../src/components/exercise/questionLayout';
 import { skipConfirmation, solve } from './support/answers';
 import { content, expect, test, type App } from './support/app';
-import { openExercise, solveUpTo } from './support/exercises';
+import { launchWithLessonsDone, openExercise, solveUpTo } from './support/exercises';
 import { spilledTexts } from './support/ink';
 
 const exercises = content('exercises');
@@ -31,7 +31,7 @@ test('every blank takes its answer in its own place, and the whole phrase is the
     expect.arrayContaining(['spelling-punctuation-question', 'gender-build']),
   );
   await page.clock.install();
-  await app.startAs();
+  await launchWithLessonsDone(app);
   for (const exercise of withBlanks) {
     await page.goto('./');
     await openExercise(app, exercise);
@@ -58,10 +58,12 @@ function misfits(app: App) {
   return app.id('question').evaluate((question) => {
     const card = question.querySelector('[data-testid=asking-card]')!;
     const screen = new DOMRect(0, 0, innerWidth, innerHeight);
-    const outside = [...question.querySelectorAll('button, [data-testid=prompt]')].filter((part) => {
-      const [box, room] = [part.getBoundingClientRect(), card.contains(part) ? card.getBoundingClientRect() : screen];
-      return Math.max(room.left - box.left, box.right - room.right, room.top - box.top, box.bottom - room.bottom) > 1;
-    });
+    const outside = [...question.querySelectorAll('button, [data-testid=prompt], [data-testid=slot]')].filter(
+      (part) => {
+        const [box, room] = [part.getBoundingClientRect(), card.contains(part) ? card.getBoundingClientRect() : screen];
+        return Math.max(room.left - box.left, box.right - room.right, room.top - box.top, box.bottom - room.bottom) > 1;
+      },
+    );
     const taught = [...question.querySelectorAll('[data-taught]')];
     const small = taught.filter((text) => parseFloat(getComputedStyle(text).fontSize) < 24);
     return [...outside, ...small].map((part) => part.ariaLabel ?? part.textContent);
@@ -84,7 +86,7 @@ test('the tightest question of each type fits a small phone, and can be answered
     )
     .sort((a, b) => b.scale - a.scale);
   await page.clock.install();
-  await app.startAs();
+  await launchWithLessonsDone(app);
   for (const [type, { exercise, question, turn }] of new Map(
     loosestFirst.map((entry) => [entry.question.type, entry]),
   )) {

@@ -1,5 +1,6 @@
 import { playExercise } from './support/answers';
 import { content, expect, test } from './support/app';
+import { launchWith } from './support/storage';
 
 const TYPES = [
   'choose-one',
@@ -16,7 +17,7 @@ for (const type of TYPES) {
   test(`${type} questions are answered with real touches`, async ({ app }) => {
     const exercise = listed.find(({ questions }) => questions.some((question) => question.type === type));
     await app.page.clock.install();
-    await app.startAs();
+    await launchWith(app.page, [{ name: 'Sami' }]);
     await app.tap('home-exercises', `exercise-${exercise.id}`);
     await playExercise(app, exercise, undefined, { hurry: true });
     await expect(app.id('result-stars')).toHaveAttribute('aria-valuenow', '3');
@@ -24,7 +25,7 @@ for (const type of TYPES) {
 }
 
 test('a drop outside the target is no try, by finger or by mouse', async ({ app, page }) => {
-  await app.startAs();
+  await launchWith(app.page, [{ name: 'Sami' }]);
   await app.tap('home-exercises', 'exercise-drag-items');
   await expect(app.id('option').first()).toBeVisible();
   const from = await app.centre(app.id('option').first());

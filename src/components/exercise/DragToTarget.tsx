@@ -1,36 +1,26 @@
 import type { JSX } from 'react';
 import { View } from 'react-native';
-import type { Room } from '../../contracts/activity';
 import type { PickQuestion } from '../../contracts/exercise';
 import { useDropZones } from '../../hooks/useDropZones';
 import { isVisible } from '../../rules/questionFaces';
-import { TOUCH, space } from '../../theme';
 import { Draggable } from '../Draggable';
 import { EmptyPlace } from './EmptyPlace';
 import { PlacedTile } from './FaceTile';
 import { OptionTile } from './OptionTile';
 import { QuestionCard } from './QuestionCard';
+import { layOutTarget } from './questionLayout';
 import type { RendererProps } from './renderer';
 import { Subject, saySubject } from './Subject';
 import { Tiles } from './Tiles';
 
 const TARGET = { alignItems: 'center', justifyContent: 'space-evenly' } as const;
 
-/** A word's place is under its picture, and a picture's is beside it. */
-function shareTarget({ width, height }: Room, isCaption: boolean): { picture: Room; place: Room } {
-  const side = Math.min(height, width / 2 - space.sm);
-  if (!isCaption) return { picture: { width: side, height: side }, place: { width: side, height: side } };
-  const place = { width: width * 0.7, height: Math.max(TOUCH, height * 0.34) };
-  return { picture: { width, height: height - place.height - space.sm }, place };
-}
-
 /** Drag the right option to the empty place by the subject. */
 export function DragToTarget(props: RendererProps<PickQuestion>): JSX.Element {
   const { question, tries, layout, answer } = props;
   const { subject, options } = question;
   const { zone, dropAt } = useDropZones();
-  const isCaption = !options.some(({ image }) => image);
-  const { picture, place } = shareTarget(layout.subject, isCaption);
+  const { isCaption, picture, place } = layOutTarget(question, layout.subject);
   const placed = tries.solved && options.find(({ id }) => id === question.answer);
   return (
     <>

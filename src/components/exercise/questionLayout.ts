@@ -43,6 +43,28 @@ function draggedTile({ width, height }: Room): Room {
   return { width: Math.floor(width * 0.7), height: Math.floor(Math.min(height - space.sm, width * 0.7)) };
 }
 
+/** The subject and the empty place of `drag-to-target`. A word's place is under the picture, and a picture's beside it. */
+export function layOutTarget(
+  { options }: Question,
+  { width, height }: Room,
+): { isCaption: boolean; picture: Room; place: Room } {
+  if (options.some(({ image }) => image)) {
+    const side = Math.min(height, width / 2 - space.sm);
+    const square = { width: side, height: side };
+    return { isCaption: false, picture: square, place: square };
+  }
+  const place = { width: width * 0.7, height: Math.max(TOUCH, height * 0.34) };
+  return { isCaption: true, picture: { width, height: height - place.height - space.sm }, place };
+}
+
+function subjectScale(question: Question, face: Face, room: Room): number {
+  if (question.type === 'classify') return scaleOf(face, insideTile(face, room));
+  if (question.type !== 'drag-to-target') return scaleOf(face, room);
+  const { picture, place } = layOutTarget(question, room);
+  const dropped = question.options.map((option) => scaleOf(option, insideTile(option, place)));
+  return Math.min(scaleOf(face, picture), ...dropped.filter((scale) => scale < 1));
+}
+
 /** The places share one touch target, so a long word's can be narrower than a finger. */
 function layOutBuilding({ options, answer }: ArrangeQuestion, { width, height }: Room): AnswersLayout {
   const across = Math.floor((width + PLACE_GAP) / answer.length - PLACE_GAP);
@@ -76,15 +98,13 @@ function layOutAnswers(question: Question, room: Room): AnswersLayout {
 function subjectFaces(question: Question): Face[] {
   const { subject, type } = question;
   if (type === 'missing-letter') return [gapFace(question, false), gapFace(question, true)];
-  if (isArrangement(question) || type === 'drag-to-target')
-    return [{ ...subject, label: subject?.label ?? writtenWith(question) }];
+  if (isArrangement(question)) return [{ ...subject, label: subject?.label ?? writtenWith(question) }];
   return isVisible(subject) ? [subject] : [];
 }
 
 /** Tries the card at many sizes, over the answers and beside them, and keeps what draws the smallest thing largest. */
 export function layOutQuestion(question: Question, { width, height }: Room): QuestionLayout {
   const faces = subjectFaces(question);
-  const isTile = question.type === 'classify';
   const split = (beside: boolean, share: number): QuestionLayout & { worth: number } => {
     const cardWidth = beside ? Math.max(LEAST_CARD.width, Math.floor(width * share)) : width;
     const answers = layOutAnswers(
@@ -97,12 +117,9 @@ export function layOutQuestion(question: Question, { width, height }: Room): Que
     const card = { width: cardWidth, height: beside ? height : Math.min(tallest, height - answers.height - PART_GAP) };
     const inside = insideCard(card);
     const under = { ...inside, height: inside.height - TOUCH };
-    const subject = isTile ? draggedTile(under) : under;
+    const subject = question.type === 'classify' ? draggedTile(under) : under;
     const shown = faces.length
-      ? Math.min(
-          subject.height < TOUCH ? 0 : Infinity,
-          ...faces.map((face) => scaleOf(face, isTile ? insideTile(face, subject) : subject)),
-        )
+      ? Math.min(subject.height < TOUCH ? 0 : Infinity, ...faces.map((face) => subjectScale(question, face, subject)))
       : scaleOf({ label: confirmationOf(question) }, inside);
     const scale = Math.min(shown, answers.scale);
     // A card that is only listened to needs just enough room to write the word afterwards.

@@ -1,17 +1,19 @@
 import { skipConfirmation, solve } from './answers';
 import { content, type App } from './app';
+import { launchWith } from './storage';
 
-/** From Home to any exercise: one of the list, or one at the end of its lesson. */
+/** Opens on Home, for a child who has finished every lesson and so can skip to its exercises. */
+export function launchWithLessonsDone({ page }: App) {
+  const done = content('lessons').map(({ id }) => [id, { state: 'done', lastSlide: 0 }]);
+  return launchWith(page, [{ name: 'Sami', lessons: Object.fromEntries(done) }]);
+}
+
+/** From Home to any exercise: one of the list, or one of a finished lesson. */
 export async function openExercise(app: App, { id, level }) {
   if (level === null) return app.tap('home-exercises', `exercise-${id}`);
   const lesson = content('lessons').find((each) => each.level === level && each.exerciseIds.includes(id));
   await app.tap('home-foundation', `level-${level}`, `lesson-${lesson.id}`);
-  await app
-    .id(/^(slide-next|lesson-summary)$/)
-    .first()
-    .waitFor();
-  while (!(await app.id('lesson-summary').count())) await app.tap('slide-next');
-  await app.tap(`exercise-${id}`);
+  await app.tap('slide-exercises', `exercise-${id}`);
 }
 
 /** Solves the open exercise until a given question shows. It needs a faked clock. */
