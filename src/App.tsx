@@ -1,16 +1,13 @@
-import { NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type JSX } from 'react';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { Direction } from './components';
-import { labels } from './content/labels';
 import { useLabelFont } from './hooks/useLabelFont';
 import { useNarratorSettings } from './hooks/useNarratorSettings';
+import { NavigationRoot } from './navigation/NavigationRoot';
 import { RootNavigator } from './navigation/RootNavigator';
 import { SavedDataGuard } from './screens/startup/SavedDataGuard';
 import { openSavedDataOnce } from './state/savedData';
-
-const TITLE = { formatter: (): string => labels.app.name };
 
 export function App(): JSX.Element | null {
   const fontReady = useLabelFont();
@@ -21,11 +18,11 @@ export function App(): JSX.Element | null {
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="dark" />
       <Direction dir="rtl" style={{ flex: 1 }}>
-        <NavigationContainer direction="rtl" documentTitle={TITLE}>
+        <NavigationRoot>
           <SavedDataGuard>
             <RootNavigator />
           </SavedDataGuard>
-        </NavigationContainer>
+        </NavigationRoot>
       </Direction>
     </SafeAreaProvider>
   );

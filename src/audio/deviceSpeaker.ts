@@ -1,98 +1,38 @@
-import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
-import { clipAsset, isMediaLoaded, loadMedia } from '../content/media';
-import { ignoreInterruptedPlays } from './interruptedPlays';
+import { isMediaLoaded, loadMedia } from '../content/media';
+import { createPlayerPool, type PlayerPool } from './playerPool';
 import type { Ending, Speaker } from './speaker';
 
-const EFFECTS = 2;
+type Pools = Record<'voice' | 'effects', PlayerPool>;
 
-// Android goes silent after about 40 players, so three serve the whole app.
-let players: AudioPlayer[] | undefined;
-let voice = 0;
+let made: Pools | undefined;
 let turn = 0;
-/** The clip that waits, unplayed, in the voice that is not in use. */
-let cued: string | undefined;
-let listener: { remove: () => void } | undefined;
 
-/** Also called after the volume reader starts, since that sets its own audio category on iOS. */
-export function claimAudioSession(): Promise<void> {
-  return setAudioModeAsync({
-    playsInSilentMode: true,
-    shouldPlayInBackground: false,
-    interruptionMode: 'mixWithOthers',
-  });
-}
-
-function playerAt(index: number): AudioPlayer {
-  if (!players) {
-    ignoreInterruptedPlays();
-    void claimAudioSession();
-    players = Array.from({ length: 3 }, () => createAudioPlayer(null, { keepAudioSessionActive: true }));
-  }
-  return players[index];
-}
-
-function load(player: AudioPlayer, clip: string): boolean {
-  const asset = clipAsset(clip);
-  if (asset === undefined) return false;
-  player.pause();
-  player.replace(asset);
-  return true;
-}
-
-function cue(clip: string): void {
-  if (clip !== cued && load(playerAt(1 - voice), clip)) cued = clip;
-}
-
-function start(player: AudioPlayer, clip: string, rate: number, isLoaded = false): boolean {
-  try {
-    if (!isLoaded && !load(player, clip)) return false;
-    player.setPlaybackRate(rate, 'high');
-    player.play();
-    return true;
-  } catch {
-    // iOS refuses the audio session during a phone call.
-    return false;
-  }
+/** Android goes silent after about 40 players, so eight serve the whole app. */
+function pools(): Pools {
+  return (made ??= { voice: createPlayerPool(6), effects: createPlayerPool(2) });
 }
 
 function stop(): void {
   turn++;
-  listener?.remove();
-  listener = undefined;
-  players?.[voice].pause();
+  made?.voice.stop();
 }
 
 function play(clip: string, rate: number, onEnd: (ending: Ending) => void): void {
   stop();
+  // Made before any waiting, while the tap that lets a browser's players sound is still fresh.
+  const { voice } = pools();
+  if (isMediaLoaded()) return voice.play(clip, rate, onEnd);
   const mine = turn;
-  const end = (ending: Ending): void => {
-    if (mine !== turn) return;
-    stop();
-    onEnd(ending);
-  };
-  if (!isMediaLoaded()) {
-    loadMedia().then(
-      () => mine === turn && play(clip, rate, onEnd),
-      () => end('failed'),
-    );
-    return;
-  }
-  // Two voices take turns, so that a late event from the last clip can't end this one.
-  voice = 1 - voice;
-  const player = playerAt(voice);
-  // A cue that has not loaded is loaded again, since its error may have come before anyone listened.
-  const isLoaded = clip === cued && player.isLoaded;
-  cued = undefined;
-  listener = player.addListener('playbackStatusUpdate', ({ error, didJustFinish }) => {
-    if (error || didJustFinish) end(error ? 'failed' : 'finished');
-  });
-  if (!start(player, clip, rate, isLoaded)) end('failed');
+  loadMedia().then(
+    () => mine === turn && voice.play(clip, rate, onEnd),
+    () => mine === turn && onEnd('failed'),
+  );
 }
 
 export const deviceSpeaker: Speaker = {
-  prepare: () => void playerAt(EFFECTS),
-  cue,
+  prepare: () => void pools(),
+  cue: (clip) => pools().voice.cue(clip),
   play,
   stop,
-  playEffect: (clip) => void start(playerAt(EFFECTS), clip, 1),
+  playEffect: (clip) => pools().effects.play(clip, 1, () => undefined),
 };

@@ -1,6 +1,9 @@
 import { NativeModules } from 'react-native';
 import type * as VolumeManager from 'react-native-volume-manager';
-import { claimAudioSession } from './deviceSpeaker';
+import { claimAudioSession } from './audioSession';
+
+/** On iOS the reader asks a slider that it has only just made, which stands at 0 until the system sets it. */
+const SETTLE_MS = 1000;
 
 /**
  * Calls `onMaybeSilent` whenever the media volume is zero. Where the volume can't be read
@@ -18,6 +21,10 @@ export function watchForSilence(onMaybeSilent: () => void): () => void {
   };
   const listener = addVolumeListener(check);
   // Starting the reader sets iOS's audio category to one that the ring switch mutes.
-  void getVolume().then(check).finally(claimAudioSession);
-  return () => listener.remove();
+  claimAudioSession();
+  const timer = setTimeout(() => void getVolume().then(check), SETTLE_MS);
+  return () => {
+    clearTimeout(timer);
+    listener.remove();
+  };
 }

@@ -2,7 +2,7 @@ import { ScheherazadeNew_500Medium } from '@expo-google-fonts/scheherazade-new/5
 import { loadAsync } from 'expo-font';
 import { create } from 'zustand';
 import { loadMedia } from '../content/media';
-import { startCaching } from '../offline/offlineCache';
+import { reloadIfReplaced, startCaching } from '../offline/offlineCache';
 import { fonts } from '../theme';
 
 export type Sections = typeof import('../screens/sections');
@@ -19,7 +19,12 @@ export async function loadSections(): Promise<Sections> {
     loadMedia(),
     // On a slow network this times out while the font is still on its way.
     loadAsync(fonts.taught.family, ScheherazadeNew_500Medium).catch(() => undefined),
-  ]);
+  ])
+    .catch(async (error: unknown) => {
+      await reloadIfReplaced();
+      throw error;
+    })
+    .finally(startCaching);
   useSections.setState(screens, true);
   return screens;
 }
@@ -35,7 +40,6 @@ export function preloadSections(): () => void {
       if (cancelled) return;
       warmUp();
     }
-    startCaching();
   };
   // A failure here is met again, and shown, when a section is opened.
   preload().catch(() => undefined);

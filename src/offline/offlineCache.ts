@@ -1,5 +1,7 @@
+import type { Caching } from '../contracts/caching';
+
 /** A phone holds every file from the start, so there is nothing to report; see the web twin. */
-export function useCachedPercent(): number | null {
+export function useCaching(): Caching | null {
   return null;
 }
 
@@ -8,3 +10,5 @@ export function startCaching(): void {}
 export function useIsCaching(): boolean {
   return false;
 }
+
+export async function reloadIfReplaced(): Promise<void> {}

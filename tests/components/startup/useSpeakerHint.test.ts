@@ -1,6 +1,6 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
-import { claimAudioSession } from '../../../src/audio/deviceSpeaker';
+import { claimAudioSession } from '../../../src/audio/audioSession';
 import { say, tuneNarrator, useNarration } from '../../../src/audio/narrator';
 import { useSpeakerHint } from '../../../src/components/startup/useSpeakerHint';
 import { wait } from '../../support/app';
@@ -25,7 +25,7 @@ async function launchAndSpeak(volume: number | 'unreadable') {
   await wait(0);
   expect(result.current).toBe(false);
   act(() => void say('word'));
-  await wait(0);
+  await wait(1000);
   return result;
 }
 

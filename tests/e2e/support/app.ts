@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { test as base, expect } from '@playwright/test';
 import { Driver, type Point } from '../../../scripts/browser/driver';
+import { LISTENER } from './listener';
 
 const readJson = (file: string) => JSON.parse(fs.readFileSync(path.resolve(__dirname, '../../..', file), 'utf8'));
 
@@ -12,13 +13,25 @@ const textOfFile = new Map<string, string>(
   readJson('assets/speech/manifest.json').clips.map(({ file, text }) => [path.parse(file).name, text]),
 );
 
+/** A clip's text, or a sound's file name. */
+export function clipAt(url: string): string {
+  const [name] = path.basename(url).split('.');
+  return textOfFile.get(name) ?? name;
+}
+
 export type { Point };
 
 export class App extends Driver {
   /** What has been played since the page loaded: a clip's text, or a sound's file name. */
   async heard(moment: 'played' | 'ended' = 'played'): Promise<string[]> {
     const urls: string[] = await this.page.evaluate(`window.${moment}`);
-    return urls.map((url) => path.basename(url).split('.')[0]).map((name) => textOfFile.get(name) ?? name);
+    return urls.map(clipAt);
+  }
+
+  /** From now on, and after a reload, every clip ends after `ms` of the page's clock, real or faked. */
+  async shortenClips(ms = 20): Promise<void> {
+    await this.page.addInitScript(`window.clipMs = ${ms}`);
+    await this.page.evaluate(`window.clipMs = ${ms}`);
   }
 }
 
@@ -42,17 +55,7 @@ export const test = base.extend<{ app: App; faults: string[] }>({
     { auto: true },
   ],
   app: async ({ page }, provide) => {
-    await page.addInitScript(`
-      window.played = [];
-      window.ended = [];
-      const play = HTMLMediaElement.prototype.play;
-      HTMLMediaElement.prototype.play = function () {
-        const { src } = this;
-        window.played.push(src);
-        this.addEventListener('pause', () => this.ended && window.ended.push(src));
-        return play.call(this);
-      };
-    `);
+    await page.addInitScript(LISTENER);
     await provide(new App(page));
   },
 });
