@@ -12,8 +12,7 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: 2,
-  // Touches are timed by the wall clock, which a busy CI machine stretches. A retried journey is reported as flaky.
-  retries: process.env.CI ? 2 : 0,
+  retries: 0,
   reporter: 'list',
   use: {
     baseURL: `http://127.0.0.1:${port}/`,
@@ -27,7 +26,7 @@ export default defineConfig({
     launchOptions: CHROMIUM,
   },
   webServer: {
-    command: `npx sirv "${process.env.E2E_DIR ?? 'dist/web'}" --host 127.0.0.1 --port ${port} --dev --quiet`,
+    command: `npx sirv "${process.env.E2E_DIR ?? 'dist/web'}" --host 127.0.0.1 --port ${port} --etag --quiet`,
     port,
   },
 });

@@ -1,25 +1,35 @@
-// Runs in the browser: keeps every file of the web build, and reports how far it has got.
-import { clientsClaim } from 'workbox-core';
-import { addPlugins, precacheAndRoute, type PrecacheEntry } from 'workbox-precaching';
-import { RangeRequestsPlugin } from 'workbox-range-requests';
-import { CACHING_CHANNEL } from '../../src/contracts/caching';
+import fs from 'node:fs';
+import path from 'node:path';
+import { build } from 'esbuild';
+import type { Release } from '../../src/contracts/caching';
+import { inProject } from '../paths';
+import { hashOf, namesUnder } from './files';
 
-declare const APP_FILES: PrecacheEntry[];
+const MEDIA = /\.(mp3|webp)$/;
+const HASHED = /[0-9a-f]{32}/;
 
-const channel = new BroadcastChannel(CACHING_CHANNEL);
-const REPORT_EVERY = 25;
-let kept = 0;
+/** `firstNeeded` holds file names without their endings. Media that it leaves out comes last. */
+export function releaseOf(folder: string, firstNeeded: string[]): Release {
+  const names = namesUnder(folder).filter((name) => name !== 'sw.js');
+  const places = new Map(firstNeeded.map((stem, place) => [stem, place]));
+  const placeOf = (name: string): number => places.get(path.basename(name).split('.')[0]) ?? places.size;
+  const addressOf = (name: string): string =>
+    HASHED.test(name) ? name : `${name}?v=${hashOf(fs.readFileSync(path.join(folder, name)))}`;
+  const shell = names.filter((name) => !MEDIA.test(name)).map(addressOf);
+  const media = names
+    .filter((name) => MEDIA.test(name))
+    .sort((a, b) => placeOf(a) - placeOf(b))
+    .map(addressOf);
+  const [entry] = /js\/index-\w+\.js/.exec(fs.readFileSync(path.join(folder, 'index.html'), 'utf8'))!;
+  return { id: hashOf([...shell, ...media].join()), entry, shell, media };
+}
 
-addPlugins([
-  // Safari asks for audio in ranges, and won't play a whole-file answer.
-  new RangeRequestsPlugin(),
-  {
-    handlerDidComplete: async ({ event }): Promise<void> => {
-      if (event.type !== 'install' || ++kept % REPORT_EVERY) return;
-      channel.postMessage(Math.min(99, Math.floor((100 * kept) / APP_FILES.length)));
-    },
-  },
-]);
-precacheAndRoute(APP_FILES, { ignoreURLParametersMatching: [/./] });
-// An update waits until the app is closed, so a running page never mixes two releases.
-clientsClaim();
+export async function writeServiceWorker(folder: string, release: Release): Promise<void> {
+  await build({
+    entryPoints: [inProject('src/offline/worker/index.ts')],
+    outfile: path.join(folder, 'sw.js'),
+    bundle: true,
+    minify: true,
+    define: { RELEASE: JSON.stringify(release) },
+  });
+}

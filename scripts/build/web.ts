@@ -1,12 +1,14 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { build } from 'esbuild';
-import { getManifest } from 'workbox-build';
 import { expo } from '../../app.json';
-import { inProject } from '../paths';
+import type { Content } from '../content/load';
 import { compose } from '../pictures/compose';
 import { raster } from '../pictures/raster';
 import { filesUnder } from './files';
+import { firstNeeded } from './firstNeeded';
+import { RENAMED_FOLDERS } from './hosts';
+import { privacyPage } from './privacyPage';
+import { releaseOf, writeServiceWorker } from './serviceWorker';
 
 const ICON_SIZES = [192, 512];
 const LINKS = '<link rel="manifest" href="./manifest.json"><link rel="apple-touch-icon" href="./icon-192.png">';
@@ -15,10 +17,17 @@ function rewrite(file: string, change: (text: string) => string): void {
   fs.writeFileSync(file, change(fs.readFileSync(file, 'utf8')));
 }
 
-/** Expo writes paths from the site's root, which would tie the build to one folder. */
-function makePathsRelative(folder: string): void {
+/** Expo writes paths from the site's root, which would tie the build to one folder, and names that hosts drop. */
+function makePortable(folder: string): void {
+  const renames = Object.entries(RENAMED_FOLDERS);
+  for (const [from, to] of renames) fs.renameSync(path.join(folder, from), path.join(folder, to));
+  for (const unused of ['_expo', 'metadata.json']) fs.rmSync(path.join(folder, unused), { recursive: true });
   for (const file of filesUnder(folder).filter((name) => /\.(js|html)$/.test(name))) {
-    rewrite(file, (text) => text.replace(/"\/(assets\/|_expo\/|favicon\.ico)/g, '"./$1'));
+    rewrite(file, (text) =>
+      renames
+        .reduce((renamed, [from, to]) => renamed.replaceAll(`"/${from}`, `"./${to}`), text)
+        .replace(/"\/(assets\/|favicon\.ico)/g, '"./$1'),
+    );
   }
 }
 
@@ -52,26 +61,11 @@ async function makeInstallable(folder: string): Promise<void> {
   rewrite(path.join(folder, 'index.html'), (html) => html.replace('</head>', `${LINKS}</head>`));
 }
 
-export async function writeServiceWorker(folder: string): Promise<void> {
-  const { manifestEntries } = await getManifest({
-    globDirectory: folder,
-    globPatterns: ['**/*'],
-    globIgnores: ['sw.js', 'metadata.json'],
-    maximumFileSizeToCacheInBytes: Number.MAX_SAFE_INTEGER,
-  });
-  await build({
-    entryPoints: [inProject('scripts/build/serviceWorker.ts')],
-    outfile: path.join(folder, 'sw.js'),
-    bundle: true,
-    minify: true,
-    define: { APP_FILES: JSON.stringify(manifestEntries) },
-  });
-}
-
-/** Turns Expo's web export into an installable, offline app that runs from any folder. */
-export async function finishWeb(folder: string): Promise<void> {
-  makePathsRelative(folder);
+/** Turns Expo's web export into an installable, offline app that runs from any folder of any static host. */
+export async function finishWeb(folder: string, content: Content): Promise<void> {
+  makePortable(folder);
   hintEagerCompile(folder);
   await makeInstallable(folder);
-  await writeServiceWorker(folder);
+  fs.writeFileSync(path.join(folder, 'privacy.html'), privacyPage());
+  await writeServiceWorker(folder, releaseOf(folder, firstNeeded(content)));
 }
