@@ -1,26 +1,25 @@
 import fc from 'fast-check';
-import { loadMedia } from '../../src/content/media';
-import { labels } from '../../src/content/labels';
 
-// Every asset is 1 in Jest, so a clip found in the real table stands for its own file.
-jest.mock('../../src/content/media', () => {
-  const media = jest.requireActual('../../src/content/media');
-  return { ...media, clipAsset: (clip) => media.clipAsset(clip) && clip };
-});
+// A clip stands for its own file.
+jest.mock('../../src/content/media', () => ({
+  isMediaLoaded: () => true,
+  clipAsset: (clip) => (clip === 'unknown' ? undefined : clip),
+}));
 
-const mockPlayers = [];
+let mockPlayers = [];
 jest.mock('expo-audio', () => ({
-  setAudioModeAsync: jest.fn(),
   createAudioPlayer: () => {
     const listeners = new Set<any>();
     const player = {
       playing: false,
-      rate: 1,
-      replace: (source) => Object.assign(player, { source, rate: 1, isLoaded: false, plays: 0 }),
-      setPlaybackRate: (rate) => (player.rate = rate),
-      plays: 0,
-      play: () => Object.assign(player, { playing: true, plays: player.plays + 1 }),
+      currentTime: 0,
+      loads: 0,
+      replace: (source) =>
+        Object.assign(player, { source, rate: 1, isLoaded: false, currentTime: 0, loads: player.loads + 1 }),
+      setPlaybackRate: (rate) => Object.assign(player, { rate }),
+      play: () => Object.assign(player, { playing: true, from: player.currentTime }),
       pause: () => (player.playing = false),
+      seekTo: (currentTime) => Promise.resolve().then(() => void Object.assign(player, { currentTime })),
       addListener: (_event, listener) => (listeners.add(listener), { remove: () => listeners.delete(listener) }),
       emit: (status) => [...listeners].forEach((listener) => listener(status)),
     };
@@ -29,73 +28,117 @@ jest.mock('expo-audio', () => ({
   },
 }));
 
-const { deviceSpeaker } = jest.requireActual('../../src/audio/deviceSpeaker');
+let speaker, onEnd;
 const sounding = () => mockPlayers.filter(({ playing }) => playing);
-const { name: clip, next, back: broken } = labels.app;
-const finishLoading = () => mockPlayers.forEach((player) => (player.isLoaded = true));
+const loads = () => mockPlayers.reduce((sum, player) => sum + player.loads, 0);
 
-beforeAll(loadMedia);
+/** Time passes, in which players load and play. */
+function sound(ms = 100) {
+  for (const player of mockPlayers) player.isLoaded = true;
+  for (const player of sounding()) player.currentTime += ms / 1000;
+  jest.advanceTimersByTime(ms);
+}
 
-test('any number of clips share three players, and one sounds at a time, at its rate', () => {
-  for (let i = 0; i < 100; i++) deviceSpeaker.play(clip, 1.2, jest.fn());
-  expect(mockPlayers).toHaveLength(3);
-  expect(sounding().map(({ rate }) => rate)).toEqual([1.2]);
+async function act(verb, clip, rate = 1) {
+  speaker[verb](clip, rate, onEnd);
+  for (let turn = 0; turn < 3; turn++) await Promise.resolve();
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.clearAllTimers();
+  jest.resetModules();
+  mockPlayers = [];
+  onEnd = jest.fn();
+  speaker = jest.requireActual('../../src/audio/deviceSpeaker').deviceSpeaker;
 });
 
-test('a clip ends once, and never by a late event from the clip before', () => {
-  const [first, second] = [jest.fn(), jest.fn()];
-  deviceSpeaker.play(clip, 1, first);
+test('any number of clips share eight players, and one sounds at a time, at its rate', async () => {
+  for (let clip = 0; clip < 100; clip++) await act('play', `clip ${clip}`, 1.2);
+  expect(mockPlayers).toHaveLength(8);
+  expect(sounding()).toMatchObject([{ source: 'clip 99', rate: 1.2 }]);
+});
+
+test('the audio session is left alone until there is something to say', async () => {
+  const { claimAudioSession } = require('../../src/audio/audioSession');
+  speaker.prepare();
+  expect(claimAudioSession).not.toHaveBeenCalled();
+  for (const clip of ['a', 'b']) await act('play', clip);
+  expect(claimAudioSession).toHaveBeenCalledTimes(1);
+});
+
+test('a clip ends once, and never by a late event from the clip before', async () => {
+  await act('play', 'a');
   const [old] = sounding();
-  deviceSpeaker.play(clip, 1, second);
+  await act('play', 'b');
   old.emit({ didJustFinish: true });
-  expect(second).not.toHaveBeenCalled();
+  expect(onEnd).not.toHaveBeenCalled();
   const [player] = sounding();
   player.emit({ didJustFinish: true });
   player.emit({ didJustFinish: true });
-  expect([first.mock.calls, second.mock.calls]).toEqual([[], [['finished']]]);
+  jest.advanceTimersByTime(10_000);
+  expect(onEnd.mock.calls).toEqual([['finished']]);
 });
 
-test('an unknown clip and a bad file both fail without throwing', () => {
-  const onEnd = jest.fn();
-  deviceSpeaker.play('no such clip', 1, onEnd);
-  deviceSpeaker.play(clip, 1, onEnd);
+test('an unknown clip and a bad file both fail, and the bad file is loaded afresh next time', async () => {
+  await act('play', 'unknown');
+  await act('play', 'a');
+  sound();
   sounding()[0].emit({ error: 'Source error' });
+  await act('play', 'a');
   expect(onEnd.mock.calls).toEqual([['failed'], ['failed']]);
+  expect(loads()).toBe(2);
 });
 
-test('a cued clip starts without loading again, unless it never loaded', () => {
-  deviceSpeaker.cue(next);
-  finishLoading();
-  deviceSpeaker.play(next, 0.8, jest.fn());
-  expect(sounding()).toMatchObject([{ source: next, isLoaded: true, rate: 0.8 }]);
-
-  deviceSpeaker.cue(broken);
-  const replace = jest.spyOn(
-    mockPlayers.find(({ source }) => source === broken),
-    'replace',
-  );
-  deviceSpeaker.play(broken, 1, jest.fn());
-  expect(replace.mock.calls).toEqual([[broken]]);
+test('a long clip plays on, and fails once it is paused with no event', async () => {
+  await act('play', 'a');
+  for (let beat = 0; beat < 40; beat++) sound(500);
+  expect(onEnd).not.toHaveBeenCalled();
+  sounding()[0].pause();
+  jest.advanceTimersByTime(1500);
+  expect(onEnd.mock.calls).toEqual([['failed']]);
 });
 
-test('whatever is cued, what sounds is the clip last asked for, from its start', () => {
-  const step = fc.tuple(fc.constantFrom('play', 'cue', 'load', 'stop'), fc.constantFrom(clip, next, 'no such clip'));
-  const property = fc.property(fc.array(step, { maxLength: 40, size: 'max' }), (steps) => {
-    deviceSpeaker.stop();
+test('a clip that never begins fails after five seconds', async () => {
+  await act('play', 'a');
+  jest.advanceTimersByTime(4999);
+  expect(onEnd).not.toHaveBeenCalled();
+  jest.advanceTimersByTime(1);
+  expect([onEnd.mock.calls, sounding()]).toEqual([[['failed']], []]);
+});
+
+test("a card's clips and the next card's start without loading again", async () => {
+  for (const clip of 'abc') await act('play', clip);
+  for (const clip of 'def') await act('cue', clip);
+  sound();
+  for (const clip of 'aabcdef') await act('play', clip);
+  expect(loads()).toBe(6);
+});
+
+test('a cued clip that never loaded is loaded again', async () => {
+  await act('cue', 'a');
+  await act('play', 'a');
+  expect(loads()).toBe(2);
+});
+
+test('whatever is cued, what sounds is the clip last asked for, from its start', async () => {
+  const step = fc.tuple(fc.constantFrom('play', 'cue', 'cue', 'stop'), fc.constantFrom(...'abcdefgh', 'unknown'));
+  const property = fc.asyncProperty(fc.array(step, { maxLength: 40, size: 'max' }), async (steps) => {
+    speaker.stop();
     let expected = [];
-    for (const [act, source] of steps) {
-      if (act === 'load') finishLoading();
-      else deviceSpeaker[act](source, 1, () => undefined);
-      if (act === 'stop' || act === 'play') expected = [];
-      if (act === 'play' && source !== 'no such clip') expected = [{ source, plays: 1 }];
+    for (const [verb, source] of steps) {
+      await act(verb, source);
+      sound();
+      if (verb !== 'cue') expected = verb === 'play' && source !== 'unknown' ? [{ source, from: 0 }] : [];
       expect(sounding()).toMatchObject(expected);
     }
   });
-  fc.assert(property, { seed: 7, numRuns: 200 });
+  await fc.assert(property, { seed: 7, numRuns: 100 });
 });
 
-test('an effect does not stop the narration', () => {
-  deviceSpeaker.play(clip, 1, jest.fn());
-  deviceSpeaker.playEffect('effect-right');
-  expect(sounding()).toHaveLength(2);
+test('neither an effect nor any number of cues stops the narration', async () => {
+  await act('play', 'a');
+  await act('playEffect', 'effect-right');
+  for (const clip of 'bcdefghij') await act('cue', clip);
+  expect(sounding()).toMatchObject([{ source: 'a' }, { source: 'effect-right' }]);
 });

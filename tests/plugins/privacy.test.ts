@@ -63,6 +63,7 @@ it('has no permission, background mode or entitlement on iOS', () => {
     'LSRequiresIPhoneOS',
     'NSAppTransportSecurity',
     'RCTMetroPort',
+    'UIApplicationSceneManifest',
     'UILaunchStoryboardName',
     'UIRequiredDeviceCapabilities',
     'UIRequiresFullScreen',

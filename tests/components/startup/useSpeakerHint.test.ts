@@ -53,6 +53,17 @@ it('waits until the media volume is turned down to zero', async () => {
   expect(hint.current).toBe(true);
 });
 
+it('gives no hint for the zero that iOS reports before its slider is set', async () => {
+  mockDevice.volume = 0;
+  NativeModules.VolumeManager = {};
+  const { result } = renderHook(useSpeakerHint);
+  act(() => void say('word'));
+  await wait(200);
+  mockDevice.volume = 0.5;
+  await wait(2000);
+  expect(result.current).toBe(false);
+});
+
 it('takes the audio session back from the volume reader', async () => {
   await launchAndSpeak(0.4);
   expect(claimAudioSession).toHaveBeenCalledTimes(1);
