@@ -1,7 +1,7 @@
 import type { Span } from '../contracts/face';
 import { DAMMA, FATHA, KASRA, SHADDA, SUKUN } from './marks';
-import { HEAVY_LAM, isLong, isVowel } from './phones';
-import type { Phone, Sound } from './phones';
+import { HEAVY_LAM, isLong, isVowel } from './phonemes';
+import type { Phoneme, Sound } from './phonemes';
 import { soundsOf } from './sounds';
 
 export interface Syllable {
@@ -31,8 +31,8 @@ function spell([onset, vowel, ...coda]: Sound[]): string {
   return open + (coda[0] === 'ء' ? closingHamza : coda[0]) + SUKUN + coda.slice(1).join('');
 }
 
-function spanOf(phones: Phone[]): Span {
-  return [phones[0].start, Math.max(...phones.map(({ end }) => end))];
+function spanOf(phonemes: Phoneme[]): Span {
+  return [phonemes[0].start, Math.max(...phonemes.map(({ end }) => end))];
 }
 
 function write(text: string, [start, end]: Span, previous?: Span, next?: Span): string {
@@ -44,14 +44,14 @@ function write(text: string, [start, end]: Span, previous?: Span, next?: Span): 
 /** Every syllable opens with one consonant, so one may run across words: فِي الْبَيْت starts with فِلْ. */
 export function syllablesOf(text: string): Syllable[] {
   const groups = soundsOf(text).flatMap(({ words }) => {
-    const phones = words.flat();
-    const onsets = phones.flatMap((_, index) => (isVowel(phones[index + 1]?.sound) ? [index] : []));
-    return onsets.map((from, order) => phones.slice(from, onsets[order + 1]));
+    const phonemes = words.flat();
+    const onsets = phonemes.flatMap((_, index) => (isVowel(phonemes[index + 1]?.sound) ? [index] : []));
+    return onsets.map((from, order) => phonemes.slice(from, onsets[order + 1]));
   });
   const spans = groups.map(spanOf);
-  return groups.map((phones, index) => ({
+  return groups.map((phonemes, index) => ({
     span: spans[index],
-    spoken: spell(phones.map(({ sound }) => (sound === HEAVY_LAM ? 'ل' : sound))),
+    spoken: spell(phonemes.map(({ sound }) => (sound === HEAVY_LAM ? 'ل' : sound))),
     written: write(text.normalize('NFC'), spans[index], spans[index - 1], spans[index + 1]),
   }));
 }

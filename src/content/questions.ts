@@ -9,7 +9,7 @@ import { labels } from './labels';
 import { canRead, letterQuestion } from './letterPath';
 import { itemById, itemsOf, topicOfItem } from './topics';
 
-export function wordQuestion(itemId: string, random: Random): Question {
+export function wordQuestion(itemId: string, { memory }: Progress, random: Random): Question {
   const item = itemById(itemId);
   const { id, showWords } = topicOfItem(itemId)!;
   const source = {
@@ -18,7 +18,7 @@ export function wordQuestion(itemId: string, random: Random): Question {
     promptAr: labels.runner.findPicture,
     confusedSounds: CONFUSED_SOUNDS,
   };
-  return hearQuestion(item, source, random);
+  return hearQuestion(item, source, memory, random);
 }
 
 /** A few of the words that the child knows and can decode are asked in print. */
@@ -29,6 +29,6 @@ export function topicQuestions(topicId: string, progress: Progress, today: Day, 
   return itemIds.map(
     (itemId) =>
       (inPrint.includes(itemId) && letterQuestion({ type: 'read', itemId }, progress, random)) ||
-      wordQuestion(itemId, random),
+      wordQuestion(itemId, progress, random),
   );
 }

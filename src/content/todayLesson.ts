@@ -38,5 +38,5 @@ export function taskExists(task: Task): boolean {
 /** Nothing for a task that is not a question. */
 export function taskQuestion(task: Task, progress: Progress, random: Random): Question | undefined {
   if (isLetterTask(task)) return letterQuestion(task, progress, random);
-  return task.type === 'hear' ? wordQuestion(task.itemId, random) : undefined;
+  return task.type === 'hear' ? wordQuestion(task.itemId, progress, random) : undefined;
 }

@@ -1,6 +1,6 @@
 import type { Tested } from '../contracts/answer';
 import type { Option, PickQuestion } from '../contracts/exercise';
-import type { Day } from '../contracts/memory';
+import type { Day, Memory } from '../contracts/memory';
 import type { Progress } from '../contracts/records';
 import type { Item } from '../contracts/topic';
 import { faceOf } from './cards';
@@ -46,7 +46,7 @@ export function wordsToAsk(items: readonly Item[], { seen, memory }: Learner, to
 }
 
 /** Hear the word and tap its picture among four of its topic. */
-export function hearQuestion(item: Item, source: QuizSource, random: Random): PickQuestion {
+export function hearQuestion(item: Item, source: QuizSource, memory: Memory, random: Random): PickQuestion {
   const { items, showWords, promptAr, confusedSounds } = source;
   const optionOf = (shown: Item): Option => ({
     id: shown.id,
@@ -56,11 +56,14 @@ export function hearQuestion(item: Item, source: QuizSource, random: Random): Pi
   const others = items.filter(
     (other) => !areAlike(item, other) && !soundAlike(item.wordAr, other.wordAr, confusedSounds),
   );
+  // Among pictures that she has never seen, the one that she has met would be right without listening.
+  const isStrange = ({ id }: Item): number => Number(!recordOf(memory, byEar(id)));
+  const rivals = shuffled(others, random).sort((a, b) => isStrange(a) - isStrange(b));
   return {
     type: 'choose-one',
     promptAr,
     subject: { sayAr: item.wordAr },
-    options: [item, ...shuffled(others, random).slice(0, OPTIONS - 1)].map(optionOf),
+    options: [item, ...rivals.slice(0, OPTIONS - 1)].map(optionOf),
     answer: item.id,
     tests: byEar(item.id),
   };

@@ -1,4 +1,4 @@
-import { topicQuestions } from '../../src/content/questions';
+import { topicQuestions, wordQuestion } from '../../src/content/questions';
 import { TOPICS, itemsOf } from '../../src/content/topics';
 import { GAPS } from '../../src/rules/memory';
 import { wordsToAsk } from '../../src/rules/quiz';
@@ -38,6 +38,13 @@ test('days, months, currencies and relatives show their words', () => {
   );
   const [{ options }] = topicQuestions('weekdays', emptyProgress, TODAY, seeded(1));
   expect(options.map(({ label }) => label)).toEqual(options.map(({ sayAr }) => sayAr));
+});
+
+test('wrong choices are words that the child has met, where there are enough', () => {
+  const met = ['cat', 'cow', 'duck', 'fish'];
+  const memory = memoryOf(Object.fromEntries(met.map((id) => [id, asked(1)])));
+  const { options } = wordQuestion('cat', { ...emptyProgress, memory }, seeded(1));
+  expect(options.map(({ id }) => id).sort()).toEqual(met);
 });
 
 describe('which words are asked', () => {

@@ -1,7 +1,7 @@
 import { TATWEEL, stripMarks } from '../../../src/arabic/marks';
 import { soundsOf } from '../../../src/arabic/sounds';
 import type { Face } from '../../../src/contracts/face';
-import type { Topic } from '../../../src/contracts/topic';
+import type { Item, Topic } from '../../../src/contracts/topic';
 import { cardsOf, wordKey } from '../vocabulary';
 import { fail } from './faults';
 import type { Word } from './notation';
@@ -28,6 +28,11 @@ function headword(text: string): string {
   return /^ال|[\u064B-\u064D\u064F]\u0651?$/.test(noun) ? wordKey(noun) : noun;
 }
 
+/** A number's picture is only the thing that it counts, and the scene for لَا or فِي means nothing off its card. */
+function lendsPicture({ number, isSentence, motion }: Item): boolean {
+  return number === undefined && !isSentence && !motion;
+}
+
 function heard(text: string, hear: Hear): string {
   // A word before punctuation is said in pause, so the first of the two has no ending and the second has.
   if (hear === 'twice') return `${text}، ${text}`;
@@ -44,8 +49,7 @@ export function createLexicon(topics: Topic[], glossary: Glossary): Lexicon {
   ]);
   const pictures = new Map([
     ...letters.map(({ exampleAr, image }) => [exampleAr, image] as const),
-    // A number card's picture is only the thing that it counts.
-    ...[...cards].flatMap(([wordAr, { item }]) => (item.number === undefined ? [[wordAr, item.image] as const] : [])),
+    ...[...cards].flatMap(([wordAr, { item }]) => (lendsPicture(item) ? [[wordAr, item.image] as const] : [])),
     ...glossary.pictures.map(({ wordAr, image }) => [wordAr, image] as const),
   ]);
   const spellings = [...cards.keys()].sort().map((wordAr) => ({ wordAr, bare: stripMarks(wordAr) }));

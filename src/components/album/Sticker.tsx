@@ -8,11 +8,18 @@ import { CARD } from '../layout';
 import { Hop } from '../profiles/Hop';
 import { Touchable } from '../Touchable';
 
+interface StickerProps extends Room {
+  itemId: string;
+  /** Varies its tilt. */
+  place: number;
+  showWord?: boolean;
+}
+
 const EDGE = 4;
 const TILTS = ['-2deg', '1.5deg', '-1deg', '2deg'];
 
-/** A word's picture, which says the word. `place` varies its tilt. */
-export function Sticker({ itemId, place, width, height }: Room & { itemId: string; place: number }): JSX.Element {
+/** A word's picture, which says the word. */
+export function Sticker({ itemId, place, showWord, width, height }: StickerProps): JSX.Element {
   const [taps, setTaps] = useState(0);
   const [item, topic] = [itemById(itemId), topicOfItem(itemId)!];
   const inset = 2 * (EDGE + space.xs);
@@ -33,7 +40,7 @@ export function Sticker({ itemId, place, width, height }: Room & { itemId: strin
         onPress={() => setTaps(taps + 1)}
         style={[CARD, paper]}
       >
-        <FaceView face={faceOf(item, topic.showWords)} width={width - inset} height={height - inset} />
+        <FaceView face={faceOf(item, showWord)} width={width - inset} height={height - inset} />
       </Touchable>
     </Hop>
   );

@@ -1,7 +1,7 @@
 import type { JSX } from 'react';
 import styled from 'styled-components/native';
 import type { Room } from '../../contracts/activity';
-import { colours, radii, tints } from '../../theme';
+import { colours, radii, space, tints } from '../../theme';
 import { GRID_GAP, cellWidth } from '../Grid';
 import { Label } from '../Label';
 import { Row } from '../layout';
@@ -16,7 +16,7 @@ export function StickerRow({ row, place, width, height }: Room & { row: AlbumRow
     <Row style={{ justifyContent: 'flex-start', gap: GRID_GAP }}>
       {itemIds.map((itemId, column) =>
         itemId ? (
-          <Sticker key={itemId} itemId={itemId} place={place + column} {...cell} />
+          <Sticker key={itemId} itemId={itemId} place={place + column} showWord={topic.showWords} {...cell} />
         ) : (
           <Tab
             key="tab"
@@ -35,5 +35,6 @@ export function StickerRow({ row, place, width, height }: Room & { row: AlbumRow
 }
 
 const Tab = styled(Touchable)`
+  padding: 0 ${space.xs}px;
   border-radius: ${radii.lg}px;
 `;

@@ -32,7 +32,9 @@ export function HomeTile({ name, tint, width, height, onPress }: HomeTileProps):
         image={pictures.home[name]}
         size={wide ? height - space.sm : Math.min(height - LABEL_ROOM, height * 0.6, width * 0.7)}
       />
-      <Label size={wide ? 'title' : width >= 200 ? 'heading' : 'caption'}>{labels.home[name]}</Label>
+      <Label size={wide ? (height >= 160 ? 'hero' : 'title') : width >= 200 ? 'title' : 'caption'}>
+        {labels.home[name]}
+      </Label>
     </Plate>
   );
 }

@@ -36,7 +36,7 @@ export function TodayButton({ width, height, onPress }: Room & { onPress: () => 
   useAutoSay(announcing ? today : null, [ANNOUNCEMENTS[state]], (clip) => clip === null && setAnnouncing(false));
 
   const done = state === 'done';
-  const chick = Math.min(height * 0.82, width * 0.48);
+  const chick = Math.min(height * 0.82, width * (done ? 0.42 : 0.48));
   const inOneRow = width > 3 * height;
   const disc = Math.max(48, Math.min(height * (inOneRow ? 0.56 : 0.28), 120));
   return (

@@ -1,13 +1,11 @@
 import { useEffect, type JSX } from 'react';
 import { View } from 'react-native';
 import { labels } from '../../content/labels';
-import { topicOfItem } from '../../content/topics';
 import type { Room } from '../../contracts/activity';
 import { feedback } from '../../hooks/feedback';
 import { useAutoSay } from '../../hooks/useAutoSay';
 import { useTapShield } from '../../hooks/useTapShield';
 import { TOUCH, space } from '../../theme';
-import { stickerColumns } from '../album/albumRows';
 import { Sticker } from '../album/Sticker';
 import { Button } from '../Button';
 import { Cheer } from '../Cheer';
@@ -20,7 +18,7 @@ interface GoodbyeProps extends Room {
   onDone: () => void;
 }
 
-const [ROWS, MOST_COLUMNS] = [2, 3];
+const [ROWS, COLUMNS] = [2, 3];
 
 export function Goodbye({ itemIds, width, height, onDone }: GoodbyeProps): JSX.Element {
   useEffect(() => feedback('finish'), []);
@@ -29,16 +27,13 @@ export function Goodbye({ itemIds, width, height, onDone }: GoodbyeProps): JSX.E
 
   const beside = width > height;
   const pageWidth = beside ? width / 2 : width;
-  const showWords = itemIds.slice(0, ROWS * MOST_COLUMNS).some((id) => topicOfItem(id)?.showWords);
-  const columns = Math.min(MOST_COLUMNS, stickerColumns(pageWidth, showWords));
-  const rows = beside ? ROWS : Math.ceil((ROWS * MOST_COLUMNS) / columns);
   const free = (beside ? height : height * 0.66) - TOUCH - space.md;
   const sticker = {
-    width: cellWidth(pageWidth, columns),
-    height: Math.min(cellWidth(pageWidth, columns), cellWidth(free, rows)),
+    width: cellWidth(pageWidth, COLUMNS),
+    height: Math.min(cellWidth(pageWidth, COLUMNS), cellWidth(free, ROWS)),
   };
-  const shown = itemIds.slice(0, rows * columns);
-  const pageHeight = Math.ceil(shown.length / columns) * (sticker.height + GRID_GAP) - GRID_GAP + space.md + TOUCH;
+  const shown = itemIds.slice(0, ROWS * COLUMNS);
+  const pageHeight = Math.ceil(shown.length / COLUMNS) * (sticker.height + GRID_GAP) - GRID_GAP + space.md + TOUCH;
   const stage = beside
     ? { width: width - pageWidth - space.md, height }
     : { width, height: height - pageHeight - space.md };
