@@ -6,6 +6,7 @@ import { pictureFile } from '../pictures/files';
 import type { Content } from './load';
 import { clipFiles, soundFiles } from './media';
 import { contentFiles } from './read';
+import { inSmallFolder } from './smallFolders';
 
 const OUT = 'src/content/generated';
 
@@ -32,7 +33,7 @@ function licences(): { name: string; text: string }[] {
 export function emit({ labels, pictures, topics, ...rest }: Content, images: string[], root = inProject()): void {
   const write = (name: string, text: string): void => writeIfChanged(path.join(root, OUT, name), text);
   const inInterface = new Set(Object.values(pictures).flatMap(Object.values));
-  const files = (names: string[]): [string, string][] => names.map((image) => [image, pictureFile(image)]);
+  const files = (names: string[]): [string, string][] => names.map((image) => [image, inSmallFolder(pictureFile(image))]);
   const summaries = topics.map(({ items, ...topic }): TopicSummary => ({
     ...topic,
     itemIds: items.map(({ id }) => id),
@@ -47,7 +48,7 @@ export function emit({ labels, pictures, topics, ...rest }: Content, images: str
   write(
     'media.ts',
     lazyTable('images', 'number', files(images.filter((image) => !inInterface.has(image)))) +
-      lazyTable('clips', 'number', [...clipFiles(), ...soundFiles()]),
+      lazyTable('clips', 'number', [...clipFiles(), ...soundFiles()].map(([clip, file]) => [clip, inSmallFolder(file)])),
   );
   write(
     'items.ts',

@@ -2,27 +2,24 @@ import { piecesOf } from '../../../src/arabic/rude';
 import { guideOf } from '../../../src/content/guides';
 import { PATH } from '../../../src/content/letterPath';
 import { LETTERS } from '../../../src/contracts/letter';
-import type { Step, TodayLesson } from '../../../src/contracts/today';
+import type { Step } from '../../../src/contracts/today';
 import { optionNamed } from './answers';
 import { expect, type App } from './app';
+import { saved } from './storage';
 
 const SOON = { intervals: [20, 50, 100] };
 const GLYPHS = new Map(Object.values(PATH.letters).map(({ nameAr, glyph }) => [nameAr, glyph]));
 const SHIELD_MS = 800;
 
-/** Of the only child who has begun one. */
-export async function savedLesson(app: App): Promise<TodayLesson> {
-  const stored = await app.page.evaluate(() => Object.entries(localStorage).find(([key]) => key.includes('today:'))![1]);
-  return JSON.parse(stored).data;
-}
+export const savedLesson = (app: App) => saved(app.page, 'today');
 
 async function nameHeard(app: App, names: string[]): Promise<string> {
   let name = '';
-  const isAnOption = async () => {
+  const lastHeard = async () => {
     const clip = (await app.heard()).at(-1)!;
-    return names.includes((name = GLYPHS.get(clip) ?? clip));
+    return (name = GLYPHS.get(clip) ?? clip);
   };
-  await expect.poll(isAnOption, SOON).toBe(true);
+  await expect.poll(lastHeard, SOON).toMatch(new RegExp(`^(${names.join('|')})$`));
   return name;
 }
 
@@ -79,9 +76,12 @@ async function playStep(app: App, { task }: Step, at: number, misses: string[]) 
 
 /** Plays the open lesson to its goodbye, and gives its steps. It needs a faked clock that runs. */
 export async function playToday(app: App, { misses = [], until, onStep }: Playing = {}): Promise<Step[]> {
+  await app.shortenClips();
   await app.id('today-progress').waitFor();
   for (;;) {
-    await expect.poll(() => app.page.clock.fastForward(SHIELD_MS).then(() => app.id('today-intro').count()), SOON).toBe(0);
+    await expect
+      .poll(() => app.page.clock.fastForward(SHIELD_MS).then(() => app.id('today-intro').count()), SOON)
+      .toBe(0);
     const { steps, at } = await savedLesson(app);
     if (at === steps.length || until?.(steps[at], at)) return steps;
     await onStep?.(steps[at], at);
