@@ -1,7 +1,8 @@
 import { letterIdOf } from '../../src/contracts/letter';
 import { content, expect, test, type App, type Point } from './support/app';
-import { openHome, touchesOn } from './support/games';
-import { confirm, openParentArea, stored } from './support/parent';
+import { touchesOn } from './support/games';
+import { confirm, openParentArea } from './support/parent';
+import { launchWith, stored } from './support/storage';
 
 /** The guide's strokes, where they lie in the window. */
 async function strokesOf(app: App, letter: string, form: string): Promise<Point[][]> {
@@ -18,7 +19,7 @@ async function trace(app: App, letter: string, form: string) {
 }
 
 async function openBaa(app: App) {
-  await openHome(app);
+  await launchWith(app.page);
   await app.tap('home-board');
   await expect(app.id(/^letter-/)).toHaveCount(28);
   await app.tap('letter-ب', 'form-isolated');
@@ -143,7 +144,7 @@ test('the demo writes the letter again when asked, and is no drawing', async ({ 
 });
 
 test('three stars lead to the next letter in the same form', async ({ app }) => {
-  await openHome(app);
+  await launchWith(app.page);
   await app.tap('home-board', 'letter-ت', 'form-medial');
   await trace(app, 'ت', 'medial');
   await app.tap('board-next');
@@ -157,7 +158,7 @@ test('three stars lead to the next letter in the same form', async ({ app }) => 
 });
 
 test("a letter's card and its lesson lead to its forms", async ({ app }) => {
-  await openHome(app);
+  await launchWith(app.page);
   await app.tap('home-topics', 'topic-alphabet', 'card-trace');
   await expect(app.id('form-final')).toContainText('ـا');
   await app.tap('form-isolated');

@@ -1,8 +1,9 @@
 import type { Locator, Page } from '@playwright/test';
 import { between } from '../../src/rules/tracingGeometry';
 import { content, expect, test, type App, type Point } from './support/app';
-import { choicesAt, openHome, poke, runOutOfTime, touchesOn } from './support/games';
-import { confirm, openParentArea, stored } from './support/parent';
+import { choicesAt, poke, runOutOfTime, touchesOn } from './support/games';
+import { confirm, openParentArea } from './support/parent';
+import { launchWith, stored } from './support/storage';
 
 const SIZES = [
   { width: 320, height: 568 },
@@ -22,7 +23,7 @@ async function answer(app: App, gameId: string, choice: Locator, thumb?: Point) 
 
 async function open(app: App, gameId: string, numerals: 'arabic' | 'western' = 'arabic') {
   await app.page.clock.install();
-  await openHome(app, { soundOn: false, numerals });
+  await launchWith(app.page, [{}], { soundOn: false, numerals });
   await app.tap('home-games', `game-${gameId}`);
 }
 
@@ -68,7 +69,9 @@ for (const { id: gameId } of content('games')) {
   }) => {
     await open(app, gameId);
     const { x, y, width, height } = (await app.id('game-field').boundingBox())!;
-    const thumbs = [5, x + width - 25].map((across) => ({ x: across, y: y + height - 130 }));
+    // On the margin, and on bare scenery: a thumb that lands on a balloon pops it.
+    const down = gameId === 'balloons' ? 12 : height - 130;
+    const thumbs = [5, x + width - 25].map((across) => ({ x: across, y: y + down }));
     await hitTargets(app, 4, (right, turn) => answer(app, gameId, right, thumbs[turn % 2]));
     await expect(app.id('game-score')).toHaveText('٤');
     await runOutOfTime(app);
@@ -217,7 +220,7 @@ test('a round counts toward minutes, and goes with a reset', async ({ app, page 
 });
 
 test('a best score goes with its child', async ({ app, page }) => {
-  const scoreKeys = async () => Object.keys(await stored(page)).filter((key) => key.startsWith('games:'));
+  const scoreKeys = async () => Object.keys(await stored(page)).filter((key) => key.includes('games:'));
   await open(app, 'cannon');
   await hitTargets(app, 1);
   await runOutOfTime(app);

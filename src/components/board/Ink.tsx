@@ -5,6 +5,7 @@ import Animated, { useAnimatedProps, useSharedValue } from 'react-native-reanima
 import { Path } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Point, Stroke } from '../../contracts/guide';
+import { ignoreEdgeSwipe } from '../../hooks/useSystemBack';
 import { stopFlings } from '../stopFlings';
 import { colours } from '../../theme';
 import { afterLanding, afterLift, afterMove, penOf, type Finger } from './fingers';
@@ -59,6 +60,8 @@ export function Ink({ size, strokes, finished, onTouch, onStroke }: InkProps): J
     })
     .onTouchesMove(({ changedTouches }) => follow(changedTouches, afterMove))
     .onTouchesUp(({ changedTouches }) => lift(changedTouches))
+    // Android takes a stroke from the screen's edge for Back, and cancels it first.
+    .onTouchesCancelled(() => scheduleOnRN(ignoreEdgeSwipe))
     .onFinalize(() => lift(fingers.get()));
   // It stays after the lift, so that nothing blinks while React takes the stroke over.
   const live = useAnimatedProps(() => ({ d: path.get() }));

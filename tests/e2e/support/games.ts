@@ -1,27 +1,6 @@
 import type { Locator } from '@playwright/test';
-import type { Settings } from '../../../src/contracts/records';
 import { expect, type App, type Point } from './app';
-import { openParentArea, seed } from './parent';
-
-/** Launches on Home, as a child with no progress. */
-export async function openHome(app: App, changes: Partial<Settings> = {}) {
-  const id = '11111111-1111-4111-8111-111111111111';
-  const records = {
-    profiles: [{ id, name: 'Sami', avatar: 3, createdAt: '2026-01-01T00:00:00.000Z' }],
-    settings: {
-      soundOn: true,
-      narrationRate: 1,
-      numerals: 'arabic',
-      crashReports: false,
-      activeChildId: id,
-      ...changes,
-    },
-  };
-  await seed(
-    app.page,
-    Object.entries(records).map(([key, data]) => [key, JSON.stringify({ format: 1, data })]),
-  );
-}
+import { openParentArea } from './parent';
 
 /** From Home, back to Home. */
 export async function chooseSettings(app: App, ...testIds: string[]) {
