@@ -7,7 +7,7 @@ import { PICTURES_FOLDER, pictureFile } from './files';
 import { raster } from './raster';
 
 const WIDTH = 640;
-const WEBP = { quality: 72, alphaQuality: 80, effort: 3 };
+const WEBP = { quality: 64, alphaQuality: 50, effort: 4 };
 const RENDERED = inProject('.cache/pictures.json');
 
 function fingerprint(svg: string): string {

@@ -17,7 +17,8 @@ async function nameHeard(app: App, names: string[]): Promise<string> {
   let name = '';
   const lastHeard = async () => {
     const clip = (await app.heard()).at(-1)!;
-    return (name = GLYPHS.get(clip) ?? clip);
+    // عَيْن is both a word and a letter.
+    return (name = names.includes(clip) ? clip : (GLYPHS.get(clip) ?? clip));
   };
   await expect.poll(lastHeard, SOON).toMatch(new RegExp(`^(${names.join('|')})$`));
   return name;
