@@ -1,0 +1,104 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { mergeTests } from '@playwright/test';
+import { familyOf } from '../../scripts/bench/families';
+import { labels } from '../../src/content/labels';
+import { fonts } from '../../src/theme';
+import { clipAt, content, expect } from './support/app';
+import { test as hostTest } from './support/host';
+import { LISTENER } from './support/listener';
+import { test as webkitTest } from './support/webkit';
+
+const test = mergeTests(hostTest, webkitTest);
+
+/** Longer than WebKit counts a click as recent. */
+const QUIET_MS = 7000;
+
+const BEFORE_THE_APP = `<script>${LISTENER}
+  window.faults = [];
+  for (const type of ['error', 'unhandledrejection']) addEventListener(type, (e) => faults.push(String(e.message ?? e.reason)));
+  if (!localStorage.length) for (const entry of ${JSON.stringify([...familyOf([{}])])}) localStorage.setItem(...entry);
+</script>`;
+
+test("WebKit speaks cards and today's lesson long after a tap, and restarts offline", async ({ webkit, host }) => {
+  const noted = async (list: string) => (await webkit.run((name) => window[name], list)).map(clipAt);
+  const valueOf = (testId: string) =>
+    webkit.run((id) => Number(document.querySelector(`[data-testid="${id}"]`)?.ariaValueNow), testId);
+  const [first, second] = content('topics/fruits').map(({ wordAr }) => wordAr);
+  fs.appendFileSync(path.join(host.folder, 'index.html'), BEFORE_THE_APP);
+  await host.deploy('first', []);
+  await webkit.send('url', { url: host.url });
+
+  await test.step('sound is refused before the first tap', async () => {
+    await expect.poll(() => host.served.filter((name) => name.endsWith('.mp3')), { timeout: 30_000 }).not.toEqual([]);
+    await expect.poll(() => noted('refused')).not.toEqual([]);
+    await webkit.run(() => (window['refused'].length = 0));
+    await webkit.screenshot('home');
+  });
+
+  await test.step('a card that is turned with no gesture speaks', async () => {
+    await webkit.click('home-topics', 'topic-fruits');
+    await expect.poll(() => noted('ended')).toContain(first);
+    const turnLater = (ms: number) =>
+      setTimeout(
+        () => document.body.dispatchEvent(new KeyboardEvent('keydown', { key: 'ArrowLeft', bubbles: true })),
+        ms,
+      );
+    await webkit.run(turnLater, QUIET_MS);
+    await sleep(QUIET_MS + 1500);
+    await expect.poll(() => noted('ended')).toContain(second);
+    await expect.poll(() => valueOf('card-progress')).toBe(2);
+    await webkit.screenshot('card');
+  });
+
+  await test.step("today's lesson speaks and moves on", async () => {
+    await webkit.click('back', 'back', 'home-today');
+    await expect.poll(() => noted('ended')).toContain(labels.today.hello);
+    await expect
+      .poll(() => webkit.click('today-next').then(() => valueOf('today-progress')), { timeout: 40_000 })
+      .toBeGreaterThan(0);
+    await webkit.screenshot('today');
+    expect([await noted('refused'), await noted('faults')]).toEqual([[], []]);
+  });
+
+  await test.step('a restart with no network keeps both', async () => {
+    const progress = await valueOf('today-progress');
+    await expect.poll(() => webkit.run(() => Boolean(navigator.serviceWorker.controller))).toBe(true);
+    host.cut = /./;
+    await webkit.send('refresh', {});
+    await webkit.click('home-topics');
+    await expect.poll(() => valueOf('ring-fruits')).toBe(20);
+    await webkit.click('back', 'home-today');
+    await expect.poll(() => valueOf('today-progress')).toBe(progress);
+  });
+});
+
+/** The inked pixels of each text, as places in a canvas 1,000 wide. It runs in the page. */
+async function inkOf([family, texts]: [string, string[]]) {
+  const font = `48px ${family}`;
+  while (!(await document.fonts.load(font, texts[0])).length) await new Promise((resume) => setTimeout(resume, 50));
+  return texts.map((text) => {
+    const pen = Object.assign(document.createElement('canvas'), { width: 1000, height: 120 }).getContext('2d')!;
+    Object.assign(pen, { font, direction: 'rtl', textAlign: 'right' }).fillText(text, 980, 80);
+    const { data } = pen.getImageData(0, 0, 1000, 120);
+    const ink: number[] = [];
+    for (let place = 0; place < data.length / 4; place++) if (data[4 * place + 3] > 127) ink.push(place);
+    return ink;
+  });
+}
+
+test("WebKit puts the dots of Home's labels where Chromium does", async ({ webkit, page, host }) => {
+  const words = Object.values(labels.home).flatMap((label) => label.replace(/\p{M}/gu, '').split(' '));
+  const sample: [string, string[]] = [fonts.label.family, words];
+  await host.deploy('first', []);
+  await Promise.all([page.goto(host.url), webkit.send('url', { url: host.url })]);
+  const [expected, drawn] = await Promise.all([page.evaluate(inkOf, sample), webkit.run(inkOf, sample)]);
+  const nearby = [-2, -1, 0, 1, 2].flatMap((down, _, steps) => steps.map((across) => 1000 * down + across));
+  const astray = words.filter((_, index) => {
+    const ink = new Set(drawn[index]);
+    return expected[index].filter((place) => !nearby.some((step) => ink.has(place + step))).length > 10;
+  });
+  expect(expected.flat().length).toBeGreaterThan(1000);
+  expect(astray).toEqual([]);
+});
