@@ -66,6 +66,7 @@ function sayClip(speech: Speech, index: number): void {
     if (failed) passSilently();
     else next();
   });
+  if (index + 1 < speech.clips.length) deviceSpeaker.cue(speech.clips[index + 1]);
   if (!hasSpoken) useNarration.setState({ hasSpoken: true });
 }
 
@@ -98,7 +99,7 @@ export function say(clips: string | readonly string[], options: SayOptions = {})
   };
 }
 
-/** Readies the clip that is likely to be said next. Any other clip said first takes its place. */
+/** Readies a clip that is likely to be said soon. */
 export function cue(clip: string): void {
   if (useNarration.getState().soundOn) deviceSpeaker.cue(clip);
 }

@@ -2,6 +2,7 @@ import type { JSX, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
+import { useSystemBack } from '../hooks/useSystemBack';
 import { colours, radii, space } from '../theme';
 import { Direction } from './Direction';
 import { SCROLLS } from './touch/fingers';
@@ -17,6 +18,10 @@ interface DialogProps {
 /** Shown for as long as it is mounted. */
 export function Dialog({ label, onClose, testID, children }: DialogProps): JSX.Element {
   const { top } = useSafeAreaInsets();
+  useSystemBack(() => {
+    onClose();
+    return true;
+  });
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
       <TouchSurface style={{ flex: 1 }}>

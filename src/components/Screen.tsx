@@ -6,6 +6,7 @@ import styled from 'styled-components/native';
 import { hush } from '../audio/narrator';
 import { labels } from '../content/labels';
 import { HEADER_HEIGHT } from '../hooks/usePage';
+import { useSystemBack } from '../hooks/useSystemBack';
 import { PAGE_WIDTH, TOUCH, colours, space } from '../theme';
 import { IconButton } from './IconButton';
 import { ScreenTitle } from './ScreenTitle';
@@ -37,6 +38,11 @@ export function Screen({ title, header, action, body = 'scroll', onBack, testID,
     if (onBack) onBack();
     else navigation.goBack();
   };
+  useSystemBack(() => {
+    if (!onBack || !navigation.isFocused()) return false;
+    back();
+    return true;
+  });
   const scroller = (
     <ScrollView {...SCROLLS} contentContainerStyle={BODY} keyboardShouldPersistTaps="handled">
       {children}

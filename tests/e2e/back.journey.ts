@@ -44,3 +44,19 @@ test('Back asks before it loses a typed name', async ({ app, page }) => {
   await app.tap('profile-stay');
   await expect(app.id('profile-name')).toHaveValue('Sami');
 });
+
+test('a stroke that the system takes for its Back gesture does not leave the board', async ({ app, page }) => {
+  await launchWith(page);
+  await app.tap('home-board', 'letter-ب', 'form-isolated');
+  const { x, y } = await app.centre(app.id('board-canvas'));
+  await app.unshielded();
+  const session = await page.context().newCDPSession(page);
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });
+  await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x: x - 40, y }] });
+  await session.send('Input.dispatchTouchEvent', { type: 'touchCancel', touchPoints: [] });
+  await expect(page.getByTestId('board-ink')).toHaveAttribute('d', /M/);
+  await page.goBack();
+  await app.tap('board-clear');
+  await app.slide({ x, y }, { x: x - 60, y });
+  await backTo(app, 'form-isolated');
+});

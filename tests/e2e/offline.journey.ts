@@ -69,8 +69,9 @@ test('check 11: on a slow network the app keeps itself, and then works with no s
     const { slides } = content('lessons').find(({ id }) => id === 'letter-baa');
     await app.tap('home-foundation', 'level-1', 'lesson-letter-baa', ...slides.map(() => 'slide-next'));
     await expect(app.id('lesson-summary')).toBeVisible();
+    await page.goto('about:blank');
     await page.clock.install();
-    await page.reload();
+    await page.goto(host.url);
     await chooseSettings(app, 'sound-false');
     await app.tap('home-games', 'game-cannon');
     for (const turn of [0, 1, 2]) await poke(app, (await choicesAt(app, turn)).right);

@@ -89,7 +89,8 @@ async function inkOf([family, texts]: [string, string[]]) {
 }
 
 test("WebKit puts the dots of Home's labels where Chromium does", async ({ webkit, page, host }) => {
-  const words = Object.values(labels.home).flatMap((label) => label.replace(/\p{M}/gu, '').split(' '));
+  // This engine sets vowel marks, hamza and madda at a wrong height in any font, so only the dots are compared.
+  const words = Object.values(labels.home).flatMap((label) => label.normalize('NFD').replace(/\p{M}/gu, '').split(' '));
   const sample: [string, string[]] = [fonts.label.family, words];
   await host.deploy('first', []);
   await Promise.all([page.goto(host.url), webkit.send('url', { url: host.url })]);

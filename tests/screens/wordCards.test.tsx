@@ -58,6 +58,15 @@ test('a late report of the card that was left does not undo an arrow', async () 
   expect(speaker.playing).toBe(fruits[1].wordAr);
 });
 
+test('a list that Android lays out on its first card goes back to where the child left', async () => {
+  const scroll = jest.spyOn(FlatList.prototype, 'scrollToIndex');
+  await openOn(fruits[4].id);
+  // Jest is not right to left, so the pages are reversed.
+  settle(fruits[9]);
+  expect(scroll).toHaveBeenLastCalledWith({ index: 5, animated: false });
+  expect(speaker.played).toEqual([fruits[4].wordAr]);
+});
+
 test('time in the background does not count', async () => {
   await open('fruits');
   await wait(500);

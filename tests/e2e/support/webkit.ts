@@ -53,7 +53,9 @@ export class WebKit {
     }
   }
 
+  /** It fails if a picture can't be drawn. */
   async screenshot(name: string) {
+    await this.run(() => Promise.all([...document.images].map((image) => image.decode())));
     fs.writeFileSync(base.info().outputPath(`${name}.png`), await this.send('screenshot'), 'base64');
   }
 }
