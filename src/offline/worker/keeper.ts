@@ -23,6 +23,11 @@ export function createKeeper(release: Release, scope: string, report: (caching: 
     return new Set((await cache.keys()).map(({ url }) => url.slice(scope.length)));
   }
 
+  async function missingFrom(cache: Cache): Promise<Set<string>> {
+    const kept = await keptIn(cache);
+    return new Set(files.filter((file) => !kept.has(file)));
+  }
+
   async function isComplete(): Promise<boolean> {
     const found = await caches.match(receipt, { cacheName: scope });
     if (found) report({ state: 'ready', percent: 100 });
@@ -31,7 +36,7 @@ export function createKeeper(release: Release, scope: string, report: (caching: 
 
   async function keep(part: 'shell' | 'everything'): Promise<Outcome> {
     const cache = await caches.open(scope);
-    const due = (missing ??= await keptIn(cache).then((kept) => new Set(files.filter((file) => !kept.has(file)))));
+    const due = (missing ??= await missingFrom(cache));
     const percent = (): number => Math.min(99, Math.floor(100 - (100 * due.size) / files.length));
     let reported: number | undefined;
     const outcome = await keepAll(
