@@ -18,7 +18,7 @@ export function usePracticeClock(): void {
       let since = AppState.currentState === 'background' ? null : performance.now();
       const save = (keepCounting: boolean): void => {
         const now = performance.now();
-        if (since !== null) addMinutes(childId, Math.min(now - since, LONGEST_GAP_MS) / 60_000);
+        if (since !== null && now > since) addMinutes(childId, Math.min(now - since, LONGEST_GAP_MS) / 60_000);
         since = keepCounting ? now : null;
       };
       const timer = setInterval(() => save(since !== null), SAVE_EVERY_MS);

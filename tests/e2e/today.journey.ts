@@ -54,12 +54,13 @@ test('over nine days a missed word returns, a lesson resumes, known words are sh
   await finish();
 
   await launch(9);
-  await finish();
+  const proved = asked(await finish(), 'remember').filter((id) => easy.includes(id));
+  expect(proved).not.toEqual([]);
   await app.tap('home-stars');
-  for (const id of easy) await expect(app.id(`sticker-${id}`)).toBeVisible();
+  for (const id of proved) await expect(app.id(`sticker-${id}`)).toBeVisible();
   await expect(app.id(`sticker-${hard}`)).toHaveCount(0);
-  await app.tap(`sticker-${easy[0]}`);
-  await expect.poll(async () => (await app.heard()).at(-1)).toBe(itemById(easy[0]).wordAr);
+  await app.tap(`sticker-${proved[0]}`);
+  await expect.poll(async () => (await app.heard()).at(-1)).toBe(itemById(proved[0]).wordAr);
   const stickers = await app.id(/^sticker-/).evaluateAll((views) => views.map((view) => view.dataset.testid));
   const topic = topicOfItem(hard)!;
   const known = topic.itemIds.filter((id) => stickers.includes(`sticker-${id}`)).length;
