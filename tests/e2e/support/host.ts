@@ -59,12 +59,14 @@ export class Host {
 }
 
 export const test = base.extend<{ host: Host }>({
-  host: async ({ faults }, provide) => {
+  host: async ({ faults, page }, provide) => {
     const host = new Host();
     fs.cpSync(BUILD, host.folder, { recursive: true, filter: (from) => !from.endsWith(path.join('assets', 'assets')) });
     await once(host.server.listen(0, '127.0.0.1'), 'listening');
     host.url = `http://127.0.0.1:${(host.server.address() as AddressInfo).port}${SUB_PATH}/`;
     await provide(host);
+    // An open page would go on asking for files.
+    await page.close();
     host.server.close().closeAllConnections();
     fs.rmSync(host.folder, { recursive: true });
     // Chromium logs each request that a cut leaves unanswered.

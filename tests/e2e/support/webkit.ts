@@ -56,6 +56,9 @@ export class WebKit {
   /** It fails if a picture can't be drawn. */
   async screenshot(name: string) {
     await this.run(() => Promise.all([...document.images].map((image) => image.decode())));
+    // A large picture is painted only some frames after it is first asked for.
+    await this.send('screenshot');
+    await this.run(() => new Promise((resume) => setTimeout(resume, 300)));
     fs.writeFileSync(base.info().outputPath(`${name}.png`), await this.send('screenshot'), 'base64');
   }
 }
