@@ -7,7 +7,7 @@ const LAYERS = [
   ['components'],
   ['hooks'],
   ['state'],
-  ['storage', 'audio', 'crash'],
+  ['storage', 'audio', 'crash', 'offline'],
   ['content'],
   ['rules'],
   ['arabic'],
