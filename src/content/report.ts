@@ -1,75 +1,132 @@
-import type { MemoryRecord } from '../contracts/memory';
-import type { Item } from '../contracts/topic';
-import type { Progress, Stars } from '../contracts/records';
+import { formsOf } from '../arabic/letters';
+import type { Face } from '../contracts/face';
+import { LETTERS, LETTER_IDS, isLetterId } from '../contracts/letter';
+import type { Day } from '../contracts/memory';
+import type { Progress } from '../contracts/records';
+import type { TopicSummary } from '../contracts/topic';
+import { faceOf } from '../rules/cards';
+import { knownAmong } from '../rules/knownWords';
+import { letterPercent, skillsOf } from '../rules/letters/standing';
+import { recordOf } from '../rules/memory';
+import { standingOf, toPractise, type Standing } from '../rules/parentView';
 import { quizId } from '../rules/quiz';
 import { ringPercent } from '../rules/rings';
-import { dayOf } from '../rules/days';
-import { byEar, isKnown, recordOf } from '../rules/memory';
+import { gameStars, starTotal, traceId } from '../rules/stars';
 import { EXERCISES, LESSONS } from './course';
-import { itemsOf, TOPICS } from './topics';
-
-export const REPORT_PARTS = ['topics', 'lessons', 'exercises', 'known', 'toPractise'] as const;
-export type ReportPart = (typeof REPORT_PARTS)[number];
+import { GAMES } from './games';
+import { GUIDES, letterName } from './guides';
+import { labels, pictures } from './labels';
+import { TOPICS, itemById, topicById, topicOfItem } from './topics';
 
 export interface ReportRow {
   id: string;
   titleAr: string;
-  image?: string;
-  percent?: number;
-  stars?: Stars;
+  face: Face;
+  /** Tells apart rows with one title. */
+  noteAr?: string;
+  value?: string;
+  stars?: number;
+  /** In the order of `LETTER_SKILLS`. */
+  skills?: Standing[];
+  /** The row is a topic, and opens its known words. */
+  opens?: boolean;
 }
 
-const ITEM_IDS = TOPICS.flatMap((topic) => topic.itemIds);
+interface Report {
+  /** What the Parent Area shows on the line that opens the report. */
+  figure(progress: Progress, today: Day): number;
+  rows(progress: Progress, today: Day): ReportRow[];
+}
 
-type WordTest = (record: MemoryRecord | undefined) => boolean;
+export type ReportPart = 'knownLetters' | 'known' | 'topics' | 'lessons' | 'exercises' | 'traces' | 'games';
 
-const WORD_TESTS: Record<'known' | 'toPractise', WordTest> = {
-  known: (record) => isKnown(record, dayOf(new Date())),
-  toPractise: (record) => record?.missedOn !== undefined && record.run === 0,
-};
+const WORD_TOPICS = TOPICS.filter(({ itemIds }) => !isLetterId(itemIds[0]));
+const NO_STARS = { exercises: {}, traces: {}, games: {} };
 
-function wordRow({ id, wordAr, image }: Item): ReportRow {
-  return { id, titleAr: wordAr, image };
+function itemRow(itemId: string): ReportRow {
+  const item = itemById(itemId);
+  // A row is too small for things to count, so a number is its digit alone.
+  return { id: itemId, titleAr: item.wordAr, face: item.number === undefined ? faceOf(item) : { number: item.number } };
+}
+
+function topicRow({ id, titleAr, icon }: TopicSummary): ReportRow {
+  return { id, titleAr, face: { image: icon } };
 }
 
 function exerciseRows({ exercises }: Progress): ReportRow[] {
-  const quizzes = TOPICS.map(({ id, titleAr, icon }) => ({ id: quizId(id), titleAr, image: icon }));
-  const others = EXERCISES.map(({ id, titleAr, cover }) => ({ id, titleAr, image: cover.image }));
-  return [...quizzes, ...others]
+  // A letter's questions keep their stars under its lesson's id.
+  const course = [...LESSONS.filter(({ letterId }) => letterId), ...EXERCISES];
+  const rows = [
+    ...TOPICS.map((topic) => ({ ...topicRow(topic), id: quizId(topic.id) })),
+    ...course.map(({ id, titleAr, cover }) => ({ id, titleAr, face: cover })),
+  ]
     .filter(({ id }) => exercises[id])
     .map((row) => ({ ...row, stars: exercises[row.id]?.bestStars }));
+  const retired = rows.reduce((left, { stars = 0 }) => left - stars, starTotal({ ...NO_STARS, exercises }));
+  const face = { image: pictures.cards.star };
+  return retired > 0 ? [...rows, { id: 'retired', titleAr: labels.parent.retired, face, value: `${retired}` }] : rows;
 }
 
 /** A child's saved progress, joined to the content that it names. */
-export function reportRows(part: ReportPart, progress: Progress): ReportRow[] {
-  switch (part) {
-    case 'topics':
-      return TOPICS.map(({ id, titleAr, icon, itemIds }) => ({
+export const REPORTS: Record<ReportPart, Report> = {
+  knownLetters: {
+    figure: ({ memory }, today) => LETTER_IDS.filter((id) => letterPercent(memory, id, today) === 100).length,
+    rows: ({ memory }, today) =>
+      LETTER_IDS.map((id) => ({
+        ...itemRow(id),
+        skills: skillsOf(id).map((tested) => standingOf(recordOf(memory, tested), today)),
+      })),
+  },
+  known: {
+    figure: ({ memory }, today) => WORD_TOPICS.flatMap(({ itemIds }) => knownAmong(itemIds, memory, today)).length,
+    rows: ({ memory }, today) =>
+      WORD_TOPICS.flatMap((topic) => {
+        const known = knownAmong(topic.itemIds, memory, today).length;
+        return known > 0 ? { ...topicRow(topic), value: `${known} / ${topic.itemIds.length}`, opens: true } : [];
+      }),
+  },
+  topics: {
+    figure: ({ seen }) => TOPICS.filter(({ itemIds }) => ringPercent(itemIds, seen) === 100).length,
+    rows: ({ seen }) => TOPICS.map((topic) => ({ ...topicRow(topic), value: `${ringPercent(topic.itemIds, seen)}%` })),
+  },
+  lessons: {
+    figure: (progress, today) => REPORTS.lessons.rows(progress, today).length,
+    rows: ({ lessons }) =>
+      LESSONS.filter(({ id }) => lessons[id]?.state === 'done').map(({ id, titleAr, cover, kind, level }) => ({
         id,
         titleAr,
-        image: icon,
-        percent: ringPercent(itemIds, progress.seen),
-      }));
-    case 'lessons':
-      return LESSONS.filter(({ id }) => progress.lessons[id]?.state === 'done').map(({ id, titleAr, cover }) => ({
+        face: cover,
+        noteAr: level ? labels.lessons[`level${level}`] : labels.home[kind],
+      })),
+  },
+  exercises: { figure: ({ exercises }) => starTotal({ ...NO_STARS, exercises }), rows: exerciseRows },
+  traces: {
+    figure: ({ traces }) => starTotal({ ...NO_STARS, traces }),
+    rows: ({ traces }) =>
+      GUIDES.map(({ letterId, form }) => ({
+        id: traceId(letterId, form),
+        titleAr: letterName(letterId),
+        face: { label: formsOf(LETTERS[letterId])[form] },
+        noteAr: labels.cards[form],
+        stars: traces[traceId(letterId, form)],
+      })).filter(({ stars }) => stars !== undefined),
+  },
+  games: {
+    figure: ({ games }) => starTotal({ ...NO_STARS, games }),
+    rows: ({ games }) =>
+      GAMES.map(({ id }) => ({
         id,
-        titleAr,
-        image: cover.image,
-      }));
-    case 'exercises':
-      return exerciseRows(progress);
-    default: {
-      const listed = (id: string): boolean => WORD_TESTS[part](recordOf(progress.memory, byEar(id)));
-      const items = TOPICS.filter(({ itemIds }) => itemIds.some(listed)).flatMap(({ id }) => itemsOf(id));
-      return items.filter(({ id }) => listed(id)).map(wordRow);
-    }
-  }
+        titleAr: labels.games[id],
+        face: { image: pictures.games[id] },
+        stars: gameStars(games[id] ?? 0),
+      })),
+  },
+};
+
+export function knownWordRows(topicId: string, { memory }: Progress, today: Day): ReportRow[] {
+  return knownAmong(topicById(topicId).itemIds, memory, today).map(itemRow);
 }
 
-/** The figure beside a part's name: the share of all cards seen, or its number of rows. It reads no topic's words. */
-export function reportFigure(part: ReportPart, progress: Progress): number | string {
-  if (part === 'topics') return `${ringPercent(ITEM_IDS, progress.seen)}%`;
-  if (part === 'known' || part === 'toPractise')
-    return ITEM_IDS.filter((id) => WORD_TESTS[part](recordOf(progress.memory, byEar(id)))).length;
-  return reportRows(part, progress).length;
+export function practiceRows({ memory }: Progress, today: Day): ReportRow[] {
+  return toPractise(memory, today, (itemId) => topicOfItem(itemId) !== undefined).map(itemRow);
 }

@@ -51,7 +51,7 @@ export interface ExerciseResult {
 
 export type ById<Value, Id extends string = string> = Readonly<Partial<Record<Id, Value>>>;
 
-/** One child's record groups. Each is stored under `<kind>:<child id>`. */
+/** One child's record groups. Each has a key of its own. */
 export interface Progress {
   /** Item id to when it was first seen. */
   seen: ById<string>;
@@ -74,7 +74,7 @@ export interface Progress {
   minutes: number;
 }
 
-/** The record groups that all children share. Each is stored under its kind. */
+/** The record groups that all children share. */
 export interface DeviceRecords {
   profiles: readonly ChildProfile[];
   /** The last good profile list, so that damage to the list orphans nobody's progress. */

@@ -33,9 +33,10 @@ export const SECTIONS = {
   Gate: route('child'),
 
   ParentArea: route('parent'),
-  Report: route<{ childId: string; part: ReportPart }>('parent'),
+  Report: route<{ childId: string; part: ReportPart; topicId?: string }>('parent'),
   EditProfile: route<{ childId: string }>('parent'),
   About: route('parent'),
+  Restore: route('parent'),
 };
 
 export type SectionName = keyof typeof SECTIONS;

@@ -29,14 +29,19 @@ export function tidyName(typed: string): string {
 
 /** Two names are the same name when this is equal. */
 export function bareName(name: string): string {
-  return tidyName(tidyName(name).normalize('NFKC').replace(NOT_SPELLING, '')).toLowerCase();
+  const spelling = tidyName(tidyName(name).normalize('NFKC').replace(NOT_SPELLING, '')).toLowerCase();
+  // People leave the hamza off an alif, and a Persian keyboard has its own yaa and kaaf.
+  return spelling
+    .replace(/[أإآ]/g, 'ا')
+    .replace(/\u06CC/g, 'ي')
+    .replace(/\u06A9/g, 'ك');
 }
 
 function visibleLength(name: string): number {
   return (name.match(CHARACTER) ?? []).filter((piece) => !piece.startsWith('\u200D')).length;
 }
 
-export function nameProblem(typed: string, siblings: readonly ChildProfile[]): NameProblem | null {
+export function nameProblem(typed: string, siblings: readonly Pick<ChildProfile, 'name'>[]): NameProblem | null {
   const name = tidyName(typed);
   const bare = bareName(name);
   if (visibleLength(bare) === 0) return 'empty';

@@ -16,6 +16,7 @@ export { GateScreen as Gate } from './parent/GateScreen';
 export { ParentAreaScreen as ParentArea } from './parent/ParentAreaScreen';
 export { ReportScreen as Report } from './parent/ReportScreen';
 export { AboutScreen as About } from './parent/AboutScreen';
+export { RestoreScreen as Restore } from './parent/RestoreScreen';
 export { EditProfileScreen as EditProfile } from './profiles/EditProfileScreen';
 export { RecoveryScreen as Recovery } from './startup/RecoveryScreen';
 export { GamesScreen as Games } from './games/GamesScreen';

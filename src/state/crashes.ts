@@ -1,4 +1,5 @@
 import { createCrashReporter } from '../crash/crashReporter';
+import { watchUncaughtErrors } from '../crash/uncaughtErrors';
 import { persistence } from './savedData';
 import { changeSettings, getSettings } from './settings';
 import { useSaved } from './store';
@@ -10,3 +11,11 @@ export const crashReporter = createCrashReporter({
   edit: (change) => persistence().change({ kind: 'crashes' }, change),
   childNames: () => useSaved.getState().profiles.map(({ name }) => name),
 });
+
+/** An effect. */
+export function logUncaughtErrors(): () => void {
+  return watchUncaughtErrors(async (error) => {
+    crashReporter.record(error);
+    await persistence().flush();
+  });
+}

@@ -1,6 +1,7 @@
 import type { ChildProfile, ProfileDraft } from '../contracts/records';
 import { MAX_PROFILES, nameProblem, tidyName, type NameProblem } from '../rules/names';
 import { childGroups } from '../storage/recordKinds';
+import { closeGate } from './gate';
 import { persistence } from './savedData';
 import { changeSettings, getSettings } from './settings';
 import { useSaved } from './store';
@@ -25,7 +26,7 @@ function siblingsOf(childId: string): ChildProfile[] {
   return useSaved.getState().profiles.filter(({ id }) => id !== childId);
 }
 
-function saveList(profiles: readonly ChildProfile[]): void {
+export function saveProfiles(profiles: readonly ChildProfile[]): void {
   persistence().change({ kind: 'profiles' }, () => profiles);
   persistence().change({ kind: 'profilesCopy' }, () => profiles);
 }
@@ -34,7 +35,7 @@ export function addProfile({ name, avatar }: ProfileDraft): ProfileProblem | nul
   const { profiles } = useSaved.getState();
   const problem = profiles.length >= MAX_PROFILES ? 'full' : nameProblem(name, profiles);
   if (problem) return problem;
-  saveList([...profiles, { id: newUuid(), name: tidyName(name), avatar, createdAt: new Date().toISOString() }]);
+  saveProfiles([...profiles, { id: newUuid(), name: tidyName(name), avatar, createdAt: new Date().toISOString() }]);
   return null;
 }
 
@@ -42,7 +43,7 @@ export function editProfile(childId: string, { name, avatar }: ProfileDraft): Pr
   const problem = nameProblem(name, siblingsOf(childId));
   if (problem) return problem;
   const { profiles } = useSaved.getState();
-  saveList(profiles.map((child) => (child.id === childId ? { ...child, name: tidyName(name), avatar } : child)));
+  saveProfiles(profiles.map((child) => (child.id === childId ? { ...child, name: tidyName(name), avatar } : child)));
   return null;
 }
 
@@ -52,7 +53,7 @@ export function resetProgress(childId: string): void {
 
 export function deleteProfile(childId: string): void {
   if (getSettings().activeChildId === childId) leaveChild();
-  saveList(siblingsOf(childId));
+  saveProfiles(siblingsOf(childId));
   resetProgress(childId);
 }
 
@@ -64,4 +65,9 @@ export async function chooseChild(childId: string): Promise<void> {
 
 export function leaveChild(): void {
   changeSettings({ activeChildId: null });
+}
+
+export function returnToPicker(): void {
+  leaveChild();
+  closeGate();
 }

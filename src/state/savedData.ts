@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { ChildProfile } from '../contracts/records';
 import type { KeyValueStore } from '../storage/keyValueStore';
 import { childGroups, deviceGroups } from '../storage/recordKinds';
 import { claimStorage } from '../storage/soleTab';
 import { createPersistence, type Persistence } from './persistence';
-import { faultOf, setGroupInMemory, useSaved, type LoadStatus } from './store';
+import { faultOf, setGroupInMemory, useSaved, type Fault, type LoadStatus } from './store';
 
 let current: Persistence | undefined;
 
@@ -14,6 +15,10 @@ export function persistence(): Persistence {
 
 export function useLoadStatus(): LoadStatus {
   return useSaved((state) => state.status);
+}
+
+export function useHasFault(cause: Fault['cause']): boolean {
+  return useSaved(({ faults }) => faults.some((fault) => fault.cause === cause));
 }
 
 /** The copy follows the list, once the list can be trusted. */
@@ -70,6 +75,19 @@ export async function retrySaving(): Promise<void> {
   setGroupInMemory({ kind: 'settings' }, { ...useSaved.getState().settings, activeChildId: settings.activeChildId });
   refreshProfilesCopy();
   await persistence().flush();
+}
+
+/** The list and its copy are both lost, so the children in memory were found by their keys and have no names. */
+export function useNamesLost(): boolean {
+  return useSaved(
+    ({ faults, profiles, profilesCopy }) =>
+      faults.some(({ kind }) => kind === 'profiles') && profiles.length > profilesCopy.length,
+  );
+}
+
+export function repairWithProfiles(named: readonly ChildProfile[]): void {
+  setGroupInMemory({ kind: 'profiles' }, named);
+  repairDamaged();
 }
 
 /** Only for a parent who has confirmed it. What was played meanwhile replaces the damage. */

@@ -2,9 +2,8 @@ import * as v from 'valibot';
 import type { DeviceRecords, Progress, RecordKind, Records } from '../contracts/records';
 import { todayLessonSchema } from '../contracts/today';
 import { GAPS } from '../rules/memory';
-import { AVATAR_COUNT } from '../rules/names';
 import { tracesToLetterIds, wordsToMemory, type Migration } from './migrations';
-import { byId, count, stars, text } from './schemas';
+import { avatar, byId, count, stars, text } from './schemas';
 
 interface KindRules<Data> {
   schema: v.GenericSchema<unknown, Data>;
@@ -28,9 +27,7 @@ const memoryRecord = v.object({
 });
 
 const profileList = {
-  schema: v.array(
-    v.object({ id: text, name: text, avatar: v.pipe(count, v.maxValue(AVATAR_COUNT - 1)), createdAt: text }),
-  ),
+  schema: v.array(v.object({ id: text, name: text, avatar, createdAt: text })),
   empty: [],
 };
 

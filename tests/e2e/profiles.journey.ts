@@ -1,5 +1,6 @@
 import { expect, test } from './support/app';
 import { openParentArea } from './support/parent';
+import { launchWith } from './support/storage';
 
 test('check 1: the first launch creates a profile', async ({ app, page }) => {
   await page.goto('./');
@@ -16,7 +17,7 @@ test('check 1: the first launch creates a profile', async ({ app, page }) => {
 
 test('names stay text, a refusal says why, and six is the most', async ({ app, page }) => {
   const names = ['سَامِي', '<b>Li</b>', '🦋', 'Lina', 'عبد الرحمن بن عبد ال', 'Omar'];
-  await app.startAs(names[0]);
+  await launchWith(page, [{ name: names[0] }]);
   await app.tap('home-child', 'profile-add');
   await app.fillProfile('\u200Fســامي ', 1);
   await expect(app.id('profile-error')).toContainText('لِطِفْلٍ آخَرَ');
@@ -37,11 +38,14 @@ test('names stay text, a refusal says why, and six is the most', async ({ app, p
   await expect(app.id('profile-add')).toHaveCount(0);
 });
 
-test('an edit returns to the picker', async ({ app }) => {
-  await app.startAs();
+test('a changed avatar is not dropped unasked, and an edit returns to the picker', async ({ app }) => {
+  await launchWith(app.page, [{ avatar: 3 }]);
   await openParentArea(app);
   await app.tap('profile-edit');
   await expect(app.id('avatar-3')).toBeChecked();
+  await app.tap('avatar-5', 'back', 'profile-stay');
+  await expect(app.id('avatar-5')).toBeChecked();
   await app.fillProfile('Samir', 5);
   await expect(app.id('profile-tile')).toHaveText(['Samir']);
+  await expect(app.id('back')).toHaveCount(0);
 });

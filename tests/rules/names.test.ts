@@ -32,8 +32,17 @@ it.each(['سامي', 'ســامي', '\u200Fسَامِي\u202C ', 'ﺳﺎﻣﻲ'
   },
 );
 
-it('keeps names apart that differ by a hamza or a dot', () => {
-  expect(nameProblem('آمال', siblings('أمال', 'امال'))).toBeNull();
+it.each([
+  ['أحمد', 'احمد'],
+  ['إيمان', 'ايمان'],
+  ['آمال', 'أمال'],
+  ['مريم', 'مر\u06CCم'],
+  ['كريم', '\u06A9ريم'],
+])('takes %s and %s for one name', (name, respelt) => {
+  expect([nameProblem(name, siblings(respelt)), nameProblem(respelt, siblings(name))]).toEqual(['taken', 'taken']);
+});
+
+it('keeps names apart that differ by a dot', () => {
   expect(nameProblem('علي', siblings('على'))).toBeNull();
 });
 

@@ -3,12 +3,11 @@ import { numberInWords, readNumber } from '../../arabic/numberWords';
 import { labels } from '../../content/labels';
 import type { ChildProfile } from '../../contracts/records';
 import { confirmationCode } from '../../rules/gate';
-import { TOUCH, colours } from '../../theme';
+import { colours } from '../../theme';
 import { Button } from '../Button';
 import { Dialog } from '../Dialog';
 import { Label } from '../Label';
-import { Row } from '../layout';
-import { Avatar } from '../profiles/Avatar';
+import { ChildHeading } from './ChildHeading';
 import { TextField } from './TextField';
 import { Spoken } from './Spoken';
 
@@ -32,14 +31,7 @@ export function ConfirmDialog({ action, effect, child, onConfirm, onClose }: Con
   };
   return (
     <Dialog testID="confirm" label={action} onClose={onClose}>
-      {child && (
-        <Row>
-          <Avatar avatar={child.avatar} size={TOUCH * 0.75} />
-          <Label size="heading" style={{ flexShrink: 1 }}>
-            {child.name}
-          </Label>
-        </Row>
-      )}
+      {child && <ChildHeading child={child} />}
       <Spoken text={effect} />
       <Spoken text={labels.parent.typeNumber} size="caption" colour={colours.inkSoft} />
       <Label testID="confirm-words" size="heading" colour={colours.primaryDeep}>
@@ -48,7 +40,7 @@ export function ConfirmDialog({ action, effect, child, onConfirm, onClose }: Con
       <TextField
         testID="confirm-code"
         label={labels.parent.typeNumber}
-        labelShown
+        beside={null}
         inputMode="numeric"
         value={typed}
         onChangeText={setTyped}

@@ -1,13 +1,17 @@
-import type { JSX } from 'react';
+import { useState, type JSX } from 'react';
 import { labels } from '../../content/labels';
 import type { ChildProfile } from '../../contracts/records';
-import { deleteProfile } from '../../state/profiles';
+import { deleteProfile, returnToPicker } from '../../state/profiles';
 import { ConfirmButton } from './ConfirmButton';
+import { DoneDialog } from './DoneDialog';
 
-export function DeleteButton({ child, onDeleted }: { child: ChildProfile; onDeleted: () => void }): JSX.Element {
+/** It outlives its child to say so, and then leaves for the picker, so that no sibling inherits the button. */
+export function DeleteButton({ child }: { child: ChildProfile | undefined }): JSX.Element | undefined {
+  const [deleted, setDeleted] = useState<ChildProfile>();
+  if (!child) return deleted && <DoneDialog text={labels.parent.wasDeleted} child={deleted} onClose={returnToPicker} />;
   const confirm = (): void => {
+    setDeleted(child);
     deleteProfile(child.id);
-    onDeleted();
   };
   return (
     <ConfirmButton

@@ -1,22 +1,26 @@
 import { useRef, useState, type JSX } from 'react';
+import { View } from 'react-native';
 import styled from 'styled-components/native';
+import { styleDigits } from '../../arabic/digits';
 import { labels, pictures } from '../../content/labels';
 import { useDigits } from '../../hooks/useDigits';
 import { useLockSeconds } from './useLockSeconds';
 import { usePage } from '../../hooks/usePage';
 import { gateQuestion } from '../../rules/gate';
 import { answerGate } from '../../state/gate';
+import { useSetting } from '../../state/settings';
 import { colours, radii, space } from '../../theme';
 import { GRID_GAP, Grid, cellWidth } from '../Grid';
 import { Hero } from '../Hero';
 import { Icon } from '../Icon';
 import { Label } from '../Label';
-import { Centre } from '../layout';
+import { Centre, Row } from '../layout';
 import { Touchable } from '../Touchable';
 
-/** One question and one try. The right answer opens the gate. */
+/** One question and one try. Every number is in both digit styles, since the setting lies behind the gate. */
 export function GatePanel({ onWrong }: { onWrong: () => void }): JSX.Element {
   const digits = useDigits();
+  const otherStyle = useSetting('numerals') === 'arabic' ? 'western' : 'arabic';
   const width = cellWidth(Math.min(usePage().width, 400), 2);
   const seconds = useLockSeconds();
   const [question] = useState(() => gateQuestion(Math.random));
@@ -39,24 +43,33 @@ export function GatePanel({ onWrong }: { onWrong: () => void }): JSX.Element {
   }
   return (
     <Panel>
-      <Icon name="lock" size={56} />
-      <Label testID="gate-question" size="hero">
-        {digits(question.factors.join(' × '))}
-      </Label>
+      <Row style={{ gap: space.lg }}>
+        <Label testID="gate-question" size="hero">
+          {digits(question.factors.join(' × '))}
+        </Label>
+        <Icon name="lock" size={40} />
+        <Label testID="gate-question-twin" size="hero" aria-hidden>
+          {styleDigits(question.factors.join(' × '), otherStyle)}
+        </Label>
+      </Row>
       <Grid style={{ width: 2 * width + GRID_GAP }}>
         {question.choices.map((choice) => (
-          <Choice
-            key={choice}
-            testID="gate-choice"
-            label={digits(choice)}
-            speaks="never"
-            onPress={() => answer(choice)}
-            style={{ width }}
-          >
-            <Label size="hero" colour={colours.primaryDeep}>
-              {digits(choice)}
-            </Label>
-          </Choice>
+          <View key={choice}>
+            <Choice
+              testID="gate-choice"
+              label={digits(choice)}
+              speaks="never"
+              onPress={() => answer(choice)}
+              style={{ width }}
+            >
+              <Label size="hero" colour={colours.primaryDeep}>
+                {digits(choice)}
+              </Label>
+            </Choice>
+            <Twin size="title" colour={colours.inkSoft} aria-hidden style={{ pointerEvents: 'none' }}>
+              {styleDigits(choice, otherStyle)}
+            </Twin>
+          </View>
         ))}
       </Grid>
     </Panel>
@@ -65,11 +78,16 @@ export function GatePanel({ onWrong }: { onWrong: () => void }): JSX.Element {
 
 const Panel = styled(Centre)`
   gap: ${space.md}px;
-  padding-bottom: ${space.xxl}px;
 `;
 
 const Choice = styled(Touchable)`
-  padding: ${space.sm}px;
+  padding-bottom: ${space.xl}px;
   border-radius: ${radii.lg}px;
   background-color: ${colours.primaryPale};
+`;
+
+const Twin = styled(Label)`
+  position: absolute;
+  bottom: 0;
+  width: 100%;
 `;

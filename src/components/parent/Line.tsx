@@ -1,28 +1,39 @@
 import type { JSX } from 'react';
 import styled from 'styled-components/native';
+import type { Face } from '../../contracts/face';
 import { colours, space } from '../../theme';
+import { FaceView } from '../FaceView';
 import { Icon, type IconName } from '../Icon';
 import { Label } from '../Label';
-import { Picture } from '../Picture';
 import { Touchable, type TouchableProps } from '../Touchable';
 
 interface LineProps extends TouchableProps {
-  image?: string;
+  face?: Face;
+  note?: string;
   value?: string;
   icon?: IconName;
 }
 
+export const LINE_TEXT_SCALE = 1.3;
+
 /** A row of a list. One that leads nowhere says its label on a tap. */
-export function Line({ image, value, icon, children, ...props }: LineProps): JSX.Element {
+export function Line({ face, note, value, icon, children, ...props }: LineProps): JSX.Element {
   return (
     <Strip
       speaks={props.onPress ? 'hold' : 'press'}
       aria-label={value ? `${props.label} ${value}` : props.label}
       {...props}
     >
-      {image && <Picture image={image} size={44} />}
-      <Label start style={{ flex: 1 }}>
+      {face && <FaceView face={face} width={48} />}
+      <Label start numberOfLines={2} maxFontSizeMultiplier={LINE_TEXT_SCALE} style={{ flex: 1 }}>
         {props.label}
+        {note && (
+          <Label
+            size="caption"
+            colour={colours.inkSoft}
+            maxFontSizeMultiplier={LINE_TEXT_SCALE}
+          >{` (${note.replaceAll(' ', '\u00A0')})`}</Label>
+        )}
       </Label>
       {value && (
         <Label size="heading" colour={colours.primaryDeep}>

@@ -1,40 +1,72 @@
 import type { JSX } from 'react';
-import { REPORT_PARTS, reportFigure, type ReportPart } from '../../content/report';
-import { labels } from '../../content/labels';
+import { labels, pictures } from '../../content/labels';
+import { REPORTS, practiceRows, type ReportPart } from '../../content/report';
+import type { Face } from '../../contracts/face';
+import { LETTERS } from '../../contracts/letter';
 import { useDigits } from '../../hooks/useDigits';
-import { starTotal } from '../../rules/stars';
+import { getToday } from '../../state/progress';
 import { progressOf, useSaved } from '../../state/store';
+import { colours } from '../../theme';
+import { Icon } from '../Icon';
+import { Later } from '../Later';
+import { Fortnight } from './Fortnight';
 import { Line } from './Line';
 import { Section } from './Section';
+import { Totals } from './Totals';
 
-export function ProgressSection({
-  childId,
-  onOpen,
-}: {
+interface ProgressSectionProps {
   childId: string;
   onOpen: (part: ReportPart) => void;
-}): JSX.Element {
+}
+
+const FACES: Record<ReportPart, Face> = {
+  knownLetters: { label: LETTERS.baa },
+  known: { image: pictures.app.trophy },
+  topics: { image: pictures.home.topics },
+  lessons: { image: pictures.home.foundation },
+  exercises: { image: pictures.home.exercises },
+  traces: { image: pictures.home.board },
+  games: { image: pictures.home.games },
+};
+const LEARNT: ReportPart[] = ['knownLetters', 'known', 'topics', 'lessons'];
+/** Their stars add up to the total. */
+const STARRED: ReportPart[] = ['exercises', 'traces', 'games'];
+
+export function ProgressSection({ childId, onOpen }: ProgressSectionProps): JSX.Element {
   const digits = useDigits();
   const progress = useSaved((state) => progressOf(state, childId));
+  const today = getToday();
+  const toPractise = practiceRows(progress, today);
+  const opener = (part: ReportPart): JSX.Element => (
+    <Line
+      key={part}
+      testID={`parent-${part}`}
+      label={labels.parent[part === 'topics' ? 'celebrated' : part]}
+      face={FACES[part]}
+      value={digits(REPORTS[part].figure(progress, today))}
+      icon="next"
+      onPress={() => onOpen(part)}
+    >
+      {STARRED.includes(part) && <Icon name="star" filled size={20} colour={colours.star} />}
+    </Line>
+  );
   return (
     <>
       <Section>
-        <Line testID="parent-stars" label={labels.app.stars} value={digits(starTotal(progress))} />
-        <Line testID="parent-minutes" label={labels.parent.minutes} value={digits(Math.floor(progress.minutes))} />
-        <Line testID="parent-seen" label={labels.parent.seen} value={digits(Object.keys(progress.seen).length)} />
+        <Totals progress={progress} />
       </Section>
-      <Section>
-        {REPORT_PARTS.map((part) => (
-          <Line
-            key={part}
-            testID={`parent-${part}`}
-            label={labels.parent[part]}
-            value={digits(reportFigure(part, progress))}
-            icon="next"
-            onPress={() => onOpen(part)}
-          />
-        ))}
-      </Section>
+      <Section>{LEARNT.map(opener)}</Section>
+      <Later>
+        {toPractise.length > 0 && (
+          <Section title={labels.parent.toPractise}>
+            {toPractise.map(({ id, titleAr, face }) => (
+              <Line key={id} testID={`practise-${id}`} label={titleAr} face={face} icon="speaker" />
+            ))}
+          </Section>
+        )}
+        <Fortnight days={progress.days} today={today} />
+        <Section>{STARRED.map(opener)}</Section>
+      </Later>
     </>
   );
 }

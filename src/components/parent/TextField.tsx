@@ -1,22 +1,29 @@
-import type { JSX } from 'react';
+import type { JSX, ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { TOUCH, colours, fonts, radii, space, textSizes } from '../../theme';
 import { Row } from '../layout';
+import { ErrorLabel } from './ErrorLabel';
 import { Spoken } from './Spoken';
 
 interface TextFieldProps extends TextInputProps {
   label: string;
-  /** The label is on screen already, above the field. */
-  labelShown?: boolean;
+  /** Takes the label's place, where that is shown above the field or inside it. */
+  beside?: ReactNode;
   error?: string;
-  errorTestID: string;
+  errorTestID?: string;
 }
 
-export function TextField({ label, labelShown, error, errorTestID, ...input }: TextFieldProps): JSX.Element {
+export function TextField({
+  label,
+  beside = <Spoken text={label} size="heading" />,
+  error,
+  errorTestID = 'field-error',
+  ...input
+}: TextFieldProps): JSX.Element {
   return (
     <View>
       <Row>
-        {!labelShown && <Spoken text={label} size="heading" />}
+        {beside}
         <TextInput
           aria-label={label}
           aria-invalid={error !== undefined}
@@ -24,15 +31,12 @@ export function TextField({ label, labelShown, error, errorTestID, ...input }: T
           autoCorrect={false}
           returnKeyType="done"
           maxFontSizeMultiplier={1.3}
+          placeholderTextColor={colours.inkSoft}
           {...input}
           style={[BOX, { borderColor: error ? colours.wrong : colours.primary }]}
         />
       </Row>
-      {error && (
-        <View role="alert">
-          <Spoken testID={errorTestID} text={error} size="caption" colour={colours.wrong} />
-        </View>
-      )}
+      {error && <ErrorLabel testID={errorTestID} text={error} />}
     </View>
   );
 }

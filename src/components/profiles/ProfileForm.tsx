@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useRef, useState, type JSX, type ReactNode } from 'react';
+import { useRef, useState, type JSX } from 'react';
 import { View } from 'react-native';
 import styled from 'styled-components/native';
 import { labels } from '../../content/labels';
@@ -21,15 +21,13 @@ interface ProfileFormProps {
   initial: ProfileDraft;
   onSave: (draft: ProfileDraft) => ProfileProblem | null;
   onSaved: () => void;
-  /** Further buttons, under Save. */
-  children?: ReactNode;
 }
 
-const WIDEST = 480;
+export const FORM_WIDTH = 480;
 /** The height of the field, the choices and the button, less the choices' pictures. */
 const FIXED_HEIGHT = 260;
 
-export function ProfileForm({ initial, onSave, onSaved, children }: ProfileFormProps): JSX.Element {
+export function ProfileForm({ initial, onSave, onSaved }: ProfileFormProps): JSX.Element {
   const navigation = useNavigation();
   const page = usePage();
   const [name, setName] = useState(initial.name);
@@ -37,10 +35,10 @@ export function ProfileForm({ initial, onSave, onSaved, children }: ProfileFormP
   const [problem, setProblem] = useState<ProfileProblem | null>(null);
   const [exit, setExit] = useState<NavigationAction | null>(null);
   const saved = useRef(false);
-  const width = Math.min(page.width, WIDEST);
+  const width = Math.min(page.width, FORM_WIDTH);
   const portrait = Math.min(200, Math.max(64, page.height - FIXED_HEIGHT - width * 0.72));
 
-  usePreventRemove(tidyName(name) !== initial.name, ({ data }) =>
+  usePreventRemove(tidyName(name) !== initial.name || avatar !== initial.avatar, ({ data }) =>
     saved.current ? navigation.dispatch(data.action) : setExit(data.action),
   );
 
@@ -81,7 +79,6 @@ export function ProfileForm({ initial, onSave, onSaved, children }: ProfileFormP
         disabled={tidyName(name) === ''}
         onPress={save}
       />
-      {children}
       {exit && (
         <Dialog label={labels.profiles.leaveUnsaved} onClose={() => setExit(null)}>
           <Spoken text={labels.profiles.leaveUnsaved} size="heading" />

@@ -1,36 +1,29 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useState, type JSX } from 'react';
 import { Button, Column, Later, OfflineStatus, Screen } from '../../components';
+import { BackupSection } from '../../components/parent/BackupSection';
+import { ChildHeading } from '../../components/parent/ChildHeading';
 import { ChildTabs } from '../../components/parent/ChildTabs';
-import { ConfirmButton } from '../../components/parent/ConfirmButton';
 import { DeleteButton } from '../../components/parent/DeleteButton';
+import { FaultsSection } from '../../components/parent/FaultsSection';
 import { Line } from '../../components/parent/Line';
 import { ProgressSection } from '../../components/parent/ProgressSection';
+import { ResetButton } from '../../components/parent/ResetButton';
 import { Section } from '../../components/parent/Section';
 import { SettingsSection } from '../../components/parent/SettingsSection';
 import { labels } from '../../content/labels';
-import { closeGateOnBackButton } from '../../components/parent/gateClosers';
 import type { ScreenProps } from '../../navigation/routes';
 import { closeGate } from '../../state/gate';
-import { resetProgress, useProfiles } from '../../state/profiles';
-import { retrySaving } from '../../state/savedData';
+import { useProfiles } from '../../state/profiles';
 import { getSettings } from '../../state/settings';
-import { useSaved } from '../../state/store';
 
 export function ParentAreaScreen({ navigation }: ScreenProps<'ParentArea'>): JSX.Element {
   const profiles = useProfiles();
-  const saveFailed = useSaved((state) => state.saveFailed);
-  const [chosenId, setChosenId] = useState(getSettings().activeChildId);
-  const child = profiles.find(({ id }) => id === chosenId) ?? profiles.at(0);
-  useFocusEffect(closeGateOnBackButton);
+  const [chosenId, setChosenId] = useState(getSettings().activeChildId ?? profiles.at(0)?.id);
+  const child = profiles.find(({ id }) => id === chosenId);
 
   return (
     <Screen testID="parent-area" title={labels.home.parents} onBack={closeGate}>
-      {saveFailed && (
-        <Section title={labels.parent.saveFailed}>
-          <Line testID="save-retry" label={labels.parent.retry} icon="again" onPress={() => void retrySaving()} />
-        </Section>
-      )}
+      <FaultsSection />
       {child && (
         <>
           <ChildTabs profiles={profiles} chosenId={child.id} onChoose={setChosenId} />
@@ -38,8 +31,13 @@ export function ParentAreaScreen({ navigation }: ScreenProps<'ParentArea'>): JSX
             childId={child.id}
             onOpen={(part) => navigation.navigate('Report', { childId: child.id, part })}
           />
-          <Later>
-            <Column>
+        </>
+      )}
+      <Later>
+        <Column>
+          {child && (
+            <>
+              <ChildHeading child={child} />
               <Button
                 testID="profile-edit"
                 variant="secondary"
@@ -47,22 +45,14 @@ export function ParentAreaScreen({ navigation }: ScreenProps<'ParentArea'>): JSX
                 label={labels.parent.edit}
                 onPress={() => navigation.navigate('EditProfile', { childId: child.id })}
               />
-              <ConfirmButton
-                testID="profile-reset"
-                icon="again"
-                action={labels.parent.reset}
-                effect={labels.parent.resetEffect}
-                child={child}
-                onConfirm={() => resetProgress(child.id)}
-              />
-              <DeleteButton child={child} onDeleted={() => profiles.length === 1 && closeGate()} />
-            </Column>
-          </Later>
-        </>
-      )}
-      <Later>
+              <ResetButton child={child} />
+            </>
+          )}
+          <DeleteButton child={child} />
+        </Column>
         <SettingsSection />
-        <OfflineStatus />
+        <BackupSection onRestore={() => navigation.navigate('Restore')} />
+        <OfflineStatus explained />
         <Section>
           <Line
             testID="parent-about"

@@ -1,35 +1,45 @@
 import type { JSX } from 'react';
-import { FlatList } from 'react-native';
-import { BODY, Hero, Screen, Stars } from '../../components';
-import { Line } from '../../components/parent/Line';
-import { reportRows } from '../../content/report';
+import { Hero, List, Screen } from '../../components';
+import { CHILD_HEADING_HEIGHT, ChildHeading } from '../../components/parent/ChildHeading';
+import { ReportLine, reportLineHeight } from '../../components/parent/ReportLine';
+import { SkillLegend } from '../../components/parent/SkillMarks';
 import { labels, pictures } from '../../content/labels';
-import { useDigits } from '../../hooks/useDigits';
+import { REPORTS, knownWordRows } from '../../content/report';
+import { topicById } from '../../content/topics';
 import type { ScreenProps } from '../../navigation/routes';
+import { useProfiles } from '../../state/profiles';
+import { getToday } from '../../state/progress';
 import { progressOf, useSaved } from '../../state/store';
+import { TOUCH, space } from '../../theme';
 
-export function ReportScreen({ route }: ScreenProps<'Report'>): JSX.Element {
-  const { childId, part } = route.params;
-  const digits = useDigits();
+/** One report on one child. With a topic, it lists that topic's known words. */
+export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): JSX.Element {
+  const { childId, part, topicId } = route.params;
+  const child = useProfiles().find(({ id }) => id === childId);
   const progress = useSaved((state) => progressOf(state, childId));
-  return (
-    <Screen title={labels.parent[part]} body="list">
-      <FlatList
-        testID="report"
-        data={reportRows(part, progress)}
-        contentContainerStyle={[BODY, { gap: 0 }]}
-        ListEmptyComponent={<Hero image={pictures.app.encourage} title={labels.parent.nothingYet} />}
-        renderItem={({ item: { id, titleAr, image, percent, stars } }) => (
-          <Line
-            testID={`report-${id}`}
-            label={titleAr}
-            image={image}
-            value={percent === undefined ? undefined : digits(`${percent}%`)}
-            icon={(percent ?? stars) === undefined ? 'speaker' : undefined}
-          >
-            {stars !== undefined && <Stars count={stars} testID={`report-stars-${id}`} />}
-          </Line>
-        )}
+  const rows = topicId ? knownWordRows(topicId, progress, getToday()) : REPORTS[part].rows(progress, getToday());
+  const hasLegend = part === 'knownLetters';
+  const title = topicId ? topicById(topicId).titleAr : hasLegend ? labels.parent.letters : labels.parent[part];
+  const heading = (
+    <>
+      {child && <ChildHeading child={child} />}
+      {hasLegend && <SkillLegend />}
+    </>
+  );
+  const open = (id: string): void => navigation.push('Report', { childId, part, topicId: id });
+
+  return rows.length === 0 ? (
+    <Screen testID="report" title={title}>
+      {heading}
+      <Hero image={pictures.app.encourage} title={labels.parent.nothingYet} />
+    </Screen>
+  ) : (
+    <Screen testID="report" title={title} body="list">
+      <List
+        items={rows}
+        rowHeight={reportLineHeight()}
+        header={{ view: heading, height: CHILD_HEADING_HEIGHT + (hasLegend ? TOUCH : space.sm) }}
+        renderItem={(row) => <ReportLine row={row} onOpen={open} />}
       />
     </Screen>
   );

@@ -2,6 +2,7 @@ import type { JSX } from 'react';
 import styled from 'styled-components/native';
 import { Centre, GRID_GAP, Grid, Icon, Screen, Tile, cellWidth } from '../../components';
 import { ChildTile } from '../../components/profiles/ChildTile';
+import { ScreenTitle } from '../../components/ScreenTitle';
 import { labels } from '../../content/labels';
 import { usePage } from '../../hooks/usePage';
 import type { ScreenProps } from '../../navigation/routes';
@@ -23,7 +24,13 @@ export function PickerScreen({ navigation }: ScreenProps<'Picker'>): JSX.Element
   const portrait = Math.max(TOUCH, Math.min(width * 0.72, page.height / rows - GRID_GAP - CAPTION_HEIGHT - space.sm));
 
   return (
-    <Screen title={labels.home.switchChild}>
+    <Screen
+      header={
+        <Centre>
+          <ScreenTitle title={labels.home.switchChild} />
+        </Centre>
+      }
+    >
       <Centre>
         <Grid style={{ width: columns * (width + GRID_GAP) - GRID_GAP }}>
           {children.map((child) => (

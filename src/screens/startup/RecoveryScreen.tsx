@@ -1,14 +1,15 @@
 import { useState, type JSX } from 'react';
-import { Button, Hero, Label, Screen } from '../../components';
+import { Button, Hero, Screen } from '../../components';
 import { ConfirmDialog } from '../../components/parent/ConfirmDialog';
+import { FaultList } from '../../components/parent/FaultList';
 import { GatePanel } from '../../components/parent/GatePanel';
 import { Spoken } from '../../components/parent/Spoken';
 import { labels, pictures } from '../../content/labels';
 import { closeGate, useGateOpen } from '../../state/gate';
 import { useProfiles } from '../../state/profiles';
-import { repairDamaged, retrySaving } from '../../state/savedData';
-import { useSaved, type Fault } from '../../state/store';
-import { colours } from '../../theme';
+import { repairDamaged, retrySaving, useHasFault, useNamesLost } from '../../state/savedData';
+import { useSaved } from '../../state/store';
+import { LostNamesScreen } from './LostNamesScreen';
 
 /** It has a gate of its own, since there may be no Home to reach one from. */
 export function RecoveryScreen({ onPostpone }: { onPostpone: () => void }): JSX.Element {
@@ -16,20 +17,15 @@ export function RecoveryScreen({ onPostpone }: { onPostpone: () => void }): JSX.
   const profiles = useProfiles();
   const gateOpen = useGateOpen();
   const [atGate, setAtGate] = useState(false);
-  const unreadable = faults.some(({ cause }) => cause === 'unreadable');
-  const damaged = faults.some(({ cause }) => cause === 'damaged');
+  const [naming, setNaming] = useState(false);
+  const [unreadable, damaged, namesLost] = [useHasFault('unreadable'), useHasFault('damaged'), useNamesLost()];
 
   function leaveGate(): void {
     setAtGate(false);
     closeGate();
   }
 
-  function describe({ kind, childId }: Fault): string {
-    const group = labels.parent[kind === 'profilesCopy' ? 'profiles' : kind];
-    const child = profiles.find(({ id }) => id === childId);
-    return child ? `${group}: ${child.name}` : group;
-  }
-
+  if (naming) return <LostNamesScreen onBack={() => setNaming(false)} />;
   if (atGate && !gateOpen) {
     return (
       <Screen title={labels.parent.gate} onBack={leaveGate}>
@@ -40,15 +36,13 @@ export function RecoveryScreen({ onPostpone }: { onPostpone: () => void }): JSX.
   const detail = (
     <>
       <Spoken text={damaged ? labels.parent.damaged : labels.parent.unreadable} />
-      <Label testID="recovery-faults" size="caption" colour={colours.inkSoft}>
-        {faults.map(describe).join('\n')}
-      </Label>
+      <FaultList />
     </>
   );
   // With the list restored from its copy, nothing is lost.
   const onlyTheList = faults.length === 1 && faults[0].kind === 'profiles' && profiles.length > 0;
   return (
-    <Screen testID="recovery">
+    <Screen testID="recovery" header={<></>}>
       <Hero image={pictures.parent.repair} title={labels.parent.needAdult} detail={detail}>
         {unreadable && (
           <Button testID="recovery-retry" icon="again" label={labels.parent.retry} onPress={() => void retrySaving()} />
@@ -63,8 +57,8 @@ export function RecoveryScreen({ onPostpone }: { onPostpone: () => void }): JSX.
       {gateOpen && (
         <ConfirmDialog
           action={labels.parent.repair}
-          effect={onlyTheList ? labels.parent.restoreEffect : labels.parent.repairEffect}
-          onConfirm={repairDamaged}
+          effect={labels.parent[namesLost ? 'rebuildEffect' : onlyTheList ? 'restoreEffect' : 'repairEffect']}
+          onConfirm={namesLost ? () => setNaming(true) : repairDamaged}
           onClose={leaveGate}
         />
       )}

@@ -2,8 +2,10 @@ import { lazy, Suspense, useEffect, useState, type JSX, type ReactNode } from 'r
 import { ErrorBoundary } from '../../components/startup/ErrorBoundary';
 import { Notices } from '../../components/startup/Notices';
 import { closeGateInBackground } from '../../components/parent/gateClosers';
+import { logUncaughtErrors } from '../../state/crashes';
 import { loadTheRest, useLoadStatus } from '../../state/savedData';
 import { useSaved } from '../../state/store';
+import { askToKeepStorage } from '../../storage/keepStorage';
 import { StoppedScreen } from './StoppedScreen';
 
 const Recovery = lazy(async () => ({ default: (await import('../sections')).Recovery }));
@@ -12,8 +14,14 @@ const Recovery = lazy(async () => ({ default: (await import('../sections')).Reco
 export function SavedDataGuard({ children }: { children: ReactNode }): JSX.Element {
   const status = useLoadStatus();
   const faulty = useSaved((state) => state.faults.length > 0);
+  const hasChildren = useSaved((state) => state.profiles.length > 0);
   const [postponed, setPostponed] = useState(false);
   useEffect(() => closeGateInBackground(), []);
+  useEffect(() => logUncaughtErrors(), []);
+  useEffect(() => {
+    // Some browsers put the question to the user, so it waits until there is something to keep.
+    if (hasChildren) askToKeepStorage();
+  }, [hasChildren]);
   useEffect(() => {
     if (status === 'ready') void loadTheRest();
   }, [status]);

@@ -8,7 +8,8 @@ import { emptyProgress, recordKinds } from '../../../src/storage/recordKinds';
 export async function seed(page: Page, entries: Iterable<[string, string]>) {
   await page.addInitScript(
     (stored) => {
-      if (location.protocol !== 'http:' || localStorage.length > 0) return;
+      if (location.protocol !== 'http:' || sessionStorage.getItem('seeded')) return;
+      sessionStorage.setItem('seeded', 'yes');
       stored.forEach(([key, value]) => localStorage.setItem(key, value));
     },
     [...entries],
