@@ -1,4 +1,4 @@
-import type { Span } from '../contracts/face';
+import type { Span } from '../contracts/visual';
 import { FATHATAN, KASRA, SHADDA, SUKUN, lettersOf, stripMarks } from './marks';
 
 const MARKS = '[\\u064B-\\u0652]*';

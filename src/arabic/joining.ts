@@ -1,4 +1,4 @@
-import type { Span } from '../contracts/face';
+import type { Span } from '../contracts/visual';
 import { joins } from './letters';
 import { TATWEEL, lettersOf, stripMarks } from './marks';
 

@@ -1,4 +1,4 @@
-import type { Span } from '../contracts/face';
+import type { Span } from '../contracts/visual';
 import { DAMMA, FATHA, KASRA, SHADDA, SUKUN } from './marks';
 import { HEAVY_LAM, isLong, isVowel } from './phonemes';
 import type { Phoneme, Sound } from './phonemes';

@@ -3,7 +3,7 @@ import styled from 'styled-components/native';
 import { labels } from '../content/labels';
 import type { LetterForm, LetterForms as Forms } from '../contracts/lesson';
 import { colours, radii, space } from '../theme';
-import { FaceView } from './FaceView';
+import { VisualView } from './VisualView';
 import { Row } from './layout';
 import { Touchable } from './Touchable';
 
@@ -23,7 +23,7 @@ export function LetterForms({ forms, width, height = 76 }: LetterFormsProps): JS
     <Row testID="letter-forms" style={{ gap }}>
       {FORM_ORDER.map((form) => (
         <Box key={form} label={labels.cards[form]} speaks="press" style={{ height }}>
-          <FaceView face={{ label: forms[form] }} width={cell} height={height * 0.9} />
+          <VisualView visual={{ label: forms[form] }} width={cell} height={height * 0.9} />
         </Box>
       ))}
     </Row>

@@ -1,6 +1,6 @@
 import type { JSX } from 'react';
 import { View } from 'react-native';
-import type { Span } from '../contracts/face';
+import type { Span } from '../contracts/visual';
 import { fonts } from '../theme';
 import { TaughtText } from './TaughtText';
 import type { TextBox } from './textBox';

@@ -2,7 +2,7 @@ import type { JSX } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { splitAround } from '../arabic/joining';
 import { roomInEms } from '../arabic/width';
-import type { Span } from '../contracts/face';
+import type { Span } from '../contracts/visual';
 import { colours, fonts } from '../theme';
 import { scaledSize } from './textScale';
 

@@ -3,7 +3,7 @@ export { Button } from './Button';
 export { Cheer } from './Cheer';
 export { Dialog } from './Dialog';
 export { Direction } from './Direction';
-export { FaceView } from './FaceView';
+export { VisualView } from './VisualView';
 export { GRID_GAP, Grid, cellWidth } from './Grid';
 export { Hero } from './Hero';
 export { Icon, type IconName } from './Icon';

@@ -1,10 +1,10 @@
 import { formsOf } from '../arabic/letters';
-import type { Face } from '../contracts/face';
+import type { Visual } from '../contracts/visual';
 import { LETTERS, LETTER_IDS, isLetterId } from '../contracts/letter';
 import type { Day } from '../contracts/memory';
 import type { Progress } from '../contracts/records';
 import type { TopicSummary } from '../contracts/topic';
-import { faceOf } from '../rules/cards';
+import { visualOf } from '../rules/cards';
 import { knownAmong } from '../rules/knownWords';
 import { letterPercent, skillsOf } from '../rules/letters/standing';
 import { recordOf } from '../rules/memory';
@@ -21,7 +21,7 @@ import { TOPICS, itemById, topicById, topicOfItem } from './topics';
 export interface ReportRow {
   id: string;
   titleAr: string;
-  face: Face;
+  visual: Visual;
   /** Tells apart rows with one title. */
   noteAr?: string;
   value?: string;
@@ -46,11 +46,15 @@ const NO_STARS = { exercises: {}, traces: {}, games: {} };
 function itemRow(itemId: string): ReportRow {
   const item = itemById(itemId);
   // A row is too small for things to count, so a number is its digit alone.
-  return { id: itemId, titleAr: item.wordAr, face: item.number === undefined ? faceOf(item) : { number: item.number } };
+  return {
+    id: itemId,
+    titleAr: item.wordAr,
+    visual: item.number === undefined ? visualOf(item) : { number: item.number },
+  };
 }
 
 function topicRow({ id, titleAr, icon }: TopicSummary): ReportRow {
-  return { id, titleAr, face: { image: icon } };
+  return { id, titleAr, visual: { image: icon } };
 }
 
 function exerciseRows({ exercises }: Progress): ReportRow[] {
@@ -58,13 +62,13 @@ function exerciseRows({ exercises }: Progress): ReportRow[] {
   const course = [...LESSONS.filter(({ letterId }) => letterId), ...EXERCISES];
   const rows = [
     ...TOPICS.map((topic) => ({ ...topicRow(topic), id: quizId(topic.id) })),
-    ...course.map(({ id, titleAr, cover }) => ({ id, titleAr, face: cover })),
+    ...course.map(({ id, titleAr, cover }) => ({ id, titleAr, visual: cover })),
   ]
     .filter(({ id }) => exercises[id])
     .map((row) => ({ ...row, stars: exercises[row.id]?.bestStars }));
   const retired = rows.reduce((left, { stars = 0 }) => left - stars, starTotal({ ...NO_STARS, exercises }));
-  const face = { image: pictures.cards.star };
-  return retired > 0 ? [...rows, { id: 'retired', titleAr: labels.parent.retired, face, value: `${retired}` }] : rows;
+  const visual = { image: pictures.cards.star };
+  return retired > 0 ? [...rows, { id: 'retired', titleAr: labels.parent.retired, visual, value: `${retired}` }] : rows;
 }
 
 /** A child's saved progress, joined to the content that it names. */
@@ -95,7 +99,7 @@ export const REPORTS: Record<ReportPart, Report> = {
       LESSONS.filter(({ id }) => lessons[id]?.state === 'done').map(({ id, titleAr, cover, kind, level }) => ({
         id,
         titleAr,
-        face: cover,
+        visual: cover,
         noteAr: level ? labels.lessons[`level${level}`] : labels.home[kind],
       })),
   },
@@ -106,7 +110,7 @@ export const REPORTS: Record<ReportPart, Report> = {
       GUIDES.map(({ letterId, form }) => ({
         id: traceId(letterId, form),
         titleAr: letterName(letterId),
-        face: { label: formsOf(LETTERS[letterId])[form] },
+        visual: { label: formsOf(LETTERS[letterId])[form] },
         noteAr: labels.cards[form],
         stars: traces[traceId(letterId, form)],
       })).filter(({ stars }) => stars !== undefined),
@@ -117,7 +121,7 @@ export const REPORTS: Record<ReportPart, Report> = {
       GAMES.map(({ id }) => ({
         id,
         titleAr: labels.games[id],
-        face: { image: pictures.games[id] },
+        visual: { image: pictures.games[id] },
         stars: gameStars(games[id] ?? 0),
       })),
   },

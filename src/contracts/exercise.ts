@@ -1,7 +1,7 @@
 import type { Tested } from './answer';
-import type { Face } from './face';
+import type { Visual } from './visual';
 
-export interface Option extends Face {
+export interface Option extends Visual {
   id: string;
   /** The word or letter that it stands for, so that a miss can say what was taken for what. */
   itemId?: string;
@@ -10,7 +10,7 @@ export interface Option extends Face {
 interface Asked {
   promptAr: string;
   /** What the question is about: shown above the options, and spoken after the prompt. */
-  subject?: Face;
+  subject?: Visual;
   /** Said once it is solved, in place of the subject. */
   solvedAr?: string;
   /** Shuffled when asked and silent until chosen, except the bins of `classify`. */
@@ -56,6 +56,6 @@ export interface Exercise {
   titleAr: string;
   level: 1 | 2 | 3 | null;
   /** Its row in a list: a picture or a large letter. */
-  cover: Face;
+  cover: Visual;
   questions: Question[];
 }

@@ -1,4 +1,4 @@
-import type { Face } from './face';
+import type { Visual } from './visual';
 import type { LetterId } from './letter';
 
 export type LetterForm = 'isolated' | 'initial' | 'medial' | 'final';
@@ -9,7 +9,7 @@ export interface Slide {
   image?: string;
   letterForms?: LetterForms;
   /** Worked examples, spoken in turn after the text. */
-  examples?: Face[];
+  examples?: Visual[];
   /** Its number among the steps of ablution or prayer. */
   step?: number;
 }
@@ -21,7 +21,7 @@ export interface Lesson {
   order: number;
   titleAr: string;
   /** Its row in a list: a picture or a large letter. */
-  cover: Face;
+  cover: Visual;
   /** The letter that the lesson teaches, which its summary offers to trace. */
   letterId?: LetterId;
   slides: Slide[];

@@ -39,7 +39,7 @@ export function RootNavigator(): JSX.Element {
           <Stack.Screen name="Welcome" component={WelcomeScreen} />
         )}
         <Stack.Screen name="NewProfile" component={NewProfileScreen} />
-{!hasProfiles && <Stack.Screen name="Restore" component={SectionScreen} />}
+        {!hasProfiles && <Stack.Screen name="Restore" component={SectionScreen} />}
       </Stack.Group>
     );
   };

@@ -1,4 +1,4 @@
-import type { Face } from '../contracts/face';
+import type { Visual } from '../contracts/visual';
 import type { Item } from '../contracts/topic';
 
 /** Up to here a number's picture is one thing, repeated. Past it, and for zero, the picture shows the whole amount. */
@@ -16,7 +16,7 @@ export function slowWordOf({ wordAr, letter }: Item): string {
 }
 
 /** What stands for an item away from its card. `showWord` is for a picture that can't carry it alone. */
-export function faceOf({ wordAr: sayAr, letter, number, image }: Item, showWord?: boolean): Face {
+export function visualOf({ wordAr: sayAr, letter, number, image }: Item, showWord?: boolean): Visual {
   if (letter) return { sayAr, label: letter.glyph };
   const count = number && number <= MOST_COUNTED ? number : undefined;
   return { sayAr, image, number, count, ...(showWord && { label: sayAr }) };

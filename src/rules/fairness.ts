@@ -1,6 +1,6 @@
 import { stripMarks } from '../arabic/marks';
 import type { Question } from '../contracts/exercise';
-import { writtenWith } from './questionFaces';
+import { writtenWith } from './questionVisuals';
 
 /** What becomes of a question whose subject can't be heard. */
 export type Unheard = 'unchanged' | 'printed' | 'left-out';

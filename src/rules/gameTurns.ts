@@ -1,8 +1,8 @@
-import type { Face } from '../contracts/face';
+import type { Visual } from '../contracts/visual';
 import type { Figure, Game } from '../contracts/game';
 import type { Progress } from '../contracts/records';
 import type { Item } from '../contracts/topic';
-import { faceOf } from './cards';
+import { visualOf } from './cards';
 import { soundAlike, type ConfusedSounds } from './confusedSounds';
 import { MOST_TURNS } from './gameRound';
 import { byEar, recordOf } from './memory';
@@ -32,8 +32,8 @@ export function poolOf({ only }: Game, topicId: string, itemsOf: ItemsOf): Item[
 }
 
 /** A number is shown as its digits alone, since there is no time to count. */
-export function gameFace(item: Item): Face {
-  return item.number === undefined ? faceOf(item) : { number: item.number };
+export function gameVisual(item: Item): Visual {
+  return item.number === undefined ? visualOf(item) : { number: item.number };
 }
 
 /** No choice looks like the target, and no two sound alike. Wrong choices are taken from `pool` in order. */

@@ -3,7 +3,7 @@ import type { Option, PickQuestion } from '../contracts/exercise';
 import type { Day, Memory } from '../contracts/memory';
 import type { Progress } from '../contracts/records';
 import type { Item } from '../contracts/topic';
-import { faceOf } from './cards';
+import { visualOf } from './cards';
 import { soundAlike, type ConfusedSounds } from './confusedSounds';
 import { byEar, dueAmong, recordOf } from './memory';
 import { shuffled, type Random } from './random';
@@ -51,7 +51,7 @@ export function hearQuestion(item: Item, source: QuizSource, memory: Memory, ran
   const optionOf = (shown: Item): Option => ({
     id: shown.id,
     itemId: shown.id,
-    ...faceOf(shown, showWords),
+    ...visualOf(shown, showWords),
   });
   const others = items.filter(
     (other) => !areAlike(item, other) && !soundAlike(item.wordAr, other.wordAr, confusedSounds),

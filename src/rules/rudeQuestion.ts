@@ -6,7 +6,7 @@ import type { Question } from '../contracts/exercise';
 export function rudeTextIn(question: Question): string | undefined {
   const { subject, options } = question;
   const labels = options.flatMap(({ label }) => label ?? []);
-  const texts = [subject, ...options].flatMap((face) => [face?.label ?? '', face?.sayAr ?? '']);
+  const texts = [subject, ...options].flatMap((visual) => [visual?.label ?? '', visual?.sayAr ?? '']);
   if (question.type === 'missing-letter') {
     const { before, after } = question;
     texts.push(before, after, ...labels.map((label) => before + withoutJoins(label) + after));

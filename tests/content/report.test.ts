@@ -45,11 +45,11 @@ it("shows a letter or a number as itself, never as its example's picture", () =>
     remembering({ 'baa:name': met, [`${topicById('numbers').itemIds[2]}:hear`]: met }),
     today,
   );
-  expect(toPractise.map(({ face }) => face.label ?? face.number)).toEqual(['ب', 3]);
+  expect(toPractise.map(({ visual }) => visual.label ?? visual.number)).toEqual(['ب', 3]);
   const listed = [REPORTS.knownLetters, REPORTS.traces].flatMap(({ rows }) => rows(done, today));
-  expect([...toPractise, ...listed, ...knownWordRows('numbers', done, today)].filter(({ face }) => face.image)).toEqual(
-    [],
-  );
+  expect(
+    [...toPractise, ...listed, ...knownWordRows('numbers', done, today)].filter(({ visual }) => visual.image),
+  ).toEqual([]);
 });
 
 it('offers five things to practise, the latest misses first, and nothing known or retired', () => {

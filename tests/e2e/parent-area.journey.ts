@@ -109,6 +109,7 @@ test('errors in handlers, timers and promises reach the crash log', async ({ app
       Promise.resolve().then(fail('promise'));`,
   });
   await openParentArea(app);
-  for (const where of ['handler', 'timer', 'promise']) await expect(app.id('parent-area')).toContainText(`${where} of …`);
+  for (const where of ['handler', 'timer', 'promise'])
+    await expect(app.id('parent-area')).toContainText(`${where} of …`);
   expect(faults.splice(0)).toHaveLength(3);
 });

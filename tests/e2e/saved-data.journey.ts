@@ -40,7 +40,10 @@ test('damaged progress waits for the parent, whose repair keeps what was played 
   expect(await stored(page)).toEqual({ ...before, [key]: meanwhile });
 });
 
-test('with the list and its copy lost, the parent names the children found by their progress', async ({ app, page }) => {
+test('with the list and its copy lost, the parent names the children found by their progress', async ({
+  app,
+  page,
+}) => {
   await seed(page, new Map(whole).set('hurufi:profiles', '[').set('hurufi:profilesCopy', '['));
   await repair(app);
   await expect(app.id('parent-stars')).toHaveText(['8', '3']);

@@ -3,7 +3,7 @@ import { PART_GAP, PLACE_GAP, layOutQuestion } from '../../src/components/exerci
 import { layOutScrollingGrid } from '../../src/components/exercise/tileLayout';
 import { EXERCISES } from '../../src/content/course';
 import { whenUnheard } from '../../src/rules/fairness';
-import { reviewFace } from '../../src/rules/questionFaces';
+import { reviewVisual } from '../../src/rules/questionVisuals';
 import { TOUCH, space } from '../../src/theme';
 import { ALL_QUESTIONS, TOPIC_QUESTIONS } from '../support/questions';
 
@@ -61,7 +61,7 @@ test.each(ROOMS)('four letters fill $width x $height', (room) => {
 
 test("all of an exercise's missed words are readable on the smallest result", () => {
   const cramped = EXERCISES.filter(
-    ({ questions }) => layOutScrollingGrid(questions.map(reviewFace), { width: 288, height: 196 }).scale < 1,
+    ({ questions }) => layOutScrollingGrid(questions.map(reviewVisual), { width: 288, height: 196 }).scale < 1,
   );
   expect(cramped.map(({ id }) => id)).toEqual([]);
 });

@@ -1,7 +1,7 @@
 import { TATWEEL, stripMarks } from '../../src/arabic/marks';
 import { questionsDone, scoreOf } from '../../src/rules/exerciseScore';
 import { fairQuestions, whenUnheard } from '../../src/rules/fairness';
-import { gapFace, isVisible, reviewFace, writtenWith } from '../../src/rules/questionFaces';
+import { gapVisual, isVisible, reviewVisual, writtenWith } from '../../src/rules/questionVisuals';
 import { confirmationOf, missClips, questionClips } from '../../src/rules/questionSpeech';
 import { ALL_QUESTIONS, COURSE_QUESTIONS, TOPIC_QUESTIONS, namesOf } from '../support/questions';
 
@@ -62,13 +62,13 @@ test('options are never read out where one of them is what was asked for', () =>
 test('a filled gap shows no joining stroke, and a filled phrase is the one that is said', () => {
   const gaps = ALL_QUESTIONS.filter(({ type }) => type === 'missing-letter');
   const phrases = gaps.filter(({ solvedAr }) => solvedAr);
-  expect(namesOf(gaps.filter((gap) => gapFace(gap, true).label.includes(TATWEEL)))).toEqual([]);
+  expect(namesOf(gaps.filter((gap) => gapVisual(gap, true).label.includes(TATWEEL)))).toEqual([]);
   expect(phrases.length).toBeGreaterThanOrEqual(14);
-  for (const gap of phrases) expect(stripMarks(gapFace(gap, true).label)).toBe(stripMarks(confirmationOf(gap)));
+  for (const gap of phrases) expect(stripMarks(gapVisual(gap, true).label)).toBe(stripMarks(confirmationOf(gap)));
 });
 
 test('every missed question can be seen and heard on the result', () => {
-  const blank = ALL_QUESTIONS.filter((question) => !isVisible(reviewFace(question)) || !reviewFace(question).sayAr);
+  const blank = ALL_QUESTIONS.filter((question) => !isVisible(reviewVisual(question)) || !reviewVisual(question).sayAr);
   expect(namesOf(blank)).toEqual([]);
 });
 

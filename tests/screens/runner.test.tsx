@@ -14,7 +14,7 @@ import { startWithChild } from '../support/savedData';
 import { speaker } from '../support/speaker';
 
 // Nothing here looks at pictures or movement, and drawing them is most of the time that 600 questions take.
-jest.mock('../../src/components/FaceView', () => ({ FaceView: () => null }));
+jest.mock('../../src/components/VisualView', () => ({ VisualView: () => null }));
 jest.mock('../../src/components/Cheer', () => ({ Cheer: () => null }));
 jest.mock('../../src/components/Badge', () => ({ Badge: () => null }));
 jest.mock('../../src/components/exercise/Pulse', () => ({ Pulse: () => null }));

@@ -1,16 +1,16 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { FaceTile } from '../../src/components/exercise/FaceTile';
+import { VisualTile } from '../../src/components/exercise/VisualTile';
 import { wait } from './app';
 import { speaker } from './speaker';
 
-const tiles = () => screen.UNSAFE_getAllByType(FaceTile).filter(({ props }) => props.testID === 'option');
+const tiles = () => screen.UNSAFE_getAllByType(VisualTile).filter(({ props }) => props.testID === 'option');
 
-export const optionIds = () => tiles().map(({ props }) => props.face.id);
+export const optionIds = () => tiles().map(({ props }) => props.visual.id);
 
-export const tileStates = () => Object.fromEntries(tiles().map(({ props }) => [props.face.id, props.state]));
+export const tileStates = () => Object.fromEntries(tiles().map(({ props }) => [props.visual.id, props.state]));
 
 export function tapOption(id: string) {
-  fireEvent.press(within(tiles().find(({ props }) => props.face.id === id)).getByTestId('option'));
+  fireEvent.press(within(tiles().find(({ props }) => props.visual.id === id)).getByTestId('option'));
 }
 
 /** Gives an answer by tapping alone. */

@@ -1,5 +1,5 @@
 import type { Option } from '../../../src/contracts/exercise';
-import type { Face } from '../../../src/contracts/face';
+import type { Visual } from '../../../src/contracts/visual';
 import { soundAlike, type ConfusedSounds } from '../../../src/rules/confusedSounds';
 import { fail } from './faults';
 import { KINDS } from './kinds';
@@ -32,12 +32,12 @@ export function binOf(context: Context, rule: string, text: string): string {
   return found.length === 1 ? found[0] : fail(`the rule "${rule}" does not put ${text} in exactly one bin`);
 }
 
-export function asOptions(faces: Face[]): Option[] {
-  return faces.map((face, index) => ({ id: String(index + 1), ...face }));
+export function asOptions(visuals: Visual[]): Option[] {
+  return visuals.map((visual, index) => ({ id: String(index + 1), ...visual }));
 }
 
 /** Authors write the right answer first; the runner shuffles. */
-export function firstIsRight(faces: Face[]): { options: Option[]; answer: string } {
-  const options = asOptions(faces);
+export function firstIsRight(visuals: Visual[]): { options: Option[]; answer: string } {
+  const options = asOptions(visuals);
   return { options, answer: options[0].id };
 }

@@ -1,7 +1,7 @@
 import { withoutJoins } from '../../../src/arabic/joining';
 import { stripMarks } from '../../../src/arabic/marks';
 import type { Exercise, GapQuestion, Question } from '../../../src/contracts/exercise';
-import type { Face } from '../../../src/contracts/face';
+import type { Visual } from '../../../src/contracts/visual';
 import { rudeTextIn } from '../../../src/rules/rudeQuestion';
 import { fieldsOf } from '../fields';
 import type { Context } from './context';
@@ -19,7 +19,7 @@ const SACRED =
 /** These flags carry sacred words. */
 const SACRED_FLAGS = ['flag/sa', 'flag/iq'];
 
-function shown({ label, image, number, count }: Face): string {
+function shown({ label, image, number, count }: Visual): string {
   return JSON.stringify([label, image, number, count]);
 }
 
@@ -42,7 +42,7 @@ function checked(question: Question): Question {
   const keys: string[] = [question.answer].flat();
   const right = new Set(question.options.filter(({ id }) => keys.includes(id)).map(shown));
   const wrong = question.options.filter(({ id }) => !keys.includes(id)).map(shown);
-  const repeatsRight = keys.length === 1 && wrong.some((face) => right.has(face));
+  const repeatsRight = keys.length === 1 && wrong.some((visual) => right.has(visual));
   if (repeatsRight || new Set(wrong).size < wrong.length) fail('two of its options look the same');
   return question;
 }
@@ -63,12 +63,12 @@ function questionsOf(context: Context, drill: Drill, where: string, problems: st
 }
 
 /** With no cover of its own, an exercise shows one of its pictures or answers that its neighbours do not. */
-function defaultCover(questions: Question[], taken: Set<string>): Face {
+function defaultCover(questions: Question[], taken: Set<string>): Visual {
   const pictures = questions.flatMap(({ subject }) => (subject?.image ? { image: subject.image } : []));
   const answers = questions.map(({ options, answer }) => ({
     label: options.find(({ id }) => id === [answer].flat()[0])?.label,
   }));
-  const cover = [...pictures, ...answers].find((face) => !taken.has(shown(face))) ?? fail('it needs a cover');
+  const cover = [...pictures, ...answers].find((visual) => !taken.has(shown(visual))) ?? fail('it needs a cover');
   taken.add(shown(cover));
   return cover;
 }

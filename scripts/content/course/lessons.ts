@@ -1,7 +1,7 @@
 import { formsOf, joins } from '../../../src/arabic/letters';
 import { DAMMA, FATHA, KASRA, TATWEEL, lettersOf, stripMarks } from '../../../src/arabic/marks';
 import { isRude } from '../../../src/arabic/rude';
-import type { Face } from '../../../src/contracts/face';
+import type { Visual } from '../../../src/contracts/visual';
 import type { Lesson, Slide } from '../../../src/contracts/lesson';
 import { LETTERS, isLetterId } from '../../../src/contracts/letter';
 import type { Item } from '../../../src/contracts/topic';
@@ -14,12 +14,12 @@ import type { LettersSource, LevelSource, SlideSource } from './schema';
 export type LessonBody = Omit<Lesson, 'kind' | 'level' | 'order'>;
 
 /** `@picture` is a picture, and anything else is shown large as it is. */
-export function coverOf(lexicon: Lexicon, entry: string): Face {
+export function coverOf(lexicon: Lexicon, entry: string): Visual {
   const word = parseWord(entry);
   return word.text ? { label: word.text } : { image: lexicon.pictureOf(word).image };
 }
 
-function exampleOf(lexicon: Lexicon, entry: string, { split, hear }: Partial<SlideSource> = {}): Face {
+function exampleOf(lexicon: Lexicon, entry: string, { split, hear }: Partial<SlideSource> = {}): Visual {
   const word = parseWord(entry);
   const { text, before, focus } = word;
   keepLamAlifWhole(word);

@@ -1,6 +1,6 @@
 import { TATWEEL, stripMarks } from '../../../src/arabic/marks';
 import { soundsOf } from '../../../src/arabic/sounds';
-import type { Face } from '../../../src/contracts/face';
+import type { Visual } from '../../../src/contracts/visual';
 import type { Item, Topic } from '../../../src/contracts/topic';
 import { cardsOf, wordKey } from '../vocabulary';
 import { fail } from './faults';
@@ -17,7 +17,7 @@ export interface Lexicon {
   letterIdOf(glyph: string): string | undefined;
   /** What is spoken for a text: a word itself, or the name of a letter or sign. */
   say(text: string, hear?: Hear): string;
-  pictureOf(word: Word): Pick<Face, 'image' | 'count'>;
+  pictureOf(word: Word): Pick<Visual, 'image' | 'count'>;
   /** The other vocabulary word that a wrong spelling of this word happens to spell. */
   rivalOf(word: Word, misspelt: string): string | undefined;
 }

@@ -1,20 +1,20 @@
 import { TATWEEL, stripMarks } from '../../../src/arabic/marks';
 import type { PickQuestion } from '../../../src/contracts/exercise';
-import type { Face } from '../../../src/contracts/face';
+import type { Visual } from '../../../src/contracts/visual';
 import { areBlurred, firstIsRight, type Context } from './context';
 import { fail } from './faults';
 import type { Lexicon } from './lexicon';
 import { parseWord, type Word } from './notation';
 import type { MatchingDrill } from './schema';
 
-/** A question's faces, the right one first. */
-type Asking = Pick<PickQuestion, 'subject'> & { faces: Face[] };
+/** A question's visuals, the right one first. */
+type Asking = Pick<PickQuestion, 'subject'> & { visuals: Visual[] };
 
-function named(lexicon: Lexicon, label: string): Face {
+function named(lexicon: Lexicon, label: string): Visual {
   return { label, sayAr: lexicon.say(label) };
 }
 
-function pictured(lexicon: Lexicon, word: Word): Face {
+function pictured(lexicon: Lexicon, word: Word): Visual {
   const picture = lexicon.pictureOf(word);
   return picture.image ? { sayAr: lexicon.say(word.text), ...picture } : fail(`${word.text} has no picture`);
 }
@@ -23,7 +23,7 @@ function numberOf(lexicon: Lexicon, { text }: Word): number {
   return lexicon.cardOf(text).item.number ?? fail(`${text} is not a number`);
 }
 
-function digit(lexicon: Lexicon, word: Word): Face {
+function digit(lexicon: Lexicon, word: Word): Visual {
   return { number: numberOf(lexicon, word), sayAr: word.text };
 }
 
@@ -37,22 +37,22 @@ function shared(lexicon: Lexicon, row: Word[]): Asking {
   const texts = row.map(({ text }) => text);
   return {
     subject: { label: texts.join('  '), sayAr: lexicon.say(texts.join('، ')) },
-    faces: [common[0], others[0], others[others.length - 1]].map((letter) => named(lexicon, letter)),
+    visuals: [common[0], others[0], others[others.length - 1]].map((letter) => named(lexicon, letter)),
   };
 }
 
 function twin(lexicon: Lexicon, row: Word[]): Asking {
   const [letter, ...others] = row.map(({ text }) => text.replaceAll(TATWEEL, ''));
   if (others.includes(letter)) fail('two of the forms belong to the same letter');
-  return { subject: named(lexicon, letter), faces: row.map(({ text }) => named(lexicon, text)) };
+  return { subject: named(lexicon, letter), visuals: row.map(({ text }) => named(lexicon, text)) };
 }
 
 function picture(lexicon: Lexicon, row: Word[], isRiddle: boolean): Asking {
   const [key, ...others] = row.map(({ text }) => lexicon.cardOf(text).item);
   const alike = others.find((other) => key.alike?.includes(other.id) || other.alike?.includes(key.id));
   if (alike) fail(`a child could fairly pick ${alike.wordAr} too`);
-  const faces = row.map((word) => pictured(lexicon, word));
-  return isRiddle ? { faces } : { subject: { sayAr: key.wordAr }, faces };
+  const visuals = row.map((word) => pictured(lexicon, word));
+  return isRiddle ? { visuals } : { subject: { sayAr: key.wordAr }, visuals };
 }
 
 function asking(lexicon: Lexicon, { drill, promptAr }: MatchingDrill, row: Word[]): Asking {
@@ -61,22 +61,22 @@ function asking(lexicon: Lexicon, { drill, promptAr }: MatchingDrill, row: Word[
     case 'match':
       return {
         subject: { sayAr: lexicon.say(first.text), ...lexicon.pictureOf(first) },
-        faces: row.map(({ text }) => named(lexicon, text)),
+        visuals: row.map(({ text }) => named(lexicon, text)),
       };
     case 'initial':
       return {
         subject: pictured(lexicon, first),
-        faces: [first.text[0], ...rest.map(({ text }) => text)].map((letter) => named(lexicon, letter)),
+        visuals: [first.text[0], ...rest.map(({ text }) => text)].map((letter) => named(lexicon, letter)),
       };
     case 'count':
       return {
         subject: { image: pictured(lexicon, first).image, count: numberOf(lexicon, first) },
-        faces: row.map((word) => digit(lexicon, word)),
+        visuals: row.map((word) => digit(lexicon, word)),
       };
     case 'digit':
-      return { subject: { sayAr: first.text }, faces: row.map((word) => digit(lexicon, word)) };
+      return { subject: { sayAr: first.text }, visuals: row.map((word) => digit(lexicon, word)) };
     case 'pair':
-      return { subject: pictured(lexicon, first), faces: rest.map((word) => pictured(lexicon, word)) };
+      return { subject: pictured(lexicon, first), visuals: rest.map((word) => pictured(lexicon, word)) };
     case 'picture':
       return picture(lexicon, row, promptAr !== undefined);
     case 'shared':
@@ -105,12 +105,12 @@ function pictureDecides(lexicon: Lexicon, row: Word[]): boolean {
 export function matchingQuestion(context: Context, drill: MatchingDrill, entries: string[]): PickQuestion {
   const { lexicon, prompts } = context;
   const row = audibleRow(context, drill, entries.map(parseWord));
-  const { faces, ...about } = asking(lexicon, drill, row);
+  const { visuals, ...about } = asking(lexicon, drill, row);
   const isCaption = drill.drill === 'match' && pictureDecides(lexicon, row);
   return {
     type: isCaption || drill.drill === 'pair' ? 'drag-to-target' : 'choose-one',
     promptAr: drill.promptAr ?? (isCaption ? prompts.captionAr : prompts[`${drill.drill}Ar`]),
     ...about,
-    ...firstIsRight(faces),
+    ...firstIsRight(visuals),
   };
 }

@@ -1,13 +1,13 @@
 import { stripMarks } from '../../../src/arabic/marks';
 import type { Option, Question } from '../../../src/contracts/exercise';
-import type { Face } from '../../../src/contracts/face';
+import type { Visual } from '../../../src/contracts/visual';
 import { binOf, firstIsRight, ruleOf, type Context } from './context';
 import { compileEach, fail } from './faults';
 import { DECIDING_LETTER } from './kinds';
 import { parseWord } from './notation';
 import type { FindDrill, OddDrill, SortDrill } from './schema';
 
-function written({ lexicon }: Context, text: string): Face {
+function written({ lexicon }: Context, text: string): Visual {
   return { label: text, sayAr: lexicon.say(text) };
 }
 
@@ -58,7 +58,7 @@ export function oddQuestion(context: Context, { rule }: OddDrill, row: string[])
   if (new Set(row.slice(1).map((text) => decidingLetter(rule, text))).size > 1) {
     fail('the words that agree must be written alike there, or a second one is fairly odd');
   }
-  const pictured = (text: string): Face => ({ sayAr: text, image: context.lexicon.cardOf(text).item.image });
+  const pictured = (text: string): Visual => ({ sayAr: text, image: context.lexicon.cardOf(text).item.image });
   return {
     type: 'odd-one-out',
     promptAr: ruleOf(context, rule).oddAr ?? fail(`the rule "${rule}" needs an oddAr`),

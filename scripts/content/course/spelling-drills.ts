@@ -2,7 +2,7 @@ import { formInGap } from '../../../src/arabic/joining';
 import { stripMarks } from '../../../src/arabic/marks';
 import { syllablesOf } from '../../../src/arabic/syllables';
 import type { Question } from '../../../src/contracts/exercise';
-import type { Face } from '../../../src/contracts/face';
+import type { Visual } from '../../../src/contracts/visual';
 import { areBlurred, asOptions, binOf, firstIsRight, ruleOf, type Context } from './context';
 import { fail } from './faults';
 import { keepLamAlifWhole, letterTiles, parseWord, writtenSyllables, type Word } from './notation';
@@ -33,11 +33,11 @@ function tilesOf(
   { lexicon }: Context,
   by: SpellingDrill['by'],
   { text, wrongs }: Word,
-): [right: Face[], spare: Face[]] {
+): [right: Visual[], spare: Visual[]] {
   const split = { letter: letterTiles, syllable: writtenSyllables, word: (all: string) => all.split(' ') };
   const labels = split[by ?? 'letter'](text);
   if (labels.join(by === 'word' ? ' ' : '') !== text) fail('its tiles do not spell it');
-  const tile = (label: string): Face => {
+  const tile = (label: string): Visual => {
     if (by === 'syllable') return { label, sayAr: syllablesOf(label)[0].spoken };
     return { label, sayAr: by === 'word' || SOUNDED_TILE.test(label) ? lexicon.say(label) : undefined };
   };
@@ -54,7 +54,7 @@ export function spellingQuestion(context: Context, drill: SpellingDrill, entry: 
 
   if (drill.drill === 'blank') {
     const subject = { sayAr: lexicon.say((before + after).trim()), ...picture };
-    const faces = choices.map((label) => ({ label, sayAr: lexicon.say(label) }));
+    const visuals = choices.map((label) => ({ label, sayAr: lexicon.say(label) }));
     return {
       type: 'missing-letter',
       promptAr,
@@ -63,22 +63,22 @@ export function spellingQuestion(context: Context, drill: SpellingDrill, entry: 
       after,
       solvedAr: lexicon.say(text),
       bySight: true,
-      ...firstIsRight(faces),
+      ...firstIsRight(visuals),
     };
   }
 
   // The options below are silent: a misspelt one has no sound, and a spoken one would give the answer away.
   const subject = { sayAr: lexicon.say(text, drill.hear), ...picture };
   if (drill.drill === 'spell') {
-    const faces = choices.map((choice) => ({ label: before + choice + after }));
-    return { type: 'choose-one', promptAr, subject, bySight: true, ...firstIsRight(faces) };
+    const visuals = choices.map((choice) => ({ label: before + choice + after }));
+    return { type: 'choose-one', promptAr, subject, bySight: true, ...firstIsRight(visuals) };
   }
   if (drill.drill === 'gap') {
     keepLamAlifWhole(word);
-    const faces = choices.map((choice) => ({ label: formInGap(before, choice, after) }));
+    const visuals = choices.map((choice) => ({ label: formInGap(before, choice, after) }));
     // A drill's own choices are ways to write one letter, so the rest of the word settles which is right.
     const bySight = drill.choices && true;
-    return { type: 'missing-letter', promptAr, subject, before, after, bySight, ...firstIsRight(faces) };
+    return { type: 'missing-letter', promptAr, subject, before, after, bySight, ...firstIsRight(visuals) };
   }
 
   if (drill.drill === 'order' && wrongs.length) fail('an order drill has no spare tiles: use build');

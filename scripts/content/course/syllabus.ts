@@ -40,7 +40,7 @@ function lessonProblems({ id, slides }: Lesson): string[] {
 /** What a child sees and hears in each question, whatever the order of its options. */
 function fingerprints({ questions }: Exercise): string[] {
   return questions.map(({ options, answer, ...asked }) =>
-    JSON.stringify([asked, options.map(({ id, ...face }) => JSON.stringify(face)).sort()]),
+    JSON.stringify([asked, options.map(({ id, ...visual }) => JSON.stringify(visual)).sort()]),
   );
 }
 

@@ -1,9 +1,9 @@
 import { useState, type JSX } from 'react';
 import { itemById, topicOfItem } from '../../content/topics';
 import type { Room } from '../../contracts/activity';
-import { faceOf } from '../../rules/cards';
+import { visualOf } from '../../rules/cards';
 import { colours, space, tints } from '../../theme';
-import { FaceView } from '../FaceView';
+import { VisualView } from '../VisualView';
 import { CARD } from '../layout';
 import { Hop } from '../profiles/Hop';
 import { Touchable } from '../Touchable';
@@ -40,7 +40,7 @@ export function Sticker({ itemId, place, showWord, width, height }: StickerProps
         onPress={() => setTaps(taps + 1)}
         style={[CARD, paper]}
       >
-        <FaceView face={faceOf(item, showWord)} width={width - inset} height={height - inset} />
+        <VisualView visual={visualOf(item, showWord)} width={width - inset} height={height - inset} />
       </Touchable>
     </Hop>
   );

@@ -6,7 +6,7 @@ import { usePage } from '../../hooks/usePage';
 import { traceId } from '../../rules/stars';
 import { useProgress } from '../../state/progress';
 import { space } from '../../theme';
-import { FaceView } from '../FaceView';
+import { VisualView } from '../VisualView';
 import { Grid } from '../Grid';
 import { CARD } from '../layout';
 import { FORM_ORDER } from '../LetterForms';
@@ -30,7 +30,11 @@ export function LetterChoices({ onChoose }: { onChoose: (letterId: LetterId) => 
           onPress={() => onChoose(letterId)}
           style={CARD}
         >
-          <FaceView face={{ label: LETTERS[letterId] }} width={cell} height={roomy ? 130 : Math.min(68, cell * 0.88)} />
+          <VisualView
+            visual={{ label: LETTERS[letterId] }}
+            width={cell}
+            height={roomy ? 130 : Math.min(68, cell * 0.88)}
+          />
           <Stars
             count={Math.max(...FORM_ORDER.map((form) => traces[traceId(letterId, form)] ?? 0))}
             size={roomy ? 24 : 18}

@@ -3,7 +3,7 @@ import type { ById } from '../../contracts/records';
 import type { Item } from '../../contracts/topic';
 import { usePage } from '../../hooks/usePage';
 import { space, type Tint } from '../../theme';
-import { LEAST_TAUGHT_SIZE } from '../faceLayout';
+import { LEAST_TAUGHT_SIZE } from '../visualLayout';
 import { GRID_GAP, cellWidth } from '../Grid';
 import { List } from '../List';
 import { fittingSize } from '../textBox';

@@ -2,10 +2,10 @@ import { memo, type JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { labels } from '../../content/labels';
 import type { Item } from '../../contracts/topic';
-import { faceOf } from '../../rules/cards';
+import { visualOf } from '../../rules/cards';
 import { radii, type Tint } from '../../theme';
 import { Badge } from '../Badge';
-import { FaceView } from '../FaceView';
+import { VisualView } from '../VisualView';
 import { TaughtText } from '../TaughtText';
 import { Touchable } from '../Touchable';
 
@@ -33,7 +33,7 @@ export const OverviewCell = memo(function OverviewCell(cell: OverviewCellProps):
       onPress={() => onPick(item.id)}
       style={[styles.cell, { backgroundColor: tint.pale, borderColor: current ? tint.deep : tint.pale }]}
     >
-      <FaceView face={faceOf(item)} width={picture} />
+      <VisualView visual={visualOf(item)} width={picture} />
       {wordWidth !== undefined && (
         <View style={styles.word}>
           <TaughtText text={item.wordAr} size={WORD_SIZE} fitWidth={wordWidth} />

@@ -1,7 +1,7 @@
 import type { Room } from '../../contracts/activity';
 import type { Item } from '../../contracts/topic';
 import { TOUCH, space } from '../../theme';
-import { LEAST_TAUGHT_SIZE } from '../faceLayout';
+import { LEAST_TAUGHT_SIZE } from '../visualLayout';
 import { LEAST_PICTURE, fittingSize, textBox, type TextBox } from '../textBox';
 
 interface CardTexts {

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { piecesOf } from '../../arabic/rude';
 import { cue } from '../../audio/narrator';
-import type { Span } from '../../contracts/face';
+import type { Span } from '../../contracts/visual';
 import type { Item } from '../../contracts/topic';
 import { usePageSay } from '../../hooks/usePageSay';
 import { clipsOf, slowWordOf } from '../../rules/cards';

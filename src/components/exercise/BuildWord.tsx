@@ -6,7 +6,7 @@ import { useDropZones } from '../../hooks/useDropZones';
 import { fitsPlace, hintedOption } from '../../rules/answers';
 import { colours, radii } from '../../theme';
 import { Draggable } from '../Draggable';
-import { FaceTile, type TileState } from './FaceTile';
+import { VisualTile, type TileState } from './VisualTile';
 import { Places } from './Places';
 import { PART_GAP } from './questionLayout';
 import type { RendererProps } from './renderer';
@@ -72,9 +72,9 @@ export function BuildWord(props: RendererProps<ArrangeQuestion>): JSX.Element {
                 onDrop={(point) => dropAt(point, (at) => put(option, Number(at)))}
               >
                 {(onPress) => (
-                  <FaceTile
+                  <VisualTile
                     testID="option"
-                    face={option}
+                    visual={option}
                     {...tiles.sizeOf(option)}
                     state={stateOf(option)}
                     onPress={onPress}

@@ -1,6 +1,6 @@
 import type { JSX } from 'react';
 import type { GapQuestion, PickQuestion } from '../../contracts/exercise';
-import { gapFace, isVisible } from '../../rules/questionFaces';
+import { gapVisual, isVisible } from '../../rules/questionVisuals';
 import { OptionTile } from './OptionTile';
 import { QuestionCard } from './QuestionCard';
 import type { RendererProps } from './renderer';
@@ -10,11 +10,11 @@ import { Tiles } from './Tiles';
 /** Tap the right option: the one asked for, the odd one out, or the one that fills the gap. */
 export function ChooseOne(props: RendererProps<PickQuestion | GapQuestion>): JSX.Element {
   const { question, tries, layout } = props;
-  const face = question.type === 'missing-letter' ? gapFace(question, tries.solved) : question.subject;
+  const visual = question.type === 'missing-letter' ? gapVisual(question, tries.solved) : question.subject;
   return (
     <>
       <QuestionCard {...props}>
-        {isVisible(face) && <Subject face={face} {...layout.subject} onPress={() => saySubject(props)} />}
+        {isVisible(visual) && <Subject visual={visual} {...layout.subject} onPress={() => saySubject(props)} />}
       </QuestionCard>
       <Tiles options={question.options} layout={layout.answers.tiles}>
         {(option) => <OptionTile {...props} option={option} />}

@@ -2,9 +2,9 @@ import type { JSX } from 'react';
 import { View } from 'react-native';
 import type { PickQuestion } from '../../contracts/exercise';
 import { useDropZones } from '../../hooks/useDropZones';
-import { isVisible } from '../../rules/questionFaces';
+import { isVisible } from '../../rules/questionVisuals';
 import { Draggable } from '../Draggable';
-import { FaceTile } from './FaceTile';
+import { VisualTile } from './VisualTile';
 import { OptionTile } from './OptionTile';
 import { QuestionCard } from './QuestionCard';
 import type { RendererProps } from './renderer';
@@ -27,7 +27,7 @@ export function Classify(props: RendererProps<PickQuestion>): JSX.Element {
             onDrop={(at) => dropAt(at, answer)}
           >
             {(onPress) => (
-              <FaceTile testID="subject" face={subject} {...layout.subject} state="loose" onPress={onPress} />
+              <VisualTile testID="subject" visual={subject} {...layout.subject} state="loose" onPress={onPress} />
             )}
           </Draggable>
         )}

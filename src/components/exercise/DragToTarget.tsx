@@ -2,10 +2,10 @@ import type { JSX } from 'react';
 import { View } from 'react-native';
 import type { PickQuestion } from '../../contracts/exercise';
 import { useDropZones } from '../../hooks/useDropZones';
-import { isVisible } from '../../rules/questionFaces';
+import { isVisible } from '../../rules/questionVisuals';
 import { Draggable } from '../Draggable';
 import { EmptyPlace } from './EmptyPlace';
-import { PlacedTile } from './FaceTile';
+import { PlacedTile } from './VisualTile';
 import { OptionTile } from './OptionTile';
 import { QuestionCard } from './QuestionCard';
 import { layOutTarget } from './questionLayout';
@@ -30,8 +30,8 @@ export function DragToTarget(props: RendererProps<PickQuestion>): JSX.Element {
           testID="drop-target"
           style={[TARGET, layout.subject, { flexDirection: isCaption ? 'column' : 'row' }]}
         >
-          {isVisible(subject) && <Subject face={subject} {...picture} onPress={() => saySubject(props)} />}
-          {placed ? <PlacedTile face={placed} {...place} state="right" /> : <EmptyPlace {...place} />}
+          {isVisible(subject) && <Subject visual={subject} {...picture} onPress={() => saySubject(props)} />}
+          {placed ? <PlacedTile visual={placed} {...place} state="right" /> : <EmptyPlace {...place} />}
         </View>
       </QuestionCard>
       <Tiles options={options} layout={layout.answers.tiles}>

@@ -3,8 +3,8 @@ import { ScrollView } from 'react-native';
 import { say } from '../../audio/narrator';
 import type { Room } from '../../contracts/activity';
 import type { Question } from '../../contracts/exercise';
-import { reviewFace } from '../../rules/questionFaces';
-import { FaceTile } from './FaceTile';
+import { reviewVisual } from '../../rules/questionVisuals';
+import { VisualTile } from './VisualTile';
 import { layOutScrollingGrid } from './tileLayout';
 import { Tiles } from './Tiles';
 
@@ -12,13 +12,18 @@ const CENTRED = { flexGrow: 1, alignItems: 'center', justifyContent: 'center' } 
 
 /** What the missed questions taught. Each says itself when tapped. */
 export function MissedWords({ missed, ...room }: Room & { missed: readonly Question[] }): JSX.Element {
-  const words = missed.map((question, index) => ({ ...reviewFace(question), id: String(index) }));
+  const words = missed.map((question, index) => ({ ...reviewVisual(question), id: String(index) }));
   const layout = layOutScrollingGrid(words, room);
   return (
     <ScrollView style={room} contentContainerStyle={CENTRED}>
       <Tiles options={words} layout={layout}>
         {(word) => (
-          <FaceTile testID="missed-word" face={word} {...layout.sizeOf(word)} onPress={() => say(word.sayAr ?? [])} />
+          <VisualTile
+            testID="missed-word"
+            visual={word}
+            {...layout.sizeOf(word)}
+            onPress={() => say(word.sayAr ?? [])}
+          />
         )}
       </Tiles>
     </ScrollView>

@@ -1,7 +1,7 @@
 import type { JSX } from 'react';
 import type { Option } from '../../contracts/exercise';
 import { hintedOption } from '../../rules/answers';
-import { FaceTile, type TileState } from './FaceTile';
+import { VisualTile, type TileState } from './VisualTile';
 import type { RendererProps } from './renderer';
 
 interface OptionTileProps extends RendererProps {
@@ -22,9 +22,9 @@ export function OptionTile(props: OptionTileProps): JSX.Element {
   const { option, layout, answer, onPress } = props;
   const size = layout.answers.tiles.sizeOf(option);
   return (
-    <FaceTile
+    <VisualTile
       testID="option"
-      face={option}
+      visual={option}
       {...size}
       state={stateOf(props)}
       onPress={onPress ?? (() => answer(option.id))}

@@ -7,7 +7,7 @@ import { useDropZones } from '../../hooks/useDropZones';
 import { fitsPlace, hintedOption } from '../../rules/answers';
 import { Button } from '../Button';
 import { Draggable } from '../Draggable';
-import { FaceTile, type TileState } from './FaceTile';
+import { VisualTile, type TileState } from './VisualTile';
 import { PART_GAP } from './questionLayout';
 import type { RendererProps } from './renderer';
 import { SpellingCard } from './SpellingCard';
@@ -60,9 +60,9 @@ export function OrderLetters(props: RendererProps<ArrangeQuestion>): JSX.Element
                 onDrop={(at) => dropAt(at, (id) => swap(option.id, id))}
               >
                 {(onPress) => (
-                  <FaceTile
+                  <VisualTile
                     testID="option"
-                    face={option}
+                    visual={option}
                     {...tiles.sizeOf(option)}
                     state={stateOf(option.id)}
                     onPress={onPress}

@@ -6,7 +6,7 @@ import type { Option } from '../../contracts/exercise';
 import type { DropZones } from '../../hooks/useDropZones';
 import { Touchable } from '../Touchable';
 import { EmptyPlace } from './EmptyPlace';
-import { PlacedTile, type TileState } from './FaceTile';
+import { PlacedTile, type TileState } from './VisualTile';
 import { PLACE_GAP } from './questionLayout';
 
 interface PlacesProps {
@@ -33,7 +33,7 @@ export function Places({ placed, size, stateAt, zone, onTakeBack }: PlacesProps)
     >
       {placed.map((option, place) => (
         <View key={place} {...zone(String(place))} onTouchStart={() => (touched.current = place)}>
-          {option ? <PlacedTile face={option} {...size} state={stateAt(place)} /> : <EmptyPlace {...size} />}
+          {option ? <PlacedTile visual={option} {...size} state={stateAt(place)} /> : <EmptyPlace {...size} />}
         </View>
       ))}
     </Touchable>

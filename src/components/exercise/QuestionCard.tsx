@@ -4,7 +4,7 @@ import styled from 'styled-components/native';
 import { confirmationOf, questionClips } from '../../rules/questionSpeech';
 import { TOUCH, colours, radii, space, textSizes, tints } from '../../theme';
 import { Cheer } from '../Cheer';
-import { FaceView } from '../FaceView';
+import { VisualView } from '../VisualView';
 import { Label } from '../Label';
 import { SpeakButton } from '../SpeakButton';
 import { Pulse } from './Pulse';
@@ -67,7 +67,7 @@ export function QuestionCard({ children, ...props }: RendererProps & { children?
     >
       {tries.solved && !tries.misses.length && <Cheer stars={8} reach={Math.min(layout.card.width / 2, 180)} />}
       {found ? (
-        <FaceView face={{ label: found }} {...insideCard(layout.card)} textSize={96} />
+        <VisualView visual={{ label: found }} {...insideCard(layout.card)} textSize={96} />
       ) : (
         <Asking {...props} alone={!children} />
       )}

@@ -15,10 +15,12 @@ export function SpellingCard({
   const spelt = useDigits()(spell(question, ids));
   const label = question.subject?.label ?? spelt;
   // A space keeps the word's room, so that the picture stays put when the first tile lands.
-  const face = { ...question.subject, label: label || ' ' };
+  const visual = { ...question.subject, label: label || ' ' };
   return (
     <QuestionCard {...props}>
-      {Boolean(face.image ?? label) && <Subject face={face} {...layout.subject} onPress={() => saySubject(props)} />}
+      {Boolean(visual.image ?? label) && (
+        <Subject visual={visual} {...layout.subject} onPress={() => saySubject(props)} />
+      )}
     </QuestionCard>
   );
 }

@@ -2,8 +2,8 @@ import type { JSX } from 'react';
 import { say } from '../../audio/narrator';
 import { labels } from '../../content/labels';
 import type { Room } from '../../contracts/activity';
-import type { Face } from '../../contracts/face';
-import { FaceView } from '../FaceView';
+import type { Visual } from '../../contracts/visual';
+import { VisualView } from '../VisualView';
 import { Touchable } from '../Touchable';
 import type { RendererProps } from './renderer';
 
@@ -15,15 +15,20 @@ export function saySubject({ question: { subject }, tries, repeat }: RendererPro
 }
 
 /** What a question is about. */
-export function Subject({ face, width, height, onPress }: Room & { face: Face; onPress: () => void }): JSX.Element {
+export function Subject({
+  visual,
+  width,
+  height,
+  onPress,
+}: Room & { visual: Visual; onPress: () => void }): JSX.Element {
   return (
     <Touchable
       testID="subject"
-      label={face.label?.trim() || (face.sayAr ?? labels.app.listen)}
+      label={visual.label?.trim() || (visual.sayAr ?? labels.app.listen)}
       speaks="never"
       onPress={onPress}
     >
-      <FaceView face={face} width={width} height={height} />
+      <VisualView visual={visual} width={width} height={height} />
     </Touchable>
   );
 }

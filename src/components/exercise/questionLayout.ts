@@ -1,8 +1,8 @@
 import type { Room } from '../../contracts/activity';
 import type { ArrangeQuestion, Question } from '../../contracts/exercise';
-import type { Face } from '../../contracts/face';
+import type { Visual } from '../../contracts/visual';
 import { isArrangement } from '../../rules/answers';
-import { gapFace, isVisible, writtenWith } from '../../rules/questionFaces';
+import { gapVisual, isVisible, writtenWith } from '../../rules/questionVisuals';
 import { confirmationOf } from '../../rules/questionSpeech';
 import { TOUCH, space } from '../../theme';
 import { best, insideTile, layOutGrid, layOutRow, scaleOf, type TileLayout } from './tileLayout';
@@ -57,12 +57,12 @@ export function layOutTarget(
   return { isCaption: true, picture: { width, height: height - place.height - space.sm }, place };
 }
 
-function subjectScale(question: Question, face: Face, room: Room): number {
-  if (question.type === 'classify') return scaleOf(face, insideTile(face, room));
-  if (question.type !== 'drag-to-target') return scaleOf(face, room);
+function subjectScale(question: Question, visual: Visual, room: Room): number {
+  if (question.type === 'classify') return scaleOf(visual, insideTile(visual, room));
+  if (question.type !== 'drag-to-target') return scaleOf(visual, room);
   const { picture, place } = layOutTarget(question, room);
   const dropped = question.options.map((option) => scaleOf(option, insideTile(option, place)));
-  return Math.min(scaleOf(face, picture), ...dropped.filter((scale) => scale < 1));
+  return Math.min(scaleOf(visual, picture), ...dropped.filter((scale) => scale < 1));
 }
 
 /** The places share one touch target, so a long word's can be narrower than a finger. */
@@ -95,16 +95,16 @@ function layOutAnswers(question: Question, room: Room): AnswersLayout {
 }
 
 /** Everything that the card will show under its prompt, so that nothing moves when the question is solved. */
-function subjectFaces(question: Question): Face[] {
+function subjectVisuals(question: Question): Visual[] {
   const { subject, type } = question;
-  if (type === 'missing-letter') return [gapFace(question, false), gapFace(question, true)];
+  if (type === 'missing-letter') return [gapVisual(question, false), gapVisual(question, true)];
   if (isArrangement(question)) return [{ ...subject, label: subject?.label ?? writtenWith(question) }];
   return isVisible(subject) ? [subject] : [];
 }
 
 /** Tries the card at many sizes, over the answers and beside them, and keeps what draws the smallest thing largest. */
 export function layOutQuestion(question: Question, { width, height }: Room): QuestionLayout {
-  const faces = subjectFaces(question);
+  const visuals = subjectVisuals(question);
   const split = (beside: boolean, share: number): QuestionLayout & { worth: number } => {
     const cardWidth = beside ? Math.max(LEAST_CARD.width, Math.floor(width * share)) : width;
     const answers = layOutAnswers(
@@ -113,17 +113,20 @@ export function layOutQuestion(question: Question, { width, height }: Room): Que
         ? { width: width - cardWidth - PART_GAP, height }
         : { width, height: height - Math.max(LEAST_CARD.height, Math.floor(height * share)) - PART_GAP },
     );
-    const tallest = Math.floor(width * (faces.length ? 1.2 : 0.8));
+    const tallest = Math.floor(width * (visuals.length ? 1.2 : 0.8));
     const card = { width: cardWidth, height: beside ? height : Math.min(tallest, height - answers.height - PART_GAP) };
     const inside = insideCard(card);
     const under = { ...inside, height: inside.height - TOUCH };
     const subject = question.type === 'classify' ? draggedTile(under) : under;
-    const shown = faces.length
-      ? Math.min(subject.height < TOUCH ? 0 : Infinity, ...faces.map((face) => subjectScale(question, face, subject)))
+    const shown = visuals.length
+      ? Math.min(
+          subject.height < TOUCH ? 0 : Infinity,
+          ...visuals.map((visual) => subjectScale(question, visual, subject)),
+        )
       : scaleOf({ label: confirmationOf(question) }, inside);
     const scale = Math.min(shown, answers.scale);
     // A card that is only listened to needs just enough room to write the word afterwards.
-    const worth = scale < 1 ? scale : faces.length ? scale + (shown + answers.scale) / 10 : answers.scale;
+    const worth = scale < 1 ? scale : visuals.length ? scale + (shown + answers.scale) / 10 : answers.scale;
     return { beside, card, subject, answers, scale, worth };
   };
   const ways = width > height ? [false, true] : [false];

@@ -2,9 +2,9 @@ import type { JSX } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { pictures } from '../../content/labels';
-import { gameFace } from '../../rules/gameTurns';
+import { gameVisual } from '../../rules/gameTurns';
 import { TOUCH } from '../../theme';
-import { FaceView } from '../FaceView';
+import { VisualView } from '../VisualView';
 import { Picture } from '../Picture';
 import { stopFlings } from '../stopFlings';
 import { Confetti } from './Confetti';
@@ -46,7 +46,7 @@ export function BallScene(props: SceneProps): JSX.Element {
           style={placed(goals[index])}
         >
           <StillPicture image={pictures.games.goal} box={square(size / 2, size / 2, size)} />
-          <FaceView face={gameFace(item)} width={size * 0.64} />
+          <VisualView visual={gameVisual(item)} width={size * 0.64} />
         </Choice>
       ))}
       <StillPicture

@@ -1,9 +1,9 @@
 import { memo, type JSX } from 'react';
 import { View } from 'react-native';
 import type { Item } from '../../contracts/topic';
-import { gameFace } from '../../rules/gameTurns';
+import { gameVisual } from '../../rules/gameTurns';
 import { TOUCH, space } from '../../theme';
-import { FaceView } from '../FaceView';
+import { VisualView } from '../VisualView';
 import { Label } from '../Label';
 import { CARD, Row } from '../layout';
 import { SpeakButton } from '../SpeakButton';
@@ -39,7 +39,7 @@ export const GamePrompt = memo(function GamePrompt(props: GamePromptProps): JSX.
       </View>
       {unheard && (
         <View testID="game-hint" style={CARD}>
-          <FaceView face={gameFace(target)} width={TOUCH} />
+          <VisualView visual={gameVisual(target)} width={TOUCH} />
         </View>
       )}
     </Row>

@@ -1,16 +1,16 @@
 import type { JSX } from 'react';
 import { View } from 'react-native';
 import styled from 'styled-components/native';
-import type { Face } from '../../contracts/face';
+import type { Visual } from '../../contracts/visual';
 import { colours, radii } from '../../theme';
-import { FaceView } from '../FaceView';
+import { VisualView } from '../VisualView';
 import { Grid } from '../Grid';
 import { TaughtText } from '../TaughtText';
 import { Touchable } from '../Touchable';
 import { EXAMPLE_BORDER, EXAMPLE_EMS, EXAMPLE_GAP, type ExampleLayout } from './slideLayout';
 
 interface ExamplesProps {
-  examples: readonly Face[];
+  examples: readonly Visual[];
   layout: ExampleLayout;
   /** The example that is being said. */
   sounding: number | null;
@@ -31,7 +31,7 @@ export function Examples({ examples, layout, sounding, onSay }: ExamplesProps): 
           $sounding={index === sounding}
           style={{ width, height, flexDirection: beside ? 'row' : 'column' }}
         >
-          {pictured.image && <FaceView face={pictured} width={picture} />}
+          {pictured.image && <VisualView visual={pictured} width={picture} />}
           {label && (
             <View style={{ width: textWidth, height: textSize * EXAMPLE_EMS, justifyContent: 'center' }}>
               <TaughtText text={label} lit={lit} size={textSize} fitWidth={textWidth} />

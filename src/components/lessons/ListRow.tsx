@@ -1,9 +1,9 @@
 import type { JSX, ReactNode } from 'react';
 import styled from 'styled-components/native';
-import type { Face } from '../../contracts/face';
+import type { Visual } from '../../contracts/visual';
 import { usePage } from '../../hooks/usePage';
 import { colours, radii, space } from '../../theme';
-import { FaceView } from '../FaceView';
+import { VisualView } from '../VisualView';
 import { Label } from '../Label';
 import { CARD } from '../layout';
 import { SpeakButton } from '../SpeakButton';
@@ -13,7 +13,7 @@ import { ROW_TEXT_SCALE, rowLayout } from './rowLayout';
 interface ListRowProps {
   testID: string;
   title: string;
-  cover: Face;
+  cover: Visual;
   /** For a list of three rows, which fill the screen. */
   large?: boolean;
   /** Sits on a corner of the cover. */
@@ -32,7 +32,7 @@ export function ListRow({ testID, title, cover, large, mark, onOpen, children }:
     <Plate style={CARD}>
       <Opener testID={testID} label={title} speaks="press" onPress={onOpen}>
         <Cover testID="cover">
-          <FaceView face={cover} width={side} height={large ? page.height * 0.22 : side} />
+          <VisualView visual={cover} width={side} height={large ? page.height * 0.22 : side} />
           {mark}
         </Cover>
         <Words>

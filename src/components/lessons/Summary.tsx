@@ -12,7 +12,7 @@ import { colours, radii, space } from '../../theme';
 import { Badge } from '../Badge';
 import { ControlFrame } from '../ControlFrame';
 import { controlLayout } from '../controlLayout';
-import { FaceView } from '../FaceView';
+import { VisualView } from '../VisualView';
 import { IconButton } from '../IconButton';
 import { Label } from '../Label';
 import { Centre } from '../layout';
@@ -78,7 +78,7 @@ export function Summary({ lesson, onExercise, links, onPrevious, onDone, ...room
       <View testID="lesson-summary" {...swipe} style={{ flex: 1, gap: space.sm }}>
         <Centre style={{ flexDirection: isTall ? 'column' : 'row', columnGap: space.md }}>
           <Cover>
-            <FaceView face={cover} width={Math.min(page.width * (isTall ? 0.6 : 0.3), head - (isTall ? 88 : 24))} />
+            <VisualView visual={cover} width={Math.min(page.width * (isTall ? 0.6 : 0.3), head - (isTall ? 88 : 24))} />
             <Badge mark="check" />
           </Cover>
           <Label size="title">{labels.lessons.summary}</Label>

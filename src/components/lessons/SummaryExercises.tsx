@@ -4,7 +4,7 @@ import { exerciseById } from '../../content/course';
 import type { Room } from '../../contracts/activity';
 import { useProgress } from '../../state/progress';
 import { TOUCH, colours, radii, space } from '../../theme';
-import { FaceView } from '../FaceView';
+import { VisualView } from '../VisualView';
 import { Grid } from '../Grid';
 import { Label } from '../Label';
 import { CARD } from '../layout';
@@ -59,7 +59,7 @@ export function SummaryExercises({ ids, onOpen, ...room }: SummaryExercisesProps
           style={[CARD, cell, { borderColor: results[id] ? colours.surface : colours.primary }]}
         >
           <View testID="cover">
-            <FaceView face={cover} width={Math.min(height - GAP, width * 0.45)} />
+            <VisualView visual={cover} width={Math.min(height - GAP, width * 0.45)} />
           </View>
           {width >= TITLED && (
             <View style={{ flex: 1, paddingHorizontal: space.xs }}>

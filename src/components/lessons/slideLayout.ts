@@ -1,8 +1,8 @@
 import type { Room } from '../../contracts/activity';
-import type { Face } from '../../contracts/face';
+import type { Visual } from '../../contracts/visual';
 import type { Slide } from '../../contracts/lesson';
 import { TOUCH, space } from '../../theme';
-import { LEAST_TAUGHT_SIZE } from '../faceLayout';
+import { LEAST_TAUGHT_SIZE } from '../visualLayout';
 import { LEAST_PICTURE, fittingSize, textBox, type TextBox } from '../textBox';
 
 /** A grid of equal cells, and what each holds. */
@@ -35,7 +35,7 @@ const LARGE_ENOUGH = { alone: 72, pictured: 44 };
 /** What a grid's merit is multiplied by when its last row is short. */
 const RAGGED = 0.75;
 
-function cellsOf(examples: readonly Face[], stage: Room, columns: number, beside: boolean): ExampleLayout {
+function cellsOf(examples: readonly Visual[], stage: Room, columns: number, beside: boolean): ExampleLayout {
   const share = (length: number, parts: number): number => Math.floor((length + EXAMPLE_GAP) / parts) - EXAMPLE_GAP;
   const width = Math.min(share(stage.width, columns), 2 * LARGEST.cell);
   const height = Math.min(share(stage.height, Math.ceil(examples.length / columns)), 2 * width, LARGEST.cell);
@@ -54,7 +54,7 @@ function cellsOf(examples: readonly Face[], stage: Room, columns: number, beside
 }
 
 /** The grid in which the examples are drawn largest, if any lets them be read and tapped. */
-function layOutExamples(examples: readonly Face[], stage: Room): ExampleLayout | undefined {
+function layOutExamples(examples: readonly Visual[], stage: Room): ExampleLayout | undefined {
   const pictured = examples.some(({ image }) => image);
   const merit = ({ textSize, picture, columns }: ExampleLayout): number =>
     (pictured ? Math.min(textSize, LARGE_ENOUGH.pictured) * picture ** 0.5 : Math.min(textSize, LARGE_ENOUGH.alone)) *

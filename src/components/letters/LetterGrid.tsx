@@ -7,7 +7,7 @@ import { letterPercent } from '../../rules/letters/standing';
 import { getToday, useProgress } from '../../state/progress';
 import { colours, radii, space, tints, type Tint } from '../../theme';
 import { Badge } from '../Badge';
-import { FaceView } from '../FaceView';
+import { VisualView } from '../VisualView';
 import { Grid } from '../Grid';
 import { Picture } from '../Picture';
 import { Arc } from '../topics/Arc';
@@ -56,7 +56,7 @@ const LetterTile = memo(function LetterTile({ lesson, letterId, side, tint, onOp
           stroke={Math.round(ring * 0.08)}
           colour={percent === 100 ? colours.star : tint.deep}
         />
-        <FaceView face={lesson.cover} width={ring * 0.8} height={ring * 0.86} />
+        <VisualView visual={lesson.cover} width={ring * 0.8} height={ring * 0.86} />
       </View>
       <Picture image={itemById(letterId).image} size={Math.round(side * 0.5)} />
       {percent === 100 && <Badge mark="check" size={side * 0.3} />}

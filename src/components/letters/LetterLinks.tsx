@@ -4,7 +4,7 @@ import type { Room } from '../../contracts/activity';
 import type { Lesson } from '../../contracts/lesson';
 import { useProgress } from '../../state/progress';
 import { colours, radii, space } from '../../theme';
-import { FaceView } from '../FaceView';
+import { VisualView } from '../VisualView';
 import { Icon } from '../Icon';
 import { CARD, Row } from '../layout';
 import { Stars } from '../Stars';
@@ -34,11 +34,11 @@ export function LetterLinks({ lesson, next, width, height, onQuiz, onTrace, onNe
         onPress={onQuiz}
         style={[CARD, cell, unplayed]}
       >
-        <FaceView face={{ image: pictures.letters.quiz }} width={side} />
+        <VisualView visual={{ image: pictures.letters.quiz }} width={side} />
         <Stars testID={`stars-${lesson.id}`} count={result?.bestStars ?? 0} size={sign} />
       </Touchable>
       <Touchable testID="lesson-trace" label={labels.cards.trace} speaks="press" onPress={onTrace} style={[CARD, cell]}>
-        <FaceView face={{ image: pictures.chick.letters }} width={side} />
+        <VisualView visual={{ image: pictures.chick.letters }} width={side} />
         <Icon name="pencil" size={sign} />
       </Touchable>
       <Touchable
@@ -48,7 +48,7 @@ export function LetterLinks({ lesson, next, width, height, onQuiz, onTrace, onNe
         onPress={onNext}
         style={[CARD, cell]}
       >
-        <FaceView face={next.cover} width={side} />
+        <VisualView visual={next.cover} width={side} />
         <Icon name="next" size={sign} />
       </Touchable>
     </Row>

@@ -21,7 +21,7 @@ export function BackupSection({ onRestore }: { onRestore: () => void }): JSX.Ele
       <Line
         testID="backup-save"
         label={labels.parent.saveCopy}
-        face={{ image: pictures.parent.saveCopy }}
+        visual={{ image: pictures.parent.saveCopy }}
         icon="next"
         onPress={save}
       />
@@ -29,7 +29,7 @@ export function BackupSection({ onRestore }: { onRestore: () => void }): JSX.Ele
       <Line
         testID="backup-restore"
         label={labels.parent.restoreCopy}
-        face={{ image: pictures.parent.restoreCopy }}
+        visual={{ image: pictures.parent.restoreCopy }}
         icon="next"
         onPress={onRestore}
       />

@@ -1,14 +1,14 @@
 import type { JSX } from 'react';
 import styled from 'styled-components/native';
-import type { Face } from '../../contracts/face';
+import type { Visual } from '../../contracts/visual';
 import { colours, space } from '../../theme';
-import { FaceView } from '../FaceView';
+import { VisualView } from '../VisualView';
 import { Icon, type IconName } from '../Icon';
 import { Label } from '../Label';
 import { Touchable, type TouchableProps } from '../Touchable';
 
 interface LineProps extends TouchableProps {
-  face?: Face;
+  visual?: Visual;
   note?: string;
   value?: string;
   icon?: IconName;
@@ -17,14 +17,14 @@ interface LineProps extends TouchableProps {
 export const LINE_TEXT_SCALE = 1.3;
 
 /** A row of a list. One that leads nowhere says its label on a tap. */
-export function Line({ face, note, value, icon, children, ...props }: LineProps): JSX.Element {
+export function Line({ visual, note, value, icon, children, ...props }: LineProps): JSX.Element {
   return (
     <Strip
       speaks={props.onPress ? 'hold' : 'press'}
       aria-label={value ? `${props.label} ${value}` : props.label}
       {...props}
     >
-      {face && <FaceView face={face} width={48} />}
+      {visual && <VisualView visual={visual} width={48} />}
       <Label start numberOfLines={2} maxFontSizeMultiplier={LINE_TEXT_SCALE} style={{ flex: 1 }}>
         {props.label}
         {note && (

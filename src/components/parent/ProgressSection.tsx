@@ -1,7 +1,7 @@
 import type { JSX } from 'react';
 import { labels, pictures } from '../../content/labels';
 import { REPORTS, practiceRows, type ReportPart } from '../../content/report';
-import type { Face } from '../../contracts/face';
+import type { Visual } from '../../contracts/visual';
 import { LETTERS } from '../../contracts/letter';
 import { useDigits } from '../../hooks/useDigits';
 import { getToday } from '../../state/progress';
@@ -19,7 +19,7 @@ interface ProgressSectionProps {
   onOpen: (part: ReportPart) => void;
 }
 
-const FACES: Record<ReportPart, Face> = {
+const FACES: Record<ReportPart, Visual> = {
   knownLetters: { label: LETTERS.baa },
   known: { image: pictures.app.trophy },
   topics: { image: pictures.home.topics },
@@ -42,7 +42,7 @@ export function ProgressSection({ childId, onOpen }: ProgressSectionProps): JSX.
       key={part}
       testID={`parent-${part}`}
       label={labels.parent[part === 'topics' ? 'celebrated' : part]}
-      face={FACES[part]}
+      visual={FACES[part]}
       value={digits(REPORTS[part].figure(progress, today))}
       icon="next"
       onPress={() => onOpen(part)}
@@ -59,8 +59,8 @@ export function ProgressSection({ childId, onOpen }: ProgressSectionProps): JSX.
       <Later>
         {toPractise.length > 0 && (
           <Section title={labels.parent.toPractise}>
-            {toPractise.map(({ id, titleAr, face }) => (
-              <Line key={id} testID={`practise-${id}`} label={titleAr} face={face} icon="speaker" />
+            {toPractise.map(({ id, titleAr, visual }) => (
+              <Line key={id} testID={`practise-${id}`} label={titleAr} visual={visual} icon="speaker" />
             ))}
           </Section>
         )}

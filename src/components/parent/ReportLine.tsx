@@ -15,14 +15,14 @@ export function reportLineHeight(): number {
 
 export function ReportLine({ row, onOpen }: { row: ReportRow; onOpen: (id: string) => void }): JSX.Element {
   const digits = useDigits();
-  const { id, titleAr, face, noteAr, value, stars, skills, opens } = row;
+  const { id, titleAr, visual, noteAr, value, stars, skills, opens } = row;
   return (
     <Line
       testID={`report-${id}`}
       label={titleAr}
       aria-label={digits([titleAr, noteAr, value ?? stars, skills && describeSkills(skills)].join(' ').trim())}
       note={noteAr}
-      face={face}
+      visual={visual}
       value={value && digits(value)}
       icon={opens ? 'next' : (value ?? stars ?? skills ?? noteAr) === undefined ? 'speaker' : undefined}
       onPress={opens ? () => onOpen(id) : undefined}

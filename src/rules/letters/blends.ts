@@ -1,11 +1,11 @@
 import { formInGap } from '../../arabic/joining';
 import { piecesOf } from '../../arabic/rude';
-import type { Face } from '../../contracts/face';
+import type { Visual } from '../../contracts/visual';
 import { LETTERS, type LetterId } from '../../contracts/letter';
 import type { LONG_VOWELS } from '../../contracts/letterPath';
 import type { Primer } from '../../contracts/primer';
 import type { Item } from '../../contracts/topic';
-import { faceOf } from '../cards';
+import { visualOf } from '../cards';
 
 export interface BlendPiece {
   /** As its tile shows it. */
@@ -20,7 +20,7 @@ export interface Blend {
   pieces: BlendPiece[];
   wholeAr: string;
   /** What the whole means. A lone syllable has no picture. */
-  picture?: Face;
+  picture?: Visual;
 }
 
 const HALVES = {
@@ -38,7 +38,7 @@ export function wordBlend(item: Item): Blend {
     const joined = formInGap(wordAr.slice(0, start), wordAr.slice(start, end), wordAr.slice(end));
     return { alone: written, joined, sayAr: spoken };
   });
-  return { pieces, wholeAr: wordAr, picture: faceOf(item) };
+  return { pieces, wholeAr: wordAr, picture: visualOf(item) };
 }
 
 /** A short syllable and the letter that lengthens it: بَ and ا make بَا. */

@@ -5,7 +5,7 @@ import { isRude } from '../../arabic/rude';
 import type { GapQuestion, Option, PickQuestion } from '../../contracts/exercise';
 import { LETTERS, type LetterId } from '../../contracts/letter';
 import type { PrimerWord } from '../../contracts/primer';
-import { faceOf } from '../cards';
+import { visualOf } from '../cards';
 import { isLongVowel } from './decoding';
 import { choicesFor, lettersSoundAlike, oneOf, type PathContext } from './source';
 import { rivalsOf } from './standing';
@@ -106,7 +106,7 @@ export function gapQuestion(context: PathContext, letterId: LetterId): GapQuesti
   return {
     type: 'missing-letter',
     promptAr: source.prompts.gap,
-    subject: faceOf(source.itemOf(word.id)),
+    subject: visualOf(source.itemOf(word.id)),
     before,
     after,
     options: choicesFor(letterId, rivalsOf(context, letterId).filter(fits), clash).map((id) => ({

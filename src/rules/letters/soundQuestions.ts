@@ -1,7 +1,7 @@
 import type { Option, PickQuestion } from '../../contracts/exercise';
 import type { LetterId } from '../../contracts/letter';
 import { LONG_VOWELS, SHORT_VOWELS, VOWELS, type Vowel } from '../../contracts/letterPath';
-import { faceOf } from '../cards';
+import { visualOf } from '../cards';
 import { firstLetterOf } from './decoding';
 import { choicesFor, lettersSoundAlike, oneOf, withHeadShuffled, type PathContext } from './source';
 import { rivalsOf, taughtSoFar } from './standing';
@@ -66,7 +66,7 @@ export function firstSoundQuestion(context: PathContext, letterId: LetterId): Pi
     const word = [first, ...rest].find(
       (each) => id === letterId || firstLetterOf(source.itemOf(each.id).alsoAr ?? each.text) !== letterId,
     );
-    return { id, itemId: id, ...faceOf(source.itemOf((word ?? first).id)) };
+    return { id, itemId: id, ...visualOf(source.itemOf((word ?? first).id)) };
   };
   const clash = (a: LetterId, b: LetterId): boolean => lettersSoundAlike(source, a, b);
   const options = choicesFor(letterId, rivalsOf(context, letterId), clash, NAMED_PICTURES).map(pictureFor);

@@ -3,7 +3,7 @@ import { piecesOf } from '../../arabic/rude';
 import type { ArrangeQuestion, PickQuestion } from '../../contracts/exercise';
 import { LONG_VOWELS, SHORT_VOWELS } from '../../contracts/letterPath';
 import type { Item } from '../../contracts/topic';
-import { faceOf } from '../cards';
+import { visualOf } from '../cards';
 import { soundAlike } from '../confusedSounds';
 import { byEar, recordOf } from '../memory';
 import { areAlike } from '../quiz';
@@ -56,7 +56,7 @@ export function readQuestion(context: PathContext, itemId: string): PickQuestion
     options: [...new Set([item, ...rivals, ...neighbours])].slice(0, OPTIONS).map((shown) => ({
       id: shown.id,
       itemId: shown.id,
-      ...faceOf(shown),
+      ...visualOf(shown),
     })),
     answer: itemId,
     tests: { itemId, skill: 'read' },
@@ -74,7 +74,7 @@ export function buildQuestion({ source, random }: PathContext, itemId: string): 
   const question: ArrangeQuestion = {
     type: 'build-word',
     promptAr: source.prompts.build,
-    subject: faceOf(item),
+    subject: visualOf(item),
     options: tiles,
     answer: tiles.map(({ id }) => id),
   };

@@ -17,7 +17,14 @@ export function AboutScreen(): JSX.Element {
   const [open, setOpen] = useState<string | null>(null);
   const folded = (testID: string, title: string, speaks: 'hold' | 'never', text: ReactNode): JSX.Element => (
     <Fragment key={title}>
-      <Line testID={testID} label={title} speaks={speaks} aria-expanded={title === open} icon={title === open ? 'cross' : 'plus'} onPress={() => setOpen(title === open ? null : title)} />
+      <Line
+        testID={testID}
+        label={title}
+        speaks={speaks}
+        aria-expanded={title === open}
+        icon={title === open ? 'cross' : 'plus'}
+        onPress={() => setOpen(title === open ? null : title)}
+      />
       {title === open && text}
     </Fragment>
   );
@@ -28,7 +35,7 @@ export function AboutScreen(): JSX.Element {
           {notes.map((note) => (
             <Spoken key={note} start text={labels.parent[note]} />
           ))}
-{title === 'privacy' && folded('privacy-policy', labels.offline.policy, 'hold', <PrivacyPolicy />)}
+          {title === 'privacy' && folded('privacy-policy', labels.offline.policy, 'hold', <PrivacyPolicy />)}
         </Section>
       ))}
       <Section title={labels.parent.licences}>

@@ -26,7 +26,14 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): JSX.Eleme
     </Touchable>
   );
   const start = (
-    <Button testID="welcome-start" icon="play" label={labels.profiles.start} speaks="press" onPress={() => navigation.navigate('NewProfile')} style={BUTTON} />
+    <Button
+      testID="welcome-start"
+      icon="play"
+      label={labels.profiles.start}
+      speaks="press"
+      onPress={() => navigation.navigate('NewProfile')}
+      style={BUTTON}
+    />
   );
   return (
     <Screen header={restore}>

@@ -67,7 +67,7 @@ describe('every question', () => {
     const said = all.flatMap(({ question: { promptAr, solvedAr, subject, options } }) => [
       promptAr,
       solvedAr,
-      ...[subject, ...options].map((face) => face?.sayAr),
+      ...[subject, ...options].map((visual) => visual?.sayAr),
     ]);
     const blends = [...PATH.nurseryWords, ...PATH.words].filter((word) => word.blends);
     const pieces = blends.flatMap(({ id }) => wordBlend(PATH.itemOf(id)).pieces.map(({ sayAr }) => sayAr));

@@ -2,12 +2,12 @@ import type { JSX } from 'react';
 import { Animated, StyleSheet, View, type ViewStyle } from 'react-native';
 import { labels } from '../../content/labels';
 import type { Room } from '../../contracts/activity';
-import type { Face } from '../../contracts/face';
+import type { Visual } from '../../contracts/visual';
 import { useDigits } from '../../hooks/useDigits';
 import { usePlayhead } from '../../hooks/usePlayhead';
 import { colours, radii } from '../../theme';
 import { Badge } from '../Badge';
-import { FaceView } from '../FaceView';
+import { VisualView } from '../VisualView';
 import { Touchable } from '../Touchable';
 import { Pulse } from './Pulse';
 import { TILE_BORDER, TILE_EDGE, insideTile } from './tileLayout';
@@ -16,7 +16,7 @@ import { TILE_BORDER, TILE_EDGE, insideTile } from './tileLayout';
 export type TileState = 'plain' | 'loose' | 'lit' | 'hinted' | 'right' | 'wrong' | 'passed';
 
 interface PlateProps extends Room {
-  face: Face;
+  visual: Visual;
   textSize?: number;
   state?: TileState;
   testID?: string;
@@ -34,11 +34,11 @@ function plateStyle({ width, height, state = 'plain' }: PlateProps): ViewStyle[]
 }
 
 /** Right and wrong show as a mark as well as a colour. */
-function Contents({ face, width, height, textSize, state }: PlateProps): JSX.Element {
+function Contents({ visual, width, height, textSize, state }: PlateProps): JSX.Element {
   const badge = Math.max(20, Math.min(40, width * 0.24, height * 0.34));
   return (
     <>
-      <FaceView face={face} {...insideTile(face, { width, height })} textSize={textSize} />
+      <VisualView visual={visual} {...insideTile(visual, { width, height })} textSize={textSize} />
       {state === 'right' && <Badge mark="check" size={badge} />}
       {state === 'wrong' && <Badge mark="cross" size={badge} />}
     </>
@@ -55,8 +55,8 @@ export function PlacedTile(props: PlateProps): JSX.Element {
 }
 
 /** A tile to tap. It never speaks by itself, since an option's name could give the answer away. */
-export function FaceTile({ onPress, ...props }: PlateProps & { onPress: () => void }): JSX.Element {
-  const { face, state, testID } = props;
+export function VisualTile({ onPress, ...props }: PlateProps & { onPress: () => void }): JSX.Element {
+  const { visual, state, testID } = props;
   const digits = useDigits();
   const isJudged = state === 'right' || state === 'wrong';
   const playhead = usePlayhead(isJudged ? state : null, MOVE_MS);
@@ -64,7 +64,8 @@ export function FaceTile({ onPress, ...props }: PlateProps & { onPress: () => vo
     playhead.interpolate({ inputRange: BEATS, outputRange });
   const move =
     state === 'wrong' ? { translateX: through([0, -7, 7, -4, 0]) } : { scale: through([1, 1.07, 0.98, 1.02, 1]) };
-  const name = face.label ?? face.sayAr ?? (face.number === undefined ? labels.runner.choice : digits(face.number));
+  const name =
+    visual.label ?? visual.sayAr ?? (visual.number === undefined ? labels.runner.choice : digits(visual.number));
   return (
     <Animated.View style={{ transform: [move] }}>
       {state === 'hinted' && <Pulse testID="hint" colour={colours.star} radius={radiusOf(props)} reach={7} />}

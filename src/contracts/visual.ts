@@ -2,7 +2,7 @@
 export type Span = readonly [number, number];
 
 /** Anything a child looks at and can hear: an option, the subject of a question, an example on a slide. */
-export interface Face {
+export interface Visual {
   /** Shown as it is, so it may be a letter form or a gapped, unmarked or misspelt word. */
   label?: string;
   /** The part of the label that is highlighted. */

@@ -1,25 +1,25 @@
 import type { JSX } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Face } from '../contracts/face';
+import type { Visual } from '../contracts/visual';
 import { useDigits } from '../hooks/useDigits';
 import { Counters } from './Counters';
-import { layOutFace } from './faceLayout';
+import { layOutVisual } from './visualLayout';
 import { Picture } from './Picture';
 import { TaughtText } from './TaughtText';
 
-interface FaceViewProps {
-  face: Face;
+interface VisualViewProps {
+  visual: Visual;
   width: number;
   height?: number;
-  /** Caps the text's size, so that a set of faces can share one. */
+  /** Caps the text's size, so that a set of visuals can share one. */
   textSize?: number;
 }
 
 /** Draws a picture, things to count, a digit, a letter or a word, or a picture with its word, inside a box. */
-export function FaceView({ face, width, height = width, textSize }: FaceViewProps): JSX.Element {
+export function VisualView({ visual, width, height = width, textSize }: VisualViewProps): JSX.Element {
   const digits = useDigits();
-  const { image, count, lit, number, label = '' } = face;
-  const { beside, picture, text } = layOutFace(face, { width, height }, textSize);
+  const { image, count, lit, number, label = '' } = visual;
+  const { beside, picture, text } = layOutVisual(visual, { width, height }, textSize);
   return (
     <View style={[styles.box, { width, height, flexDirection: beside ? 'row' : 'column' }]}>
       {image && picture && count !== undefined && <Counters image={image} count={count} {...picture} />}

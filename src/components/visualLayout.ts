@@ -1,8 +1,8 @@
 import { roomInEms } from '../arabic/width';
 import type { Room } from '../contracts/activity';
-import type { Face } from '../contracts/face';
+import type { Visual } from '../contracts/visual';
 
-export interface FaceLayout {
+export interface VisualLayout {
   /** The picture stands beside the text, and not over it. */
   beside: boolean;
   picture?: Room;
@@ -30,7 +30,7 @@ const LEAST_TEXT_HEIGHT = Math.ceil(LEAST_TAUGHT_SIZE * INK.marked.ems);
 /** A box this many times as wide as it is tall has its picture beside its text. */
 const WIDE = 2.4;
 
-function fitText({ image, number, label = '' }: Face, box: Room, largest: number): FaceLayout['text'] {
+function fitText({ image, number, label = '' }: Visual, box: Room, largest: number): VisualLayout['text'] {
   const digits = image ? INK.digits : INK.loneDigits;
   const ink = number !== undefined ? digits : REACHES_HIGH.test(label) ? INK.marked : INK.bare;
   const fitting = Math.min(box.height / ink.ems, box.width / roomInEms(String(number ?? label)));
@@ -38,16 +38,16 @@ function fitText({ image, number, label = '' }: Face, box: Room, largest: number
   return { width: box.width, height: box.height, size, lift: ink.sag * size };
 }
 
-/** Shares a box between a face's picture and its text, so that both sizes are known before they are drawn. */
-export function layOutFace(face: Face, { width, height }: Room, largestText = Infinity): FaceLayout {
+/** Shares a box between a visual's picture and its text, so that both sizes are known before they are drawn. */
+export function layOutVisual(visual: Visual, { width, height }: Room, largestText = Infinity): VisualLayout {
   const box = { width, height };
-  if (!face.label && face.number === undefined) return { beside: false, picture: face.image ? box : undefined };
-  if (!face.image) return { beside: false, text: fitText(face, box, largestText) };
+  if (!visual.label && visual.number === undefined) return { beside: false, picture: visual.image ? box : undefined };
+  if (!visual.image) return { beside: false, text: fitText(visual, box, largestText) };
   if (width >= WIDE * height) {
-    const text = fitText(face, { width: width - height, height }, largestText);
+    const text = fitText(visual, { width: width - height, height }, largestText);
     return { beside: true, picture: { width: height, height }, text };
   }
   const textHeight = Math.max(height * TEXT_SHARE, Math.min(LEAST_TEXT_HEIGHT, height / 2));
-  const text = fitText(face, { width, height: textHeight }, largestText);
+  const text = fitText(visual, { width, height: textHeight }, largestText);
   return { beside: false, picture: { width, height: height - textHeight }, text };
 }

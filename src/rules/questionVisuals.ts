@@ -1,11 +1,11 @@
 import { withGap, withoutJoins } from '../arabic/joining';
 import type { GapQuestion, Question } from '../contracts/exercise';
-import type { Face } from '../contracts/face';
+import type { Visual } from '../contracts/visual';
 import { isArrangement, spell } from './answers';
 import { confirmationOf } from './questionSpeech';
 
-export function isVisible(face: Face | undefined): face is Face {
-  return Boolean(face?.image ?? face?.label) || face?.number !== undefined;
+export function isVisible(visual: Visual | undefined): visual is Visual {
+  return Boolean(visual?.image ?? visual?.label) || visual?.number !== undefined;
 }
 
 function labelOf({ options }: Question, optionId: string): string {
@@ -20,7 +20,7 @@ export function writtenWith(question: Question, ids: readonly string[] = [questi
 }
 
 /** The text with its gap lit, empty or filled. It is one string, so that the answer can only land in its own place. */
-export function gapFace(question: GapQuestion, filled: boolean): Face {
+export function gapVisual(question: GapQuestion, filled: boolean): Visual {
   const { before, after, answer, subject } = question;
   const missing = withoutJoins(labelOf(question, answer));
   const [head, middle, tail] = filled ? [before, missing, after] : withGap(before, missing, after);
@@ -28,7 +28,7 @@ export function gapFace(question: GapQuestion, filled: boolean): Face {
 }
 
 /** What a question taught, to be seen and heard again after it was missed. */
-export function reviewFace(question: Question): Face {
+export function reviewVisual(question: Question): Visual {
   const { type, subject = {}, options, answer } = question;
   const { image, count } = subject;
   const right = options.find(({ id }) => id === answer);
