@@ -20,7 +20,8 @@ export function createPlayer(): Player {
     if (!listener) audio.load();
   }
   for (const gesture of GESTURES) window.addEventListener(gesture, unlock, { capture: true, passive: true });
-  if (navigator.userActivation?.isActive) unlock();
+  // A recent tap may or may not still win the grant, so the next one unlocks it all the same.
+  if (navigator.userActivation?.isActive) audio.load();
 
   // An event may have been queued for the clip before.
   audio.addEventListener('ended', () => audio.ended && listener?.('finished'));

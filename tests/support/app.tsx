@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render } from '@testing-library/react-native';
 import { hush, tuneNarrator } from '../../src/audio/narrator';
 import { useNarratorSettings } from '../../src/hooks/useNarratorSettings';
+import { useShield } from '../../src/hooks/useTapShield';
 import { speaker } from './speaker';
 
 const Stack = createNativeStackNavigator();
@@ -23,6 +24,7 @@ function Screens({ screens, params }) {
 /** Opens the first of the screens, with `params`, in a real navigator. Call `startWithChild` first. */
 export async function openScreens(screens, params?) {
   hush();
+  useShield.setState({ over: null });
   tuneNarrator(true, 1);
   speaker.reset();
   render(<Screens screens={screens} params={params} />);

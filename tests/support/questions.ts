@@ -18,7 +18,7 @@ export const TOPIC_QUESTIONS = TOPICS.flatMap(({ id, showWords }) => {
   const source = { items: itemsOf(id), showWords, promptAr: 'x', confusedSounds: PATH.confusedSounds };
   return named(
     id,
-    source.items.map((item) => hearQuestion(item, source, random)),
+    source.items.map((item) => hearQuestion(item, source, {}, random)),
   );
 });
 

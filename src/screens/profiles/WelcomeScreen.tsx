@@ -38,7 +38,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): JSX.Eleme
   return (
     <Screen header={restore}>
       <Centre style={sideways ? { flexDirection: 'row', gap: space.xl } : { gap: space.sm }}>
-        <FriendsCircle size={Math.max(260, Math.min(width, height * 0.52, 520))} />
+        <FriendsCircle size={Math.max(250, Math.min(width, height * 0.52, 520))} />
         <View style={{ flexShrink: 1 }}>
           <Spoken text={labels.app.name} size="hero" colour={colours.primaryDeep} />
           <Spoken text={labels.profiles.tagline} size="heading" colour={colours.inkSoft} />
