@@ -11,7 +11,7 @@ import { planOf } from '../voice/plan';
 import { plannedLength } from '../voice/speak';
 import type { SpokenText } from './spoken';
 
-const BUDGET_BYTES = 32_000_000;
+const BUDGET_BYTES = 26_000_000;
 const HIGHEST_PEAK_DB = -1;
 const LOUDNESS_SPREAD_DB = 2;
 const LONGEST_LEAD_MS = 60;
@@ -21,7 +21,7 @@ const PADDING = ms(250);
 const REMAKE = 'run npm run voice';
 
 export function soundProblem(wave: Wave, { text, source }: Pick<ClipSpec, 'text' | 'source'>): string | undefined {
-  const [peak, loudness, planned] = [peakOf(wave), loudnessOf(wave), plannedLength(text)];
+  const [peak, loudness, planned] = [peakOf(wave), loudnessOf(wave), plannedLength(planOf(text))];
   const [fastest, slowest] = PACES[source];
   if (peak < SILENCE) return 'is silent';
   if (decibels(peak) > HIGHEST_PEAK_DB) return `is clipped: it peaks at ${decibels(peak).toFixed(1)} dBFS`;
@@ -29,7 +29,8 @@ export function soundProblem(wave: Wave, { text, source }: Pick<ClipSpec, 'text'
     return `has an implausible length: ${(wave.length / RATE).toFixed(2)} s where about ${(planned / RATE).toFixed(2)} s is expected`;
   }
   if (Math.abs(loudness - LOUDNESS) > LOUDNESS_SPREAD_DB) return `is at ${loudness.toFixed(1)} dBFS, not ${LOUDNESS}`;
-  return peakOf(wave.subarray(0, ms(LONGEST_LEAD_MS))) < SILENCE
+  // At the lowest bitrate a first ف loses its treble, and starts fainter than anything else.
+  return peakOf(wave.subarray(0, ms(LONGEST_LEAD_MS))) < SILENCE / 3
     ? `starts with over ${LONGEST_LEAD_MS} ms of silence`
     : undefined;
 }

@@ -6,7 +6,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 
 import { inProject } from '../paths';
-import { encodeMp3 } from './codec';
+import { encodeMp3 } from './mp3';
 import { LOUDNESS, RATE, joined, levelled, silence, trimmed } from './wave';
 
 interface Source {

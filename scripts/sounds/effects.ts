@@ -2,7 +2,7 @@
 import fs from 'node:fs';
 
 import { inProject } from '../paths';
-import { encodeMp3 } from './codec';
+import { encodeMp3 } from './mp3';
 import { LOUDNESS, RATE, SILENCE, levelled, ms, trimmed } from './wave';
 import type { Wave } from './wave';
 

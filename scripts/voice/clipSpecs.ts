@@ -4,13 +4,13 @@ import path from 'node:path';
 
 import type { SpokenText } from '../content/spoken';
 import { inProject } from '../paths';
-import type { Bitrate } from '../sounds/codec';
+import type { Bitrate } from '../sounds/mp3';
+import { synthesisCode } from './fingerprint';
 import type { Clip } from './manifest';
 import { planOf } from './plan';
 import { matchRecordings } from './recordings';
 
-/** Raise this after a change to how a plan sounds, to have every clip made again. A changed plan shows by itself. */
-const EDITION = 1;
+const SYNTHESIS = digest(synthesisCode());
 
 export interface Folders {
   speech: string;
@@ -32,8 +32,10 @@ export function clipId(text: string): string {
   return `s_${digest(text)}`;
 }
 
+/** The shorter a text, the less its context helps a listener, and the more bits it gets. */
 export function bitrateOf(text: string): Bitrate {
-  return text.split(' ').length > 2 ? 32 : 48;
+  if (text.split(' ').length > 2) return 24;
+  return planOf(text).flatMap(({ segments }) => segments).length > 2 ? 32 : 48;
 }
 
 function specOf(spoken: SpokenText, recording: string | undefined): ClipSpec {
@@ -42,7 +44,7 @@ function specOf(spoken: SpokenText, recording: string | undefined): ClipSpec {
   return {
     ...clip,
     source: 'voice',
-    hash: digest(JSON.stringify([EDITION, bitrateOf(spoken.text), planOf(spoken.text)])),
+    hash: digest(JSON.stringify([SYNTHESIS, bitrateOf(spoken.text), planOf(spoken.text)])),
   };
 }
 

@@ -16,6 +16,7 @@ interface Patch {
   after?: Sound;
   /** The RMS of the phrase's loudest vowel. Every `loudness` below is a share of it. */
   level: number;
+  friction: number;
 }
 
 type Shaper = (patch: Patch) => void;
@@ -25,12 +26,12 @@ function scale({ wave }: Patch, gainAt: (time: number) => number): void {
 }
 
 function mixIn(
-  { wave, from, to, level }: Patch,
+  { wave, from, to, level, friction }: Patch,
   hiss: Wave,
   loudness: number,
   shareAt: (time: number) => number,
 ): void {
-  const gain = (level * loudness) / rms(hiss.subarray(from, to));
+  const gain = (level * loudness * friction) / rms(hiss.subarray(from, to));
   hiss.forEach((sample, time) => (wave[time] += sample * gain * shareAt(time)));
 }
 
@@ -78,6 +79,20 @@ function sibilant(patch: Patch): void {
   scale(patch, (time) => 1 - excess * gate(time, from - ms(10), patch.after ? to - ms(15) : Infinity, ms(20)));
 }
 
+function recolour({ wave, from, to }: Patch, colour: LogSpectrum): void {
+  const gainAt = (time: number): LogSpectrum | undefined => {
+    const share = gate(time, from, to - ms(10), ms(15));
+    return share ? colour.map((gain) => gain * share) : undefined;
+  };
+  wave.set(filtered(wave, gainAt));
+}
+
+/** A lower hiss than that of س. */
+function saad(patch: Patch): void {
+  recolour(patch, COLOURS.saad);
+  sibilant(patch);
+}
+
 /** The model drops an h that no vowel follows. */
 function closingHaa(patch: Patch): void {
   if (!isVowel(patch.after)) replace(patch, whisper(patch, COLOURS.breath), 0.06);
@@ -86,8 +101,22 @@ function closingHaa(patch: Patch): void {
 /** Without added friction the model's ð is close to d. */
 function dhaal(patch: Patch): void {
   const { wave, from, to } = patch;
-  mixIn(patch, colouredNoise(wave.length, COLOURS.teeth), 0.03, (time) =>
+  mixIn(patch, colouredNoise(wave.length, COLOURS.teeth), 0.025, (time) =>
     gate(time, from + ms(8), to - ms(4), ms(25), ms(15)),
+  );
+}
+
+/** Before a dark vowel the model's ð is a stop. Its z never closes, so we take that and remove the hiss. */
+function dhaa(patch: Patch): void {
+  recolour({ ...patch, from: patch.from - ms(10), to: patch.to + ms(patch.after ? 15 : 60) }, COLOURS.blunt);
+  dhaal(patch);
+}
+
+/** The model's θ hisses enough to be taken for s. */
+function thaa(patch: Patch): void {
+  recolour(
+    patch,
+    COLOURS.blunt.map((gain) => (0.25 * gain) / patch.friction ** 2),
   );
 }
 
@@ -116,18 +145,37 @@ function decay(time: number, onset: number, milliseconds: number): number {
   return time < onset ? 0 : Math.exp((onset - time) / ms(milliseconds));
 }
 
-/** A silent closure and a low burst. */
+function addBurst({ wave, level, friction }: Patch, burst: Wave, peak: number): void {
+  const gain = (peak * level * friction) / peakOf(burst);
+  burst.forEach((sample, time) => (wave[time] += sample * gain));
+}
+
+/** Before a dark vowel, a d with no burst of the tongue's tip is taken for b. */
+function daad(patch: Patch): void {
+  if (!isVowel(patch.after)) return;
+  const release = releaseOf(patch) - ms(4);
+  const hiss = colouredNoise(patch.wave.length, COLOURS.emphaticBurst);
+  addBurst(
+    patch,
+    hiss.map((sample, time) => sample * decay(time, release, 7)),
+    0.6,
+  );
+}
+
+/** A silent closure and a low burst, with a puff of air where no vowel follows. */
 function qaaf(patch: Patch): void {
-  const { wave, from, to, before, after, level } = patch;
+  const { wave, from, to, before, after } = patch;
   const release = isVowel(after) ? releaseOf(patch) : to - ms(25);
   scale(
     patch,
     (time) => 1 - gate(time, before ? from + ms(8) : 0, after ? release - ms(3) : Infinity, ms(17), ms(2.5)),
   );
   const click = noise(wave.length).map((sample, time) => sample * decay(time, release - ms(6), 6));
-  const burst = resonated(click, [1100, 250], [825, 400]);
-  const gain = (1.5 * level) / peakOf(burst);
-  burst.forEach((sample, time) => (wave[time] += sample * gain));
+  addBurst(patch, resonated(click, [1100, 250], [825, 400]), 0.8);
+  if (isVowel(after)) return;
+  mixIn(patch, colouredNoise(wave.length, COLOURS.qaafPuff), 0.3, (time) =>
+    decay(time, release - ms(10), after ? 12 : 28),
+  );
 }
 
 /** Arabic opens a voiceless stop even when no vowel follows; the model does not. */
@@ -145,15 +193,17 @@ function releasedWith(colour: LogSpectrum): Shaper {
 export const SHAPERS: Record<Sound, Shaper | undefined> = {
   ء: hamza,
   ت: releasedWith(COLOURS.taaBurst),
+  ث: thaa,
   ح: (patch) => replace(patch, whisper(patch, COLOURS.pharynx), 0.35),
   خ: (patch) => replace(patch, uvularNoise(patch.wave.length), 0.25),
   ذ: dhaal,
   ر: raa,
   س: sibilant,
   ش: sibilant,
-  ص: sibilant,
+  ص: saad,
+  ض: daad,
   ط: releasedWith(COLOURS.emphaticBurst),
-  ظ: dhaal,
+  ظ: dhaa,
   ع: ain,
   ق: qaaf,
   ك: releasedWith(COLOURS.kaafBurst),

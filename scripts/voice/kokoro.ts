@@ -4,12 +4,12 @@ import path from 'node:path';
 import { onnx } from 'onnx-proto';
 import { InferenceSession, Tensor } from 'onnxruntime-node';
 
-import { isVowel } from '../../src/arabic/phonemes';
 import { withFastConvolutions } from './fastConvolution';
 import { partOf } from './graph';
-import { FRAME, lengthOf, planOf } from './plan';
-import type { PhrasePlan } from './plan';
+import { REFERENCE, planOf } from './plan';
 import { energyOf, pitchOf } from './prosody';
+import { FRAME, lengthOf } from './segments';
+import type { PhrasePlan } from './segments';
 import { MARGIN } from './shape';
 import type { Model } from './speak';
 
@@ -20,19 +20,15 @@ const PITCH = '/encoder/Reshape_output_0';
 const ENERGY = '/encoder/Reshape_1_output_0';
 const FEATURES = '/decoder/decoder/decode.3/Div_4_output_0';
 
-const SPEAKERS = ['hm_omega', 'am_michael', 'hm_psi', 'em_alex'];
+const SPEAKERS = ['hm_omega', 'am_michael', 'hm_psi', 'em_alex', 'am_fenrir', 'am_puck', 'im_nicola', 'bm_george'];
 const STYLE_SIZE = 256;
 /** A speaker's file holds one style for each length of utterance. */
-const STYLE_ROW = 20;
+const STYLE_ROW = 40;
 
-/** Tokens around every phrase, never heard, that keep its first and last consonants whole. */
+/** Tokens before every phrase, never heard, that keep its first consonant whole. */
 const LEAD = { tokens: 'lˈa, ', slots: [9, 2, 2, 2, 2] };
-const AFTER_VOWEL = { tokens: '.', slots: [8, 2, 1] };
-const AFTER_CONSONANT = { tokens: ' pˈa.', slots: [3, 3, 3, 3, 3, 8, 1] };
 /** Frames on each side of the phrase that the decoder sees. */
 const CONTEXT = 11;
-/** An ordinary sentence, on which the generator's statistics are measured. */
-const REFERENCE = 'يَجْلِسُ الْوَلَدُ الصَّغِيرُ فِي حَدِيقَةِ الْبَيْتِ وَيَشْرَبُ كُوبًا مِنَ الْمَاءِ.';
 
 type Tensors = Record<string, Tensor>;
 
@@ -79,7 +75,10 @@ export async function loadKokoro(folder: string): Promise<Model> {
   /** What the generator needs for the phrase and `margin` frames on each side. */
   async function featuresOf(plan: PhrasePlan, margin: number): Promise<Tensors> {
     const { segments } = plan;
-    const tail = isVowel(segments[segments.length - 1].sound) ? AFTER_VOWEL : AFTER_CONSONANT;
+    const tail = {
+      tokens: plan.tail,
+      slots: plan.tail === '.' ? [8, 2, 1] : [...Array.from(plan.tail, () => 3), 8, 1],
+    };
     const tokens = [LEAD, ...segments, tail].flatMap((part) => [...part.tokens]);
     const ids = BigInt64Array.from([0, ...tokens.map((token) => vocabulary[token]), 0], BigInt);
     // A token sounds in the slot of the token before it, so the lead has one slot fewer than it has ids.

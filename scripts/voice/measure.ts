@@ -3,7 +3,7 @@ import { decibels, levels, loudnessOf, ms, peakOf, rms } from '../sounds/wave';
 import type { Wave } from '../sounds/wave';
 import { formantsAt } from './formants';
 import { planOf } from './plan';
-import type { Segment } from './plan';
+import type { Segment } from './segments';
 import { MARGIN, shaped } from './shape';
 import type { Model } from './speak';
 import { BIN_HZ, envelopeAt } from './spectrum';
@@ -123,7 +123,7 @@ export async function measure(model: Model): Promise<string[]> {
   async function say(text: string): Promise<Utterance> {
     const [plan] = planOf(text);
     const utterance = utterances.get(text) ?? {
-      wave: shaped(await model(plan), plan.segments),
+      wave: shaped(await model(plan), plan),
       segments: plan.segments,
     };
     utterances.set(text, utterance);

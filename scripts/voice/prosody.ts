@@ -3,19 +3,19 @@ import type { Sound } from '../../src/arabic/phonemes';
 import { ms } from '../sounds/wave';
 import { along, clamp, gate } from './curves';
 import type { Curve } from './curves';
-import { isAmong, lengthOf } from './plan';
-import type { PhrasePlan } from './plan';
+import { isAmong, lengthOf } from './segments';
+import type { PhrasePlan } from './segments';
 
 const USUAL_HZ = 128;
 /** Where the pitch ends, against the usual pitch: a comma hangs, a question rises, and anything else falls. */
 const ENDINGS: Record<string, number> = { '؟': 1.4, '،': 1.04, '؛': 1.04, ':': 1.04 };
 const FALL = 0.82;
-const AIN_DIP = 0.28;
+const AIN_DIP = 0.32;
 const VOICELESS = 'ءتثحخسشصطفقكه';
 
 /** On the model's own scale, near what it gives each kind of sound in the middle of a sentence. */
-const ENERGY = { vowel: 7.5, sonorant: 6, silence: -9 };
-const OBSTRUENT_ENERGY = Object.entries({ ءتطقك: -1, ثحخفه: 2.5, سشص: 4, بجدذزضظ: 4.5, غ: 5.5 });
+const ENERGY = { vowel: 7.8, sonorant: 6.8, silence: -9 };
+const OBSTRUENT_ENERGY = Object.entries({ ءتطقك: -0.7, ثحخف: 2.8, سشص: 4.3, بجدزض: 4.8, ه: 5.3, غ: 5.8, ذظ: 6.3 });
 const SMOOTHING = [1, 2, 3, 2, 1];
 
 /** A multiple of the usual pitch over time: a peak on each word's stress, each a little lower than the last. */
@@ -60,8 +60,7 @@ export function energyOf(plan: PhrasePlan, times: Float32Array): Float32Array {
   function energyAt(time: number): number {
     const sound = soundAt(plan, clamp(time, 0, end - 1));
     const obstruent = OBSTRUENT_ENERGY.find(([letters]) => isAmong(letters, sound))?.[1];
-    const full =
-      (isVowel(sound) ? ENERGY.vowel : (obstruent ?? ENERGY.sonorant)) - 0.7 * Math.max(0, 1 - (end - time) / ms(200));
+    const full = isVowel(sound) ? ENERGY.vowel : (obstruent ?? ENERGY.sonorant);
     return ENERGY.silence + (full - ENERGY.silence) * gate(time, -ms(20), end + ms(115), ms(40), ms(70));
   }
   return times.map((time) =>

@@ -3,20 +3,20 @@ import { ms, rms } from '../sounds/wave';
 import type { Wave } from '../sounds/wave';
 import { SHAPERS } from './consonants';
 import { gate } from './curves';
-import { FRAME } from './plan';
-import type { Segment } from './plan';
+import { FRAME } from './segments';
+import type { PhrasePlan } from './segments';
 import { coloured, darkened } from './vowelColour';
 
 /** Samples that the model's sound has before the first segment and after the last. */
 export const MARGIN = 3 * FRAME;
 
 /** Turns the model's sound of a phrase into Arabic, by making the sounds that it never learnt. */
-export function shaped(raw: Wave, planned: Segment[]): Wave {
+export function shaped(raw: Wave, { segments: planned, darkness, friction }: PhrasePlan): Wave {
   const segments = planned.map((segment) => ({ ...segment, from: segment.from + MARGIN, to: segment.to + MARGIN }));
   const level = Math.max(
     ...segments.filter(({ sound }) => isVowel(sound)).map(({ from, to }) => rms(raw.subarray(from, to))),
   );
-  const wave = darkened(coloured(raw, segments), segments);
+  const wave = darkened(coloured(raw, segments), segments, darkness);
   segments.forEach(({ sound, from, to }, at) => {
     const [before, after] = [segments[at - 1]?.sound, segments[at + 1]?.sound];
     SHAPERS[sound]?.({
@@ -26,6 +26,7 @@ export function shaped(raw: Wave, planned: Segment[]): Wave {
       before,
       after,
       level,
+      friction,
     });
   });
   const end = segments[segments.length - 1].to + ms(20);

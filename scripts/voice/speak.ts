@@ -1,7 +1,7 @@
 import { SILENCE, joined, levelled, ms, silence, trimmed } from '../sounds/wave';
 import type { Wave } from '../sounds/wave';
-import { lengthOf, planOf } from './plan';
-import type { PhrasePlan } from './plan';
+import { lengthOf } from './segments';
+import type { PhrasePlan } from './segments';
 import { shaped } from './shape';
 
 /** Gives a phrase's unshaped sound, with `MARGIN` samples on each side. */
@@ -16,16 +16,16 @@ function pauseAfter({ close }: PhrasePlan): number {
 }
 
 /** About how many samples `speak` gives. */
-export function plannedLength(text: string): number {
-  const parts = planOf(text).flatMap((plan) => [lengthOf(plan), ms(pauseAfter(plan))]);
+export function plannedLength(phrases: PhrasePlan[]): number {
+  const parts = phrases.flatMap((plan) => [lengthOf(plan), ms(pauseAfter(plan))]);
   return parts.slice(0, -1).reduce((sum, length) => sum + length);
 }
 
-/** Text to samples: the one function that a better voice would replace. */
-export async function speak(text: string, model: Model): Promise<Wave> {
+/** Plans to samples: the one function that a better voice would replace. */
+export async function speak(phrases: PhrasePlan[], model: Model): Promise<Wave> {
   const parts: Wave[] = [];
-  for (const plan of planOf(text)) {
-    const phrase = trimmed(levelled(shaped(await model(plan), plan.segments)), 2 * SILENCE);
+  for (const plan of phrases) {
+    const phrase = trimmed(levelled(shaped(await model(plan), plan)), 2 * SILENCE);
     parts.push(phrase, silence(pauseAfter(plan)));
   }
   return joined([...parts.slice(0, -1), silence(40)]);

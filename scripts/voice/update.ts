@@ -1,7 +1,8 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { decodeSound, encodeMp3 } from '../sounds/codec';
+import { decodeSound } from '../sounds/codec';
+import { encodeMp3 } from '../sounds/mp3';
 import { readManifest, strayFiles, writeManifest, writeWhole } from './manifest';
 import { bitrateOf, failure } from './clipSpecs';
 import type { ClipSpec } from './clipSpecs';

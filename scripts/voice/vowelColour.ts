@@ -3,8 +3,8 @@ import type { Wave } from '../sounds/wave';
 import { isVowel } from '../../src/arabic/phonemes';
 import { along, clamp, gate } from './curves';
 import type { Curve } from './curves';
-import { EMPHATICS, isAmong } from './plan';
-import type { Segment } from './plan';
+import { EMPHATICS, isAmong } from './segments';
+import type { Segment } from './segments';
 import { BIN_HZ, envelopeAt, equaliser, filtered, perBin } from './spectrum';
 import type { LogSpectrum } from './spectrum';
 
@@ -34,7 +34,7 @@ export function coloured(raw: Wave, segments: Segment[]): Wave {
   }
   return filtered(raw, (time) => {
     const back = Math.max(nearness(time, [...DARKENING], 160), nearness(time, [...'خغ'], 100));
-    const tight = Math.max(nearness(time, ['ع'], 100), 0.7 * nearness(time, ['ح'], 70));
+    const tight = Math.max(1.3 * nearness(time, ['ع'], 100), 0.7 * nearness(time, ['ح'], 70));
     if (!back && !tight) return undefined;
     const isFront = nearness(time, ['i', 'ii', 'ي'], 25) > 0.5;
     const [first, second] = isFront ? [350, 2200] : [650, 1450];
@@ -75,13 +75,13 @@ function vowelPower(envelope: LogSpectrum): number {
 }
 
 /** Gives each vowel that touches an emphatic or ق the formants of its Arabic form, at the same loudness. */
-export function darkened(wave: Wave, segments: Segment[]): Wave {
+export function darkened(wave: Wave, segments: Segment[], darkness: number): Wave {
   return filtered(wave, (time) => {
     const at = segments.findIndex(({ from, to }) => time >= from && time < to);
     const [before, here, after] = [segments[at - 1], segments[at], segments[at + 1]];
     if (!isVowel(here?.sound) || !isAmong(DARKENING, before?.sound, after?.sound)) return undefined;
     const { middle, edge } = DARK_VOWELS[here.sound] ?? DARK_VOWELS[here.sound[0]];
-    let [formants, share] = [middle, 1];
+    let [formants, share] = [middle, darkness];
     for (const [side, distance] of [
       [before, time - here.from],
       [after, here.to - time],

@@ -6,11 +6,13 @@ import { WaveFile } from 'wavefile';
 
 import { speechProblems } from '../../../scripts/content/speech';
 import type { SpokenText } from '../../../scripts/content/spoken';
-import { decodeSound, encodeMp3 } from '../../../scripts/sounds/codec';
+import { decodeSound } from '../../../scripts/sounds/codec';
+import { encodeMp3 } from '../../../scripts/sounds/mp3';
 import { RATE, joined, levelled, silence } from '../../../scripts/sounds/wave';
 import { readManifest, writeManifest } from '../../../scripts/voice/manifest';
 import { clipId, clipSpecsFor } from '../../../scripts/voice/clipSpecs';
 import type { Folders } from '../../../scripts/voice/clipSpecs';
+import { planOf } from '../../../scripts/voice/plan';
 import { plannedLength } from '../../../scripts/voice/speak';
 import { updateClips } from '../../../scripts/voice/update';
 
@@ -33,7 +35,7 @@ function tone(length: number, hz = 220, rate = RATE): Float32Array {
 }
 
 function hum(text: string): Promise<Buffer> {
-  return encodeMp3(levelled(tone(plannedLength(text))), 48);
+  return encodeMp3(levelled(tone(plannedLength(planOf(text)))), 48);
 }
 
 function fileOf(text: string): string {
@@ -137,7 +139,7 @@ describe("a person's recording", () => {
 });
 
 describe('the check', () => {
-  const length = plannedLength(PEN);
+  const length = plannedLength(planOf(PEN));
 
   it.each([
     ['silent', new Float32Array(length)],

@@ -1,7 +1,8 @@
 import { LOUDNESS, decibels, loudnessOf, ms, peakOf, rms } from '../../../scripts/sounds/wave';
 import { formantsAt } from '../../../scripts/voice/formants';
-import { lengthOf, planOf } from '../../../scripts/voice/plan';
-import type { PhrasePlan } from '../../../scripts/voice/plan';
+import { planOf } from '../../../scripts/voice/plan';
+import { lengthOf } from '../../../scripts/voice/segments';
+import type { PhrasePlan } from '../../../scripts/voice/segments';
 import { energyOf, pitchOf } from '../../../scripts/voice/prosody';
 import { MARGIN, shaped } from '../../../scripts/voice/shape';
 import { plannedLength, speak } from '../../../scripts/voice/speak';
@@ -27,7 +28,7 @@ function middles({ segments }: PhrasePlan): Float32Array {
 
 async function shape(text: string): Promise<{ wave: Float32Array; at: Float32Array }> {
   const [plan] = planOf(text);
-  return { wave: shaped(await drone(plan), plan.segments), at: middles(plan).map((time) => time + MARGIN) };
+  return { wave: shaped(await drone(plan), plan), at: middles(plan).map((time) => time + MARGIN) };
 }
 
 describe('the plan', () => {
@@ -43,7 +44,7 @@ describe('the plan', () => {
       planOf(text)[0]
         .segments.map((segment) => segment.tokens)
         .join('');
-    expect([tokens('سَبَبَ'), tokens('صَبَبَ')]).toEqual(['sˈababa', 'sˈɑbɑbɑ']);
+    expect([tokens('سَبَبَ'), tokens('صَبَبَ')]).toEqual(['sˈɐbɐbɐ', 'sˈʌbʌbʌ']);
   });
 });
 
@@ -87,17 +88,17 @@ describe('shaping', () => {
     expect(levelAt(at[2])).toBeLessThan(levelAt(at[1]) / 20);
   });
 
-  it.each(['سص', 'دض', 'تط', 'ذظ', 'هح'])('tells apart %s, which share a token', async (pair) => {
-    const [plain, shapedOne] = await Promise.all([...pair].map((letter) => speak(`${letter}ِي`, drone)));
+  it.each(['سص', 'دض', 'تط', 'زظ', 'هح'])('tells apart %s, which share a token', async (pair) => {
+    const [plain, shapedOne] = await Promise.all([...pair].map((letter) => speak(planOf(`${letter}ِي`), drone)));
     expect(rms(plain.map((sample, at) => sample - (shapedOne[at] ?? 0)))).toBeGreaterThan(rms(plain) / 4);
   });
 });
 
 it('speaks a sentence at the planned length and level, with a pause at its comma', async () => {
   const text = 'نَعَمْ، هَٰذَا قَلَمِي.';
-  const wave = await speak(text, drone);
+  const wave = await speak(planOf(text), drone);
   const comma = lengthOf(planOf(text)[0]);
-  expect(wave.length / plannedLength(text)).toBeCloseTo(1.05, 1);
+  expect(wave.length / plannedLength(planOf(text))).toBeCloseTo(1.05, 1);
   expect(loudnessOf(wave)).toBeCloseTo(LOUDNESS, 0);
   expect(decibels(peakOf(wave))).toBeLessThan(-1);
   expect(peakOf(wave.subarray(comma + ms(70), comma + ms(320)))).toBe(0);
