@@ -35,7 +35,13 @@ test('no history, link, reload or return from the background leads round the gat
   const waysOut = [
     () => page.reload(),
     () => page.goto('./?screen=ParentArea#/ParentArea'),
-    () => page.goBack().then(() => page.goForward()),
+    async () => {
+      for (const above of ['parent-area', 'home-topics']) {
+        await page.goBack();
+        await expect(app.id(above)).toBeVisible();
+      }
+      await page.goForward();
+    },
     () => hide(true).then(() => hide(false)),
     () => app.tap('back', 'back'),
   ];

@@ -33,7 +33,8 @@ test("a child's progress of format 1 is all there", async ({ app }) => {
   await expect(app.id('report-fruits')).toBeVisible();
   await app.tap('back');
   await expect(app.id(/^practise-/)).toHaveText([/مَوْز/]);
-  await app.tap('parent-about');
+  await app.tap('parent-about', 'privacy-policy');
+  await expect(app.id(/^policy-/)).toHaveCount(2);
   await app.id('licence').filter({ hasText: 'Noto-Emoji' }).tap();
   await expect(app.page.getByText('END OF TERMS AND CONDITIONS')).toBeVisible();
 });
