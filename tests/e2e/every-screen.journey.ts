@@ -56,7 +56,7 @@ const TIGHTEST = [
 /** Where the pieces of one word are laid out, and their test id. */
 const ONE_ROW = { 'build-word': 'slot', 'letter-order': 'option' };
 
-/** Turns the screen that shows through every size, checks it, and leaves its screenshots in test-results. */
+/** Turns the screen that shows through every size, and checks it. Outside CI it leaves screenshots in test-results. */
 async function inspect(app: App, name: string, kind: Stop['kind']) {
   const { page } = app;
   await app.unshielded();
@@ -70,7 +70,7 @@ async function inspect(app: App, name: string, kind: Stop['kind']) {
         ...[...document.images].map((image) => image.complete || image.decode()),
       ]);
     });
-    await page.screenshot({ path: test.info().outputPath(`${where}.jpg`), style: NO_HINT });
+    if (!process.env.CI) await page.screenshot({ path: test.info().outputPath(`${where}.jpg`), style: NO_HINT });
     expect.soft([...(await sizeFaults(page, kind)), ...(await spilledTexts(page))], where).toEqual([]);
     if (!ONE_ROW[name]) continue;
     const tops = await app
