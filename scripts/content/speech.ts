@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { decodeSound } from '../sounds/codec';
+import { openMp3Decoder } from '../sounds/codec';
 import { LOUDNESS, RATE, SILENCE, decibels, loudnessOf, ms, peakOf } from '../sounds/wave';
 import type { Wave } from '../sounds/wave';
 import { readManifest, strayFiles } from '../voice/manifest';
@@ -47,6 +47,7 @@ export async function speechProblems(texts: SpokenText[], folders = FOLDERS): Pr
   const { specs, problems } = clipSpecsFor(texts, folders.recordings);
   const clips = new Map(readManifest(folders.speech).map((clip) => [clip.text, clip]));
   const textWithBytes = new Map<string, string>();
+  const decodeMp3 = await openMp3Decoder();
   let size = 0;
 
   async function examine(spec: ClipSpec): Promise<void> {
@@ -60,7 +61,7 @@ export async function speechProblems(texts: SpokenText[], folders = FOLDERS): Pr
     const problem =
       twin && !soundsAlike(twin, spec.text)
         ? `is the same as that of "${twin}"`
-        : soundProblem(await decodeSound(bytes), spec);
+        : soundProblem(await decodeMp3(bytes), spec);
     if (problem) throw new Error(`its clip ${spec.file} ${problem}`);
   }
 

@@ -1,3 +1,4 @@
+import type { AudioData } from 'audio-decode';
 import { WaveFile } from 'wavefile';
 
 import { RATE } from './wave';
@@ -10,7 +11,8 @@ export function encodeWav(wave: Wave): Uint8Array {
   return file.toBuffer();
 }
 
-function monoAtRate(channels: Float32Array[], rate: number): Wave {
+function monoAtRate({ channelData: channels, sampleRate: rate }: AudioData): Wave {
+  if (!channels[0]?.length) throw new Error('it cannot be read as sound (it has no samples)');
   const mono = new Float32Array(channels[0].length);
   for (const channel of channels) {
     for (let at = 0; at < mono.length; at++) mono[at] += channel[at] / channels.length;
@@ -25,9 +27,14 @@ function monoAtRate(channels: Float32Array[], rate: number): Wave {
 /** The format is told from the bytes, since a file's name may be wrong. */
 export async function decodeSound(bytes: Uint8Array): Promise<Wave> {
   const { default: decode } = await import('audio-decode');
-  const { channelData, sampleRate } = await decode(bytes).catch((error: Error) => {
+  return decode(bytes).then(monoAtRate, (error: Error) => {
     throw new Error(`it cannot be read as sound (${error.message})`);
   });
-  if (!channelData[0]?.length) throw new Error('it cannot be read as sound (it has no samples)');
-  return monoAtRate(channelData, sampleRate);
+}
+
+/** Decodes MP3 files one after another. Starting a decoder costs over ten times as much as decoding a clip. */
+export async function openMp3Decoder(): Promise<(bytes: Uint8Array) => Promise<Wave>> {
+  const { default: decode } = await import('audio-decode');
+  const stream = await decode.mp3();
+  return async (bytes) => monoAtRate(await stream(bytes));
 }

@@ -153,6 +153,15 @@ describe('the check', () => {
     expect(await speechProblems(words(PEN), folders)).toEqual([expect.stringContaining(problem)]);
   });
 
+  it.each([
+    ['not sound', () => Buffer.from('not sound')],
+    ['cut short', (bytes: Buffer) => bytes.subarray(0, 700)],
+  ])('names a file that is %s, and not the clip after it', async (_, damage) => {
+    await update(words(PEN, BOOK));
+    fs.writeFileSync(fileOf(PEN), damage(fs.readFileSync(fileOf(PEN))));
+    expect(await speechProblems(words(PEN, BOOK), folders)).toEqual([expect.stringContaining(PEN)]);
+  });
+
   it('finds missing, unused and stray files', async () => {
     await update(words(PEN, BOOK));
     fs.renameSync(fileOf(PEN), path.join(folders.speech, 'other.mp3'));
