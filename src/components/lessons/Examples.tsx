@@ -18,8 +18,18 @@ interface ExamplesProps {
 }
 
 export function Examples({ examples, layout, sounding, onSay }: ExamplesProps): JSX.Element {
-  const { columns, width, height, textSize, picture, beside } = layout;
-  const textWidth = width - 2 * EXAMPLE_BORDER - (beside ? picture : 0);
+  const { columns, width, height, textSize, unpicturedSize, picture, beside } = layout;
+  const text = (label: string, lit: Visual['lit'], image?: string): JSX.Element => {
+    const [size, room] = [
+      image ? textSize : unpicturedSize,
+      width - 2 * EXAMPLE_BORDER - (image && beside ? picture : 0),
+    ];
+    return (
+      <View style={{ width: room, height: size * EXAMPLE_EMS, justifyContent: 'center' }}>
+        <TaughtText text={label} lit={lit} size={size} fitWidth={room} />
+      </View>
+    );
+  };
   return (
     <Grid style={{ width: columns * (width + EXAMPLE_GAP) - EXAMPLE_GAP, gap: EXAMPLE_GAP }}>
       {examples.map(({ label, lit, sayAr = '', ...pictured }, index) => (
@@ -32,11 +42,7 @@ export function Examples({ examples, layout, sounding, onSay }: ExamplesProps): 
           style={{ width, height, flexDirection: beside ? 'row' : 'column' }}
         >
           {pictured.image && <VisualView visual={pictured} width={picture} />}
-          {label && (
-            <View style={{ width: textWidth, height: textSize * EXAMPLE_EMS, justifyContent: 'center' }}>
-              <TaughtText text={label} lit={lit} size={textSize} fitWidth={textWidth} />
-            </View>
-          )}
+          {label && text(label, lit, pictured.image)}
         </Cell>
       ))}
     </Grid>

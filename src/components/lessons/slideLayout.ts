@@ -9,6 +9,8 @@ import { LEAST_PICTURE, fittingSize, textBox, type TextBox } from '../textBox';
 export interface ExampleLayout extends Room {
   columns: number;
   textSize: number;
+  /** For an example with no picture, which has its whole cell. */
+  unpicturedSize: number;
   picture: number;
   /** The picture stands beside its word, and not over it. */
   beside: boolean;
@@ -40,11 +42,11 @@ function cellsOf(examples: readonly Visual[], stage: Room, columns: number, besi
   const width = Math.min(share(stage.width, columns), 2 * LARGEST.cell);
   const height = Math.min(share(stage.height, Math.ceil(examples.length / columns)), 2 * width, LARGEST.cell);
   const [across, down] = [width, height].map((side) => side - 2 * EXAMPLE_BORDER);
-  const sizeIn = (room: number, tall: number): number =>
-    Math.min(LARGEST.text, Math.floor(tall), ...examples.map(({ label = '' }) => fittingSize(label, room)));
-  const cell = { columns, width, height, beside };
-  if (!examples.some(({ image }) => image))
-    return { ...cell, picture: 0, textSize: sizeIn(across, down / EXAMPLE_EMS) };
+  const sizeIn = (room: number, tall: number, shown = examples): number =>
+    Math.min(LARGEST.text, Math.floor(tall), ...shown.map(({ label = '' }) => fittingSize(label, room)));
+  const unpictured = examples.filter(({ image }) => !image);
+  const cell = { columns, width, height, beside, unpicturedSize: sizeIn(across, down / EXAMPLE_EMS, unpictured) };
+  if (unpictured.length === examples.length) return { ...cell, picture: 0, textSize: cell.unpicturedSize };
   if (beside) {
     const picture = Math.floor(Math.min(down - space.xs, across * 0.38));
     return { ...cell, picture, textSize: sizeIn(across - picture, down / EXAMPLE_EMS) };
