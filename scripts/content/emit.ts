@@ -33,7 +33,8 @@ function licences(): { name: string; text: string }[] {
 export function emit({ labels, pictures, topics, ...rest }: Content, images: string[], root = inProject()): void {
   const write = (name: string, text: string): void => writeIfChanged(path.join(root, OUT, name), text);
   const inInterface = new Set(Object.values(pictures).flatMap(Object.values));
-  const files = (names: string[]): [string, string][] => names.map((image) => [image, inSmallFolder(pictureFile(image))]);
+  const files = (names: string[]): [string, string][] =>
+    names.map((image) => [image, inSmallFolder(pictureFile(image))]);
   const summaries = topics.map(({ items, ...topic }): TopicSummary => ({
     ...topic,
     itemIds: items.map(({ id }) => id),
@@ -48,7 +49,11 @@ export function emit({ labels, pictures, topics, ...rest }: Content, images: str
   write(
     'media.ts',
     lazyTable('images', 'number', files(images.filter((image) => !inInterface.has(image)))) +
-      lazyTable('clips', 'number', [...clipFiles(), ...soundFiles()].map(([clip, file]) => [clip, inSmallFolder(file)])),
+      lazyTable(
+        'clips',
+        'number',
+        [...clipFiles(), ...soundFiles()].map(([clip, file]) => [clip, inSmallFolder(file)]),
+      ),
   );
   write(
     'items.ts',

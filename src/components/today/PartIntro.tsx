@@ -33,7 +33,12 @@ export function PartIntro({ part, greets, onEnd, ...room }: PartIntroProps): JSX
 
   const greeting = greets && clip === 0;
   return (
-    <ChickStage {...room} testID="today-intro" pose={greeting ? 'wave' : part} text={greeting ? labels.today.hello : labels.today[part]}>
+    <ChickStage
+      {...room}
+      testID="today-intro"
+      pose={greeting ? 'wave' : part}
+      text={greeting ? labels.today.hello : labels.today[part]}
+    >
       <IconButton testID="today-next" icon="next" label={labels.app.next} size={80} onPress={onEnd} />
     </ChickStage>
   );
