@@ -19,7 +19,7 @@ interface ProgressSectionProps {
   onOpen: (part: ReportPart) => void;
 }
 
-const FACES: Record<ReportPart, Visual> = {
+const VISUALS: Record<ReportPart, Visual> = {
   knownLetters: { label: LETTERS.baa },
   known: { image: pictures.app.trophy },
   topics: { image: pictures.home.topics },
@@ -42,7 +42,7 @@ export function ProgressSection({ childId, onOpen }: ProgressSectionProps): JSX.
       key={part}
       testID={`parent-${part}`}
       label={labels.parent[part === 'topics' ? 'celebrated' : part]}
-      visual={FACES[part]}
+      visual={VISUALS[part]}
       value={digits(REPORTS[part].figure(progress, today))}
       icon="next"
       onPress={() => onOpen(part)}

@@ -1,6 +1,7 @@
 import { Component, type ReactNode } from 'react';
 import { hush } from '../../audio/narrator';
 import { labels, pictures } from '../../content/labels';
+import { reloadIfReplaced } from '../../offline/offlineCache';
 import { crashReporter } from '../../state/crashes';
 import { closeGate } from '../../state/gate';
 import { Button } from '../Button';
@@ -31,7 +32,10 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { crashed:
             icon="again"
             label={labels.parent.goHome}
             speaks="press"
-            onPress={() => this.setState({ crashed: false })}
+            onPress={() => {
+              void reloadIfReplaced();
+              this.setState({ crashed: false });
+            }}
           />
         </Hero>
       </Screen>

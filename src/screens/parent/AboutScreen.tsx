@@ -1,6 +1,6 @@
-import { Fragment, useState, type JSX, type ReactNode } from 'react';
+import type { JSX } from 'react';
 import { Screen } from '../../components';
-import { Line } from '../../components/parent/Line';
+import { Disclosure } from '../../components/parent/Disclosure';
 import { Section } from '../../components/parent/Section';
 import { Spoken } from '../../components/parent/Spoken';
 import { Verbatim } from '../../components/parent/Verbatim';
@@ -14,20 +14,6 @@ const NOTES = [
 ] as const;
 
 export function AboutScreen(): JSX.Element {
-  const [open, setOpen] = useState<string | null>(null);
-  const folded = (testID: string, title: string, speaks: 'hold' | 'never', text: ReactNode): JSX.Element => (
-    <Fragment key={title}>
-      <Line
-        testID={testID}
-        label={title}
-        speaks={speaks}
-        aria-expanded={title === open}
-        icon={title === open ? 'cross' : 'plus'}
-        onPress={() => setOpen(title === open ? null : title)}
-      />
-      {title === open && text}
-    </Fragment>
-  );
   return (
     <Screen title={labels.parent.about}>
       {NOTES.map(([title, notes]) => (
@@ -35,11 +21,19 @@ export function AboutScreen(): JSX.Element {
           {notes.map((note) => (
             <Spoken key={note} start text={labels.parent[note]} />
           ))}
-          {title === 'privacy' && folded('privacy-policy', labels.offline.policy, 'hold', <PrivacyPolicy />)}
+          {title === 'privacy' && (
+            <Disclosure testID="privacy-policy" label={labels.offline.policy}>
+              <PrivacyPolicy />
+            </Disclosure>
+          )}
         </Section>
       ))}
       <Section title={labels.parent.licences}>
-        {LICENCES.map(({ name, text }) => folded('licence', name, 'never', <Verbatim text={text} />))}
+        {LICENCES.map(({ name, text }) => (
+          <Disclosure key={name} testID="licence" label={name} speaks="never">
+            <Verbatim text={text} />
+          </Disclosure>
+        ))}
       </Section>
     </Screen>
   );

@@ -1,8 +1,6 @@
 import { numberInWords } from '../../../src/arabic/numberWords';
 import { expect, type App } from './app';
 
-export { seed, stored } from './storage';
-
 export async function answerGate(app: App, answer: 'rightly' | 'wrongly') {
   await (await app.gateChoice(answer)).tap();
 }
