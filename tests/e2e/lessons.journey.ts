@@ -49,7 +49,7 @@ test('check 8: Level 2 has 20 lessons with 40 exercises, and Level 3 has 11 with
   ]) {
     const numbersIn = async (id: string) =>
       (await app.id(id).allInnerTexts()).map((text) => readNumber(text.split(':')[1]));
-    expect(await numbersIn(`level-${level}-exercises`)).toEqual([exercises]);
+    await expect.poll(() => numbersIn(`level-${level}-exercises`)).toEqual([exercises]);
     await app.tap(`level-${level}`);
     const listed = Object.keys(await app.listed(/^(lesson|unplayed)-/));
     const count = (start: string) => listed.filter((id) => id.startsWith(start)).length;
