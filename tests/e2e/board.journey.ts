@@ -168,8 +168,7 @@ test("a letter's card and its lesson lead to its forms", async ({ app }) => {
 
   const lesson = content('lessons').find(({ letterId }) => letterId === 'ain');
   await app.tap('back', 'back', 'home-foundation', 'level-1', `lesson-${lesson.id}`);
-  while (!(await app.id('lesson-trace').isVisible())) await app.tap('slide-next');
-  await app.tap('lesson-trace');
+  await app.tap(...lesson.slides.map(() => 'slide-next'), 'lesson-trace');
   await expect(app.id('form-medial')).toContainText('ـعـ');
 });
 

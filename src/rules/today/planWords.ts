@@ -1,6 +1,6 @@
 import type { Day, Memory } from '../../contracts/memory';
 import type { Progress } from '../../contracts/records';
-import type { Part, Step } from '../../contracts/today';
+import type { Part, Step, TodayLesson } from '../../contracts/today';
 import { nearestDays } from '../days';
 import { isKnown, recordOf, wasAsked, wasMissed } from '../memory';
 import { shuffled, type Random } from '../random';
@@ -42,9 +42,20 @@ function nextSet(waiting: readonly string[], lastTaught: string, size: number, {
   return near.filter((id) => topicOf(id) === topicOf(first)).slice(0, size);
 }
 
-/** Cards that were only seen wait their turn here, so that browsing never fills the review. */
-function newWordSteps(vocabulary: Vocabulary, { memory, today: last }: Progress, room: number, random: Random): Step[] {
-  const waiting = vocabulary.order.filter((itemId) => !wasAsked(recordOf(memory, { itemId, skill: 'hear' })));
+/** Cards that were only browsed wait their turn here, but every other day give way to words that are new to her. */
+function waitingWords({ order }: Vocabulary, { memory, seen }: Progress, today: Day): string[] {
+  const unasked = order.filter((itemId) => !wasAsked(recordOf(memory, { itemId, skill: 'hear' })));
+  const near = unasked.slice(0, LOOK_AHEAD);
+  return today % 2 && near.some((id) => !seen[id]) ? unasked.filter((id) => !seen[id]) : unasked;
+}
+
+function newWordSteps(
+  vocabulary: Vocabulary,
+  waiting: string[],
+  last: TodayLesson,
+  room: number,
+  random: Random,
+): Step[] {
   const lastTaught = last.steps.flatMap(({ task }) => (task.type === 'card' ? task.itemId : [])).at(-1) ?? '';
   const first = nextSet(waiting, lastTaught, Math.min(room, NEW_WORDS), vocabulary);
   const others = waiting.filter((id) => !first.includes(id));
@@ -87,7 +98,7 @@ export function planWords(vocabulary: Vocabulary, progress: Progress, today: Day
 
   const left = WORD_QUESTIONS - inPrint.length - byEar.length;
   const room = Math.min(left, NEW_WORDS * (quick ? 2 : 1));
-  const fresh = newWordSteps(vocabulary, progress, room, random);
+  const fresh = newWordSteps(vocabulary, waitingWords(vocabulary, progress, today), progress.today, room, random);
   return [
     ...stepsOf(
       'remember',
