@@ -1,4 +1,3 @@
-import { ScheherazadeNew_500Medium } from '@expo-google-fonts/scheherazade-new/500Medium';
 import { loadAsync } from 'expo-font';
 import { create } from 'zustand';
 import { loadMedia } from '../content/media';
@@ -18,7 +17,7 @@ export async function loadSections(): Promise<Sections> {
     import('../screens/sections'),
     loadMedia(),
     // On a slow network this times out while the font is still on its way.
-    loadAsync(fonts.taught.family, ScheherazadeNew_500Medium).catch(() => undefined),
+    loadAsync(fonts.taught.family, require('../../assets/fonts/hurufi_naskh_medium.ttf')).catch(() => undefined),
   ])
     .catch(async (error: unknown) => {
       await reloadIfReplaced();

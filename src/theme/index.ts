@@ -54,8 +54,8 @@ export const softShadow = '0px 2px 8px rgba(26, 26, 46, 0.1)';
 /** Line heights are multiples of the size, and leave room for stacked marks. */
 export const fonts = {
   /** Drawn at `scale` times its size, so that the font's own line, 2.04 high, fits ours: iOS centres it only then. */
-  label: { family: 'ScheherazadeNewSemiBold', lineHeight: 2, scale: 0.92 },
-  taught: { family: 'ScheherazadeNew', lineHeight: 2.4 },
+  label: { family: 'HurufiNaskhSemiBold', lineHeight: 2, scale: 0.92 },
+  taught: { family: 'HurufiNaskhMedium', lineHeight: 2.4 },
 } as const;
 
 export const textSizes = { hero: 34, title: 24, heading: 20, body: 18, caption: 15 } as const;

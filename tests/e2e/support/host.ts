@@ -61,7 +61,10 @@ export class Host {
 export const test = base.extend<{ host: Host }>({
   host: async ({ faults, page }, provide) => {
     const host = new Host();
-    fs.cpSync(BUILD, host.folder, { recursive: true, filter: (from) => !from.endsWith(path.join('assets', 'assets')) });
+    fs.cpSync(BUILD, host.folder, {
+      recursive: true,
+      filter: (from) => !from.endsWith(path.join('assets', 'bundled')),
+    });
     await once(host.server.listen(0, '127.0.0.1'), 'listening');
     host.url = `http://127.0.0.1:${(host.server.address() as AddressInfo).port}${SUB_PATH}/`;
     await provide(host);
