@@ -4,6 +4,7 @@ import type { Day } from '../contracts/memory';
 import type { Progress } from '../contracts/records';
 import type { Step, Task, TodayLesson } from '../contracts/today';
 import type { Random } from '../rules/random';
+import { unseenGoFirst } from '../rules/today/newWords';
 import { isQuick, planWords } from '../rules/today/planWords';
 import wordOrder from './generated/wordOrder.json';
 import { canRead, letterQuestion, letterTaskExists, planLetterTasks } from './letterPath';
@@ -23,7 +24,7 @@ export function planLesson(progress: Progress, today: Day, random: Random): Toda
     ...planWords(vocabulary, progress, today, random),
     ...letters.map((task): Step => ({ part: 'letters', task })),
   ];
-  return { day: today, steps, at: 0 };
+  return { day: today, steps, at: 0, unseenFirst: unseenGoFirst(progress.today) };
 }
 
 export function isLetterTask(task: Task): task is LetterTask {

@@ -24,6 +24,8 @@ export const todayLessonSchema = v.object({
   steps: v.array(stepSchema),
   /** The step being played. One past the last is the end. */
   at: countSchema,
+  /** It was the turn of words never seen to go before browsed ones. */
+  unseenFirst: v.optional(v.boolean()),
 });
 
 export type Part = (typeof PARTS)[number];

@@ -57,8 +57,8 @@ export function hearQuestion(item: Item, source: QuizSource, memory: Memory, ran
     (other) => !areAlike(item, other) && !soundAlike(item.wordAr, other.wordAr, confusedSounds),
   );
   // Among pictures that she has never seen, the one that she has met would be right without listening.
-  const isStrange = ({ id }: Item): number => Number(!recordOf(memory, byEar(id)));
-  const rivals = shuffled(others, random).sort((a, b) => isStrange(a) - isStrange(b));
+  const mixed = shuffled(others, random);
+  const rivals = [...new Set([...mixed.filter(({ id }) => recordOf(memory, byEar(id))), ...mixed])];
   return {
     type: 'choose-one',
     promptAr,

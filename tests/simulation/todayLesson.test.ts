@@ -5,7 +5,7 @@ import { topicQuestions } from '../../src/content/questions';
 import { taskExists } from '../../src/content/todayLesson';
 import { topicOfItem } from '../../src/content/topics';
 import { afterMiss, afterStep, lessonPercent, lessonState } from '../../src/rules/today/lesson';
-import { changeProgress, getProgress, getToday, passStop } from '../../src/state/progress';
+import { changeProgress, getProgress, getToday, markSeen, passStop } from '../../src/state/progress';
 import { beginLesson, endStep, missStep, recordStepTry } from '../../src/state/today';
 import { seeded } from '../support/random';
 import { goToDay, newChild, playLesson } from './play';
@@ -46,6 +46,19 @@ test('the topic changes from day to day, and a child who is always right comes t
   expect(new Set(days.flat()).size).toBe(days.flat().length);
   const most = Math.max(...days.map((cards) => cards.length));
   expect(most > 5 && most <= 10).toBe(true);
+});
+
+test('browsed and unseen words take turns, whatever the dates and however many lessons have no room for either', () => {
+  const browsed = WORDS.slice(0, 60);
+  browsed.forEach(markSeen);
+  const kinds = [0, 2, 4, 6, 8, 10].map((day) => {
+    goToDay(day);
+    changeProgress('days', () => ({}));
+    hold(WORDS.slice(-20), 2, day === 2 || day === 6 ? 0 : 5);
+    const [first] = idsOf(playLesson(perfect, random), 'card');
+    return first ? (browsed.includes(first) ? 'browsed' : 'unseen') : '';
+  });
+  expect(kinds).toEqual(['browsed', '', 'unseen', '', 'browsed', 'unseen']);
 });
 
 test.each([
@@ -140,6 +153,19 @@ test('a retired word is never planned, and a saved step that names it is known t
   hold(['dodo-of-old', 'apple'], 1, 0);
   expect(idsOf(plan(), 'hear', 'remember')).toEqual(['apple']);
   expect(['dodo-of-old', 'apple'].map((itemId) => taskExists({ type: 'hear', itemId }))).toEqual([false, true]);
+});
+
+test.each([0, 5, PATH.stops.length])('after %d stops, saved ids that name nothing never reach a lesson', (stops) => {
+  [...PATH.stops.slice(0, stops).map(({ id }) => id), 'peh'].forEach(passStop);
+  goToDay(1);
+  const missed = { step: 0, run: 0, due: getToday(), askedOn: getToday() - 1, missedOn: getToday() - 1 };
+  const confusing = (id, mistakenFor) =>
+    ['name', 'sounds', 'shapes', 'hear', 'read'].map((skill) => [`${id}:${skill}`, { ...missed, mistakenFor }]);
+  changeProgress('memory', () => Object.fromEntries([...confusing('peh', 'baa'), ...confusing('baa', 'peh')]));
+  changeProgress('traces', () => ({ 'peh:final': 1 }));
+  const steps = playLesson(perfect, random);
+  expect(steps.at(-1).task.type).toBe('trace');
+  expect(JSON.stringify(steps)).not.toContain('peh');
 });
 
 describe('a child who knows every word and has passed every stop', () => {

@@ -75,12 +75,17 @@ test('missed weeks leave the lesson its length, and what is called known still t
   expect(reallyHeld).toBeGreaterThanOrEqual(0.9);
 });
 
-test('browsing 300 cards on the first day brings no fortnight without words that are new to her', async () => {
+test('after browsing 300 cards, at least every second lesson that has room for new words brings unseen ones', async () => {
   const browsed = WORDS.slice(0, 300);
   const { held, lives } = await trial('browses 300 cards', NATURES.middling, { browsed });
   expect(held).toBeGreaterThanOrEqual(180);
   for (const { lessons } of lives) {
-    const unseen = lessons.map((steps) => cardsIn(steps).filter((id) => !browsed.includes(id)).length);
-    for (let day = 0; day + 14 <= DAYS; day++) expect(sum(unseen.slice(day, day + 14))).toBeGreaterThan(0);
+    const bringsUnseen = (steps) => cardsIn(steps).some((id) => !browsed.includes(id));
+    const runsWithout = (list, length) =>
+      list.filter((_, from) => from + length <= list.length && !list.slice(from, from + length).some(bringsUnseen));
+    const withRoom = lessons.filter((steps) => cardsIn(steps).length);
+    expect(runsWithout(withRoom, 2)).toEqual([]);
+    // Her review alone can fill a week of lessons, and a child who is behind is meant to wait.
+    expect(runsWithout(lessons, 14)).toEqual([]);
   }
 });

@@ -1,6 +1,8 @@
 import type { Day } from '../../contracts/memory';
 import type { Step, TodayLesson } from '../../contracts/today';
-import { WORD_QUESTIONS } from './planWords';
+
+/** Shared by the words to remember and the new ones. */
+export const WORD_QUESTIONS = 20;
 
 export type LessonState = 'waiting' | 'begun' | 'done';
 
@@ -12,6 +14,11 @@ export function lessonState({ day, steps, at }: TodayLesson, today: Day): Lesson
 
 export function lessonPercent({ steps, at }: TodayLesson): number {
   return at < steps.length ? Math.floor((at * 100) / steps.length) : 100;
+}
+
+/** The words that a lesson shows on cards, or asks in one way. */
+export function wordsIn({ steps }: TodayLesson, type: 'card' | 'read' | 'hear'): string[] {
+  return steps.flatMap(({ task }) => (task.type === type ? task.itemId : []));
 }
 
 function itemOf({ task }: Step): string | undefined {
@@ -43,9 +50,7 @@ export function afterStep(lesson: TodayLesson): TodayLesson {
 }
 
 /** What a lesson ends by showing: its new words, the letter that was traced, then the words that were practised. */
-export function itemsLearnt({ steps }: TodayLesson): string[] {
-  const traced = steps.flatMap(({ task }) => (task.type === 'trace' ? task.letterId : []));
-  const words = (type: 'card' | 'read' | 'hear'): string[] =>
-    steps.flatMap(({ task }) => (task.type === type ? task.itemId : []));
-  return [...new Set([...words('card'), ...traced, ...words('read'), ...words('hear')])];
+export function itemsLearnt(lesson: TodayLesson): string[] {
+  const traced = lesson.steps.flatMap(({ task }) => (task.type === 'trace' ? task.letterId : []));
+  return [...new Set([...wordsIn(lesson, 'card'), ...traced, ...wordsIn(lesson, 'read'), ...wordsIn(lesson, 'hear')])];
 }
