@@ -2,6 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type JSX } from 'react';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { Direction } from './components';
+import { FingerRescue } from './components/touch/FingerRescue';
 import { useLabelFont } from './hooks/useLabelFont';
 import { useNarratorSettings } from './hooks/useNarratorSettings';
 import { NavigationRoot } from './navigation/NavigationRoot';
@@ -18,11 +19,13 @@ export function App(): JSX.Element | null {
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="dark" />
       <Direction dir="rtl" style={{ flex: 1 }}>
-        <NavigationRoot>
-          <SavedDataGuard>
-            <RootNavigator />
-          </SavedDataGuard>
-        </NavigationRoot>
+        <FingerRescue>
+          <NavigationRoot>
+            <SavedDataGuard>
+              <RootNavigator />
+            </SavedDataGuard>
+          </NavigationRoot>
+        </FingerRescue>
       </Direction>
     </SafeAreaProvider>
   );

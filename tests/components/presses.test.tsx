@@ -1,6 +1,8 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { ScrollView, View } from 'react-native';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { hush } from '../../src/audio/narrator';
+import { FingerRescue } from '../../src/components/touch/FingerRescue.android';
 import { SCROLLS } from '../../src/components/touch/fingers';
 import { TouchSurface } from '../../src/components/touch/TouchSurface';
 import { Touchable } from '../../src/components/Touchable';
@@ -13,9 +15,10 @@ const pressed: string[] = [];
 const TOPS = { a: 100, b: 300 };
 const finger = (identifier: number, pageY: number) => ({ identifier, pageX: 50, pageY });
 const [thumb, onA, onB] = [finger(0, 700), finger(0, 150), finger(1, 350)];
+const receiver = { isConnected: true };
 
 function send(handler: string, firstTarget: string, changed, touches = [changed]) {
-  const event = { nativeEvent: { changedTouches: [{ ...changed }], touches } };
+  const event = { target: receiver, nativeEvent: { changedTouches: [{ ...changed }], touches } };
   act(() => {
     for (let view = screen.getByTestId(firstTarget); view; view = view.parent)
       if (typeof view.type === 'string') view.props[handler]?.(event);
@@ -36,14 +39,17 @@ beforeEach(async () => {
   hush();
   speaker.reset();
   pressed.length = 0;
+  receiver.isConnected = true;
   render(
-    <TouchSurface>
-      <ScrollView testID="margin" {...SCROLLS}>
-        {Object.keys(TOPS).map((id) => (
-          <Touchable key={id} testID={id} label={id} onPress={() => pressed.push(id)} />
-        ))}
-      </ScrollView>
-    </TouchSurface>,
+    <FingerRescue>
+      <TouchSurface>
+        <ScrollView testID="margin" {...SCROLLS}>
+          {Object.keys(TOPS).map((id) => (
+            <Touchable key={id} testID={id} label={id} onPress={() => pressed.push(id)} />
+          ))}
+        </ScrollView>
+      </TouchSurface>
+    </FingerRescue>,
   );
   await wait(1000);
 });
@@ -114,4 +120,43 @@ test('after a change, the spot last touched is shielded for a moment, and no oth
   await wait(100);
   tap('a', onA);
   expect(pressed).toEqual(['a', 'a', 'b', 'a']);
+});
+
+describe('Gesture Handler sees every finger as well', () => {
+  function see(handler: string, changed, touches = [changed]) {
+    const dataOf = ({ identifier, pageX, pageY }) => ({ id: identifier, absoluteX: pageX, absoluteY: pageY });
+    const event = { changedTouches: [dataOf(changed)], allTouches: touches.map(dataOf) };
+    act(() => getByGestureTestId('finger-rescue').handlers[handler](event));
+  }
+  const seeTap = (touch, touches?) => ['onTouchesDown', 'onTouchesUp'].forEach((name) => see(name, touch, touches));
+  const removeViewUnderThumb = () => (receiver.isConnected = false);
+
+  beforeEach(() => send('onTouchStart', 'margin', thumb));
+
+  test.each([
+    ['the view under it is gone', removeViewUnderThumb],
+    ['a drag has cancelled it', () => send('onTouchCancel', 'margin', thumb, [])],
+  ])('a tap beside a resting thumb still acts once %s', (_, loseTouches) => {
+    loseTouches();
+    seeTap(onB, [thumb, onB]);
+    expect(pressed).toEqual(['b']);
+  });
+
+  test.each([
+    ['onTouchesMove', finger(1, 500)],
+    ['onTouchesCancelled', onB],
+  ])('%s takes such a tap back', (handler, touch) => {
+    removeViewUnderThumb();
+    see('onTouchesDown', onB, [thumb, onB]);
+    see(handler, touch);
+    see('onTouchesUp', onB);
+    expect(pressed).toEqual([]);
+  });
+
+  test('a tap that React Native delivers is left to it', () => {
+    seeTap(onB, [thumb, onB]);
+    removeViewUnderThumb();
+    seeTap(onA);
+    expect(pressed).toEqual([]);
+  });
 });

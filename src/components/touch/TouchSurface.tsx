@@ -2,12 +2,12 @@ import { useLayoutEffect, useState, type JSX } from 'react';
 import { StyleSheet, View, type GestureResponderEvent, type ViewProps } from 'react-native';
 import { SHIELD_RADIUS, raiseShield, useShield } from '../../hooks/useTapShield';
 import { Direction } from '../Direction';
-import { FOLLOWS_FINGERS } from './fingers';
+import { FOLLOWS_FINGERS, changedIn } from './fingers';
 import { SurfaceContext, addSurface, isMisdirected, landByPosition, type Surface } from './secondFinger';
 
 function onTouchStart(event: GestureResponderEvent): void {
   FOLLOWS_FINGERS.onTouchStart();
-  if (isMisdirected(event)) landByPosition(event);
+  if (isMisdirected(event)) changedIn(event).forEach(landByPosition);
 }
 
 /** The root of a screen or a dialog, as large as the window. It shields both itself and what it uncovers. */
@@ -38,7 +38,7 @@ function Shield(): JSX.Element {
       : over && [styles.patch, { transform: [{ translateX: over.x - REACH }, { translateY: over.y - REACH }] }];
   return (
     <Direction dir="ltr" style={[StyleSheet.absoluteFill, styles.layer]}>
-      <View testID="tap-shield" collapsable={false} style={place} onTouchEnd={preventClick} />
+      <View testID="tap-shield" collapsable={false} style={[styles.shield, place]} onTouchEnd={preventClick} />
     </Direction>
   );
 }
@@ -53,5 +53,7 @@ const REACH = SHIELD_RADIUS + 1;
 
 const styles = StyleSheet.create({
   layer: { pointerEvents: 'box-none', overflow: 'hidden' },
+  // On Android, Gesture Handler looks through a view that has no background.
+  shield: { backgroundColor: '#FFFFFF01' },
   patch: { width: 2 * REACH, height: 2 * REACH },
 });

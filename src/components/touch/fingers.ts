@@ -13,11 +13,16 @@ export interface PressTarget {
   onTap: () => void;
 }
 
+/** One finger in a touch event. React Native types its number as a string. */
+export interface Touch extends Pick<NativeTouchEvent, 'pageX' | 'pageY'> {
+  identifier: string | number;
+}
+
 interface Finger {
   target: PressTarget;
   from: Point;
   since: number;
-  landing: NativeTouchEvent;
+  landing: Touch;
 }
 
 /** How far a tap may slip. Past this it is a swipe, a scroll or a drag. */
@@ -29,15 +34,15 @@ const COAST_GAP_MS = 100;
 /** How far a finger moves before Android scrolls. */
 const SCROLL_SLOP = 8;
 
-const fingers = new Map<NativeTouchEvent['identifier'], Finger>();
+const fingers = new Map<Touch['identifier'], Finger>();
 /** The press that a scrolling view took away, and where that view stood. */
 let taken: { target: PressTarget; offset?: Point } | undefined;
 let [draggedAt, coastedAt] = [-Infinity, -Infinity];
 
-export const pointOf = ({ pageX, pageY }: NativeTouchEvent): Point => ({ x: pageX, y: pageY });
+export const pointOf = ({ pageX, pageY }: Touch): Point => ({ x: pageX, y: pageY });
 const distance = (a: Point, b: Point): number => Math.hypot(a.x - b.x, a.y - b.y);
 
-function drop(id: NativeTouchEvent['identifier']): Finger | undefined {
+function drop(id: Touch['identifier']): Finger | undefined {
   const finger = fingers.get(id);
   fingers.delete(id);
   finger?.target.onLeave();
@@ -45,13 +50,28 @@ function drop(id: NativeTouchEvent['identifier']): Finger | undefined {
 }
 
 /** Gives a finger that has just landed to a target. Of nested targets, the innermost asks first and keeps it. */
-export function land(touch: NativeTouchEvent, target: PressTarget): void {
+export function land(touch: Touch, target: PressTarget): void {
   const [from, since] = [pointOf(touch), performance.now()];
   const stopsList = since - coastedAt < COAST_GAP_MS;
   if (fingers.get(touch.identifier)?.landing === touch || stopsList || isShielded(from)) return;
   drop(touch.identifier);
   fingers.set(touch.identifier, { target, from, since, landing: touch });
   target.onLand();
+}
+
+export function move(touch: Touch): void {
+  const finger = fingers.get(touch.identifier);
+  if (finger && distance(finger.from, pointOf(touch)) > SLIP) drop(touch.identifier);
+}
+
+export function lift(touch: Touch): void {
+  noteTouch(pointOf(touch));
+  move(touch);
+  drop(touch.identifier)?.target.onTap();
+}
+
+export function cancel(touch: Touch): void {
+  taken = drop(touch.identifier) ?? taken;
 }
 
 export function forget(target: PressTarget): void {
@@ -69,22 +89,9 @@ export const FOLLOWS_FINGERS = {
     // A finger that has long been down when another lands is a resting thumb.
     for (const [id, { since }] of fingers) if (performance.now() - since > HOLD_MS) drop(id);
   },
-  onTouchMove: (event): void => {
-    for (const touch of changedIn(event)) {
-      const finger = fingers.get(touch.identifier);
-      if (finger && distance(finger.from, pointOf(touch)) > SLIP) drop(touch.identifier);
-    }
-  },
-  onTouchEnd: (event): void => {
-    for (const touch of changedIn(event)) {
-      noteTouch(pointOf(touch));
-      const finger = drop(touch.identifier);
-      if (finger && distance(finger.from, pointOf(touch)) <= SLIP) finger.target.onTap();
-    }
-  },
-  onTouchCancel: (event): void => {
-    for (const touch of changedIn(event)) taken = drop(touch.identifier) ?? taken;
-  },
+  onTouchMove: (event): void => changedIn(event).forEach(move),
+  onTouchEnd: (event): void => changedIn(event).forEach(lift),
+  onTouchCancel: (event): void => changedIn(event).forEach(cancel),
 } satisfies ViewProps;
 
 /** For a scrolling view. Android cancels a touch as soon as it scrolls, so a slip shows only in how far the view moved. */

@@ -1,6 +1,6 @@
 import { createContext, use, useEffect, type RefObject } from 'react';
 import { Platform, type GestureResponderEvent, type View } from 'react-native';
-import { changedIn, land, type PressTarget } from './fingers';
+import { land, type PressTarget, type Touch } from './fingers';
 
 /** Everything that can be pressed on one screen or dialog. */
 export type Surface = Map<PressTarget, RefObject<View | null>>;
@@ -30,18 +30,16 @@ export function isMisdirected({ nativeEvent }: GestureResponderEvent): boolean {
   return Platform.OS !== 'web' && nativeEvent.touches.length > 1;
 }
 
-/** Gives each new finger to the smallest target under it, which is the inner one where two overlap. */
-export function landByPosition(event: GestureResponderEvent): void {
-  for (const touch of changedIn(event)) {
-    const under: { target: PressTarget; area: number }[] = [];
-    [...surfaces].at(-1)?.forEach((view, target) =>
-      // On phones this calls back at once.
-      view.current?.measure((_x, _y, width, height, left, top) => {
-        const [x, y] = [touch.pageX - left, touch.pageY - top];
-        if (x >= 0 && x <= width && y >= 0 && y <= height) under.push({ target, area: width * height });
-      }),
-    );
-    const [smallest] = under.sort((a, b) => a.area - b.area);
-    if (smallest) land(touch, smallest.target);
-  }
+/** Gives a new finger to the smallest target under it, which is the inner one where two overlap. */
+export function landByPosition(touch: Touch): void {
+  const under: { target: PressTarget; area: number }[] = [];
+  [...surfaces].at(-1)?.forEach((view, target) =>
+    // On phones this calls back at once.
+    view.current?.measure((_x, _y, width, height, left, top) => {
+      const [x, y] = [touch.pageX - left, touch.pageY - top];
+      if (x >= 0 && x <= width && y >= 0 && y <= height) under.push({ target, area: width * height });
+    }),
+  );
+  const [smallest] = under.sort((a, b) => a.area - b.area);
+  if (smallest) land(touch, smallest.target);
 }
