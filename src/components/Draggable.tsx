@@ -1,5 +1,5 @@
 import { useImperativeHandle, useState, type JSX, type ReactNode, type Ref } from 'react';
-import { View } from 'react-native';
+import { View, type PointerEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -35,7 +35,17 @@ export function Draggable({ onDrop, onTap, disabled, name, children, ref }: Drag
   const grabbed = useSharedValue({ x: 0, y: 0 });
   // In a browser the thing's own press ends too when a drag does, and must not act as well.
   const dragged = useSharedValue(false);
+  const inHand = useSharedValue(false);
 
+  const carryTo = (pageX: number, pageY: number): void => {
+    'worklet';
+    x.set(pageX - grabbed.get().x);
+    y.set(pageY - grabbed.get().y);
+  };
+  // In a browser the pan drops each move that crosses the thing's edge, as the long moves of a quick drag do.
+  const followPointer = ({ nativeEvent }: PointerEvent): void => {
+    if (inHand.get()) carryTo(nativeEvent.clientX, nativeEvent.clientY);
+  };
   const drop = (dx: number, dy: number): void => {
     if (Math.hypot(dx, dy) <= SLIP) return onTap();
     home?.measureInWindow((left, top, width, height) => onDrop({ x: left + width / 2 + dx, y: top + height / 2 + dy }));
@@ -49,16 +59,16 @@ export function Draggable({ onDrop, onTap, disabled, name, children, ref }: Drag
     .enabled(!disabled)
     .minDistance(DRAG_FROM_PX)
     .onBegin(({ absoluteX, absoluteY }) => grabbed.set({ x: absoluteX, y: absoluteY }))
-    .onStart(() => {
+    .onStart(({ absoluteX, absoluteY }) => {
+      carryTo(absoluteX, absoluteY);
       dragged.set(true);
+      inHand.set(true);
       scheduleOnRN(setLifted, true);
     })
-    .onUpdate(({ absoluteX, absoluteY }) => {
-      x.set(absoluteX - grabbed.get().x);
-      y.set(absoluteY - grabbed.get().y);
-    })
-    .onEnd(({ absoluteX, absoluteY }, completed) => {
-      if (completed) scheduleOnRN(drop, absoluteX - grabbed.get().x, absoluteY - grabbed.get().y);
+    .onUpdate(({ absoluteX, absoluteY }) => carryTo(absoluteX, absoluteY))
+    .onEnd((_, completed) => {
+      inHand.set(false);
+      if (completed) scheduleOnRN(drop, x.get(), y.get());
       scheduleOnRN(putDown);
       x.set(withTiming(0, { duration: RETURN_MS }));
       y.set(withTiming(0, { duration: RETURN_MS }));
@@ -69,7 +79,9 @@ export function Draggable({ onDrop, onTap, disabled, name, children, ref }: Drag
     <View ref={setHome} collapsable={false} style={{ zIndex: lifted ? 1 : 0 }}>
       <GestureDetector gesture={pan}>
         <Animated.View style={follow}>
-          <View ref={stopFlings}>{children(() => dragged.get() || onTap())}</View>
+          <View ref={stopFlings} onPointerMove={followPointer}>
+            {children(() => dragged.get() || onTap())}
+          </View>
         </Animated.View>
       </GestureDetector>
     </View>
