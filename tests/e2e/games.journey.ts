@@ -165,6 +165,39 @@ test('the kitchen takes a drop beside the pot as no try, and a wrong food as a m
   await expect(app.id('game-score')).toHaveText('١');
 });
 
+test('a quick drag drops the food where the finger lifted, however long its last move', async ({ app }) => {
+  await open(app, 'kitchen');
+  const paths = [
+    [0, 0.2, 0.4, 0.6, 0.8, 1],
+    [0, 0.04, 0.08, 1],
+  ];
+  await hitTargets(app, paths.length, async (right, turn) => {
+    const [food, pot] = [await app.centre(right), await app.centre(app.id('pot'))];
+    await app.touch(paths[turn].map((share) => between(food, pot, share)));
+  });
+  await expect(app.id('game-score')).toHaveText('٢');
+});
+
+test('on a small phone, where the spots of a body are crowded, the one asked for is whole', async ({ app, page }) => {
+  await page.setViewportSize(SIZES[0]);
+  await open(app, 'body');
+  await hitTargets(app, 8, async (right) => {
+    await app.unshielded();
+    const covered = await app.id((await right.getAttribute('data-testid'))!).evaluateAll((spots) =>
+      spots.flatMap((spot) => {
+        const { x, y, width, height } = spot.getBoundingClientRect();
+        const shares = [0.03, 0.5, 0.97];
+        return shares
+          .flatMap((across) => shares.map((down) => document.elementFromPoint(x + across * width, y + down * height)))
+          .map((view) => view?.closest<HTMLElement>('[data-testid^=choice-]')?.dataset.testid)
+          .filter((id) => id && id !== spot.dataset.testid);
+      }),
+    );
+    expect(covered).toEqual([]);
+    await poke(app, right);
+  });
+});
+
 test('a region takes the colour that was chosen for it', async ({ app, page }) => {
   const { paints } = content('games').find(({ id }) => id === 'body');
   const asked: string[] = [];

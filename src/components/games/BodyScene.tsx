@@ -14,6 +14,9 @@ import { FigureView } from './FigureView';
 import { Flight } from './Flight';
 import { StillPicture } from './StillPicture';
 
+/** A small screen can't hold five finger-sized spots in a row. Where they overlap, a touch goes to the one asked for. */
+const ON_TOP = { zIndex: 1 };
+
 /** Three kinds of turn: touch a part, take a colour from the palette, and put it on a region. */
 export function BodyScene({ game, round, turn, solved, width, height, onPick }: SceneProps): JSX.Element {
   const figure = turn.figure ?? (game.figures?.find(isColouring) as Figure);
@@ -45,7 +48,7 @@ export function BodyScene({ game, round, turn, solved, width, height, onPick }: 
             round={round}
             turn={turn}
             onPress={() => onPick(item.id)}
-            style={placed(box)}
+            style={[placed(box), item === turn.target && ON_TOP]}
           >
             {!turn.figure && <Picture image={item.image} size={well * 0.9} />}
           </Choice>
