@@ -35,3 +35,11 @@ export async function openScreens(screens, params?) {
 export async function wait(ms: number) {
   await act(() => jest.advanceTimersByTimeAsync(ms));
 }
+
+/** Lets all speech end, and gives what was said since the last call. */
+export function hearOut(): string[] {
+  act(() => {
+    while (speaker.playing) speaker.end();
+  });
+  return speaker.played.splice(0);
+}

@@ -8,11 +8,11 @@ import { VisualView } from '../VisualView';
 import { Picture } from '../Picture';
 import { stopFlings } from '../stopFlings';
 import { Confetti } from './Confetti';
-import { Choice } from './Choice';
 import { aimedAt, archIn, placed, scaleOf, square } from './gameLayout';
 import { shotBox, type SceneProps } from './sceneProps';
 import { Flight } from './Flight';
 import { StillPicture } from './StillPicture';
+import { Targets } from './Targets';
 
 const KICK_FROM_PX = 16;
 
@@ -36,19 +36,9 @@ export function BallScene(props: SceneProps): JSX.Element {
 
   return (
     <>
-      {turn.choices.map((item, index) => (
-        <Choice
-          key={item.id}
-          item={item}
-          round={round}
-          turn={turn}
-          onPress={() => onPick(item.id)}
-          style={placed(goals[index])}
-        >
-          <StillPicture image={pictures.games.goal} box={square(size / 2, size / 2, size)} />
-          <VisualView visual={gameVisual(item)} width={size * 0.64} />
-        </Choice>
-      ))}
+      <Targets {...props} boxes={goals} image={pictures.games.goal}>
+        {(item) => <VisualView visual={gameVisual(item)} width={size * 0.64} />}
+      </Targets>
       <StillPicture
         image={pictures.games.kicker}
         box={square(ball.x - scale * 0.26, height - scale * 0.23, scale * 0.38)}

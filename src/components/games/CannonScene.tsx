@@ -2,15 +2,14 @@ import type { JSX } from 'react';
 import { pictures } from '../../content/labels';
 import { Confetti } from './Confetti';
 import { Cannon } from './Cannon';
-import { Choice } from './Choice';
-import { archIn, placed, scaleOf, square } from './gameLayout';
+import { archIn, scaleOf, square } from './gameLayout';
 import { shotBox, type SceneProps } from './sceneProps';
 import { Flight } from './Flight';
-import { StillPicture } from './StillPicture';
+import { Targets } from './Targets';
 import { TargetText } from './TargetText';
 
 export function CannonScene(props: SceneProps): JSX.Element {
-  const { round, turn, width, height, onPick } = props;
+  const { round, width, height } = props;
   const targets = archIn(props);
   const [size, scale] = [targets[0].width, scaleOf(props)];
   const cannon = square(width / 2, height - scale * 0.22, scale * 0.5);
@@ -18,19 +17,9 @@ export function CannonScene(props: SceneProps): JSX.Element {
 
   return (
     <>
-      {turn.choices.map((item, index) => (
-        <Choice
-          key={item.id}
-          item={item}
-          round={round}
-          turn={turn}
-          onPress={() => onPick(item.id)}
-          style={placed(targets[index])}
-        >
-          <StillPicture image={pictures.games.target} box={square(size / 2, size / 2, size)} />
-          <TargetText item={item} size={size * 0.8} />
-        </Choice>
-      ))}
+      <Targets {...props} boxes={targets} image={pictures.games.target}>
+        {(item) => <TargetText item={item} size={size * 0.8} />}
+      </Targets>
       {target && round.phase !== 'hit' && (
         <Flight
           image={pictures.games.toyBall}

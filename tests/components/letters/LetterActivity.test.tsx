@@ -1,11 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { LetterActivity } from '../../../src/components/letters/LetterActivity';
 import { SLIDE_MS } from '../../../src/components/letters/useBlending';
 import { labels } from '../../../src/content/labels';
 import type { LetterTask } from '../../../src/contracts/letterPath';
-import { openScreens, wait } from '../../support/app';
+import { hearOut, openScreens, wait } from '../../support/app';
 import { startWithChild } from '../../support/savedData';
-import { speaker } from '../../support/speaker';
 
 const FISH: LetterTask = { type: 'blend', itemId: 'fish' };
 const onEnd = jest.fn();
@@ -14,13 +13,6 @@ const open = (task: LetterTask) =>
     Today: () => <LetterActivity task={task} width={358} height={700} onTrace={jest.fn()} onEnd={onEnd} />,
   });
 const touch = (at: number) => fireEvent.press(screen.getAllByTestId('syllable')[at]);
-
-function hearOut(): string[] {
-  act(() => {
-    while (speaker.playing) speaker.end();
-  });
-  return speaker.played.splice(0);
-}
 
 beforeEach(async () => {
   await startWithChild();

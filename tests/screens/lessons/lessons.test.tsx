@@ -7,7 +7,7 @@ import { LessonScreen } from '../../../src/screens/lessons/LessonScreen';
 import { LessonsScreen } from '../../../src/screens/lessons/LessonsScreen';
 import { getProgress, recordExercise } from '../../../src/state/progress';
 import { changeSettings } from '../../../src/state/settings';
-import { openScreens, wait } from '../../support/app';
+import { hearOut, openScreens, wait } from '../../support/app';
 import { startWithChild } from '../../support/savedData';
 import { speaker } from '../../support/speaker';
 
@@ -18,13 +18,6 @@ const openIslam = () => openScreens({ Lessons: LessonsScreen, Lesson: LessonScre
 const press = (...ids: string[]) => ids.forEach((id) => fireEvent.press(screen.getByTestId(id)));
 const toSummary = (lessonId: string) => lessonById(lessonId).slides.forEach(() => press('slide-next'));
 const destination = () => JSON.parse(screen.getByTestId('destination').props.children);
-
-function hearOut(): string[] {
-  act(() => {
-    while (speaker.playing) speaker.end();
-  });
-  return speaker.played.splice(0);
-}
 
 beforeEach(async () => {
   await startWithChild();
