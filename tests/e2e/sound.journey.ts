@@ -22,3 +22,22 @@ test('a clip that hangs is shown as muted, blocks nothing, and is heard once it 
   await app.tap('card-listen');
   await expect.poll(async () => (await app.heard('ended')).filter((clip) => clip === first)).toHaveLength(2);
 });
+
+test('a clip that the browser refuses after a tap is shown as muted, and the next tap is heard', async ({
+  app,
+  page,
+}) => {
+  await launchWith(page);
+  await app.tap('home-topics', 'topic-fruits');
+  await expect.poll(() => app.heard('ended')).toContain(first);
+  await page.evaluate(() => {
+    HTMLAudioElement.prototype.play = () => Promise.reject(new DOMException('', 'NotAllowedError'));
+  });
+  await app.tap('card-next');
+  await expect(app.id('card-listen')).toHaveAccessibleName(labels.app.muted);
+
+  await page.evaluate(() => Reflect.deleteProperty(HTMLAudioElement.prototype, 'play'));
+  await app.tap('card-listen');
+  await expect.poll(() => app.heard('ended')).toContain(second);
+  await expect(app.id('card-listen')).toHaveAccessibleName(labels.app.listen);
+});

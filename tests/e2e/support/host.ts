@@ -6,10 +6,10 @@ import os from 'node:os';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import sirv from 'sirv';
-import { hashOf } from '../../../scripts/build/files';
+import { hashOf, namesUnder } from '../../../scripts/build/files';
 import { isDroppedByHosts } from '../../../scripts/build/hosts';
 import { releaseOf, writeServiceWorker } from '../../../scripts/build/serviceWorker';
-import { test as base } from './app';
+import { clipAt, test as base } from './app';
 
 export const BUILD = process.env.E2E_DIR ?? 'dist/web';
 const SUB_PATH = '/some/folder';
@@ -40,7 +40,17 @@ export class Host {
     this.shell(request, response, () => (name.startsWith('/assets/') ? this.media(request, response) : missing()));
   });
 
-  /** A release with scripts of new names, and as its only media some small files of these names. */
+  /** Makes the real clips of these texts part of every release that follows. */
+  addClips(texts: string[]) {
+    const clips = namesUnder(BUILD).filter((name) => name.endsWith('.mp3') && texts.includes(clipAt(name)));
+    for (const name of clips) fs.cpSync(path.join(BUILD, name), path.join(this.folder, name));
+  }
+
+  stop() {
+    this.server.close().closeAllConnections();
+  }
+
+  /** A release with scripts of new names, and in place of its media some small files of these names. */
   async deploy(name: string, media: string[]) {
     const at = (...parts: string[]) => path.join(this.folder, ...parts);
     const renamed = (text: string) =>
@@ -70,7 +80,7 @@ export const test = base.extend<{ host: Host }>({
     await provide(host);
     // An open page would go on asking for files.
     await page.close();
-    host.server.close().closeAllConnections();
+    host.stop();
     fs.rmSync(host.folder, { recursive: true });
     // Chromium logs each request that a cut leaves unanswered.
     faults.splice(0, faults.length, ...faults.filter((fault) => !/net::ERR_|A network error occurred/.test(fault)));

@@ -1,6 +1,6 @@
-/** Runs in the page before the app, and notes each sound that is played, refused or heard to its end. */
+/** Runs in the page before the app, and notes each sound that is played, refused, begun or heard to its end. */
 export const LISTENER = `{
-  Object.assign(window, { played: [], refused: [], ended: [] });
+  Object.assign(window, { played: [], refused: [], begun: [], ended: [] });
   const { play, pause } = HTMLMediaElement.prototype;
   // It captures, so that it runs before the app has moved on.
   function noteEnd() {
@@ -12,7 +12,10 @@ export const LISTENER = `{
     this.addEventListener('ended', noteEnd, true);
     if (window.clipMs === undefined) {
       const playing = play.call(this);
-      playing.catch(({ name }) => name === 'NotAllowedError' && window.refused.push(src));
+      playing.then(
+        () => window.begun.push(src),
+        ({ name }) => name === 'NotAllowedError' && window.refused.push(src),
+      );
       return playing;
     }
     this.endTimer = setTimeout(() => {
