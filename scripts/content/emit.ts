@@ -2,11 +2,9 @@ import fs from 'node:fs';
 import path from 'node:path';
 import type { TopicSummary } from '../../src/contracts/topic';
 import { inProject } from '../paths';
-import { pictureFile } from '../pictures/files';
 import type { Content } from './load';
-import { clipFiles, soundFiles } from './media';
+import { mediaSource, mediaTables, pictureRows, type Row } from './mediaTables';
 import { contentFiles } from './read';
-import { inSmallFolder } from './smallFolders';
 
 const OUT = 'src/content/generated';
 
@@ -17,7 +15,7 @@ function writeIfChanged(file: string, text: string): void {
 }
 
 /** Functions rather than values, so that nothing is loaded until it is asked for. */
-function lazyTable(name: string, type: string, entries: [key: string, file: string][]): string {
+function lazyTable(name: string, type: string, entries: Row[]): string {
   const rows = entries.map(([key, file]) => `${JSON.stringify(key)}:()=>require('../../../${file}'),`);
   return `export const ${name}: Record<string, (() => ${type}) | undefined> = {\n${rows.join('\n')}\n};\n`;
 }
@@ -33,8 +31,6 @@ function licences(): { name: string; text: string }[] {
 export function emit({ labels, pictures, topics, ...rest }: Content, images: string[], root = inProject()): void {
   const write = (name: string, text: string): void => writeIfChanged(path.join(root, OUT, name), text);
   const inInterface = new Set(Object.values(pictures).flatMap(Object.values));
-  const files = (names: string[]): [string, string][] =>
-    names.map((image) => [image, inSmallFolder(pictureFile(image))]);
   const summaries = topics.map(({ items, ...topic }): TopicSummary => ({
     ...topic,
     itemIds: items.map(({ id }) => id),
@@ -44,17 +40,9 @@ export function emit({ labels, pictures, topics, ...rest }: Content, images: str
     'labels.ts',
     `export const labels = ${JSON.stringify(labels, null, 1)};\n` +
       `export const pictures = ${JSON.stringify(pictures, null, 1)};\n` +
-      lazyTable('interfaceImages', 'number', files(images.filter((image) => inInterface.has(image)))),
+      lazyTable('interfaceImages', 'number', pictureRows(images.filter((image) => inInterface.has(image)))),
   );
-  write(
-    'media.ts',
-    lazyTable('images', 'number', files(images.filter((image) => !inInterface.has(image)))) +
-      lazyTable(
-        'clips',
-        'number',
-        [...clipFiles(), ...soundFiles()].map(([clip, file]) => [clip, inSmallFolder(file)]),
-      ),
-  );
+  write('media.ts', mediaSource(mediaTables(images.filter((image) => !inInterface.has(image)))));
   write(
     'items.ts',
     lazyTable(

@@ -1,13 +1,17 @@
-import { clips, images } from '../../src/content/generated/media';
 import { labels } from '../../src/content/labels';
+import { clipAsset, imageAsset, loadMedia } from '../../src/content/media';
 import { TOPICS, itemsOf } from '../../src/content/topics';
 import { piecesOf } from '../../src/arabic/rude';
 import { clipsOf, slowWordOf } from '../../src/rules/cards';
+import { isPicture } from '../../scripts/content/fields';
+import { contentFields, loadContent } from '../../scripts/content/load';
 import { clipFiles, soundFiles } from '../../scripts/content/media';
 import { wordKey } from '../../scripts/content/vocabulary';
 import { pictureFile } from '../../scripts/pictures/files';
 
 const items = TOPICS.flatMap(({ id }) => itemsOf(id));
+
+beforeAll(loadMedia);
 
 test('41 topics hold the 28 letters and at least 1,100 distinct words', () => {
   expect(TOPICS.map(({ order }) => order)).toEqual(Array.from({ length: 41 }, (_, i) => i + 1));
@@ -36,17 +40,27 @@ test('every label has its spoken twin', () => {
   expect(
     Object.values(labels)
       .flatMap(Object.values)
-      .filter((text) => !clips[text]),
+      .filter((text) => !clipAsset(text)),
   ).toEqual([]);
 });
 
 test('everything a card says has a clip, syllables included', () => {
   const said = items.flatMap((item) => [...clipsOf(item), ...piecesOf(slowWordOf(item)).map(({ spoken }) => spoken)]);
-  expect(said.filter((text) => !clips[text])).toEqual([]);
+  expect(said.filter((text) => !clipAsset(text))).toEqual([]);
+});
+
+test('every card finds its picture, and an unknown name finds nothing', () => {
+  expect(items.filter(({ image }) => !imageAsset(image))).toEqual([]);
+  expect([imageAsset('noto/no-such-picture'), clipAsset('no such clip')]).toEqual([undefined, undefined]);
 });
 
 test('asset names stay distinct once Android flattens them', () => {
-  const files = [...Object.keys(images).map(pictureFile), ...[...clipFiles(), ...soundFiles()].map(([, file]) => file)];
+  const images = new Set(
+    contentFields(loadContent([]))
+      .filter(isPicture)
+      .map(({ value }) => value),
+  );
+  const files = [...[...images].map(pictureFile), ...[...clipFiles(), ...soundFiles()].map(([, file]) => file)];
   const flattened = files.map((file) =>
     file
       .replace(/\.\w+$/, '')
