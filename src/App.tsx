@@ -3,7 +3,7 @@ import { useEffect, type JSX } from 'react';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { Direction } from './components';
 import { FingerRescue } from './components/touch/FingerRescue';
-import { useLabelFont } from './hooks/useLabelFont';
+import { useAppFonts } from './hooks/useAppFonts';
 import { useNarratorSettings } from './hooks/useNarratorSettings';
 import { NavigationRoot } from './navigation/NavigationRoot';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -11,10 +11,10 @@ import { SavedDataGuard } from './screens/startup/SavedDataGuard';
 import { openSavedDataOnce } from './state/savedData';
 
 export function App(): JSX.Element | null {
-  const fontReady = useLabelFont();
+  const fontsReady = useAppFonts();
   useNarratorSettings();
   useEffect(() => openSavedDataOnce(), []);
-  if (!fontReady) return null;
+  if (!fontsReady) return null;
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="dark" />

@@ -1,8 +1,6 @@
-import { loadAsync } from 'expo-font';
 import { create } from 'zustand';
 import { loadMedia } from '../content/media';
 import { reloadIfReplaced, startCaching } from '../offline/offlineCache';
-import { fonts } from '../theme';
 
 export type Sections = typeof import('../screens/sections');
 
@@ -11,14 +9,9 @@ const BREATHER_MS = 100;
 
 export const useSections = create<Sections | null>(() => null);
 
-/** Everything past Home: one chunk of screens, the asset tables and the taught font. */
+/** Everything past Home: one chunk of screens, and the asset tables. */
 export async function loadSections(): Promise<Sections> {
-  const [screens] = await Promise.all([
-    import('../screens/sections'),
-    loadMedia(),
-    // On a slow network this times out while the font is still on its way.
-    loadAsync(fonts.taught.family, require('../../assets/fonts/hurufi_naskh_medium.ttf')).catch(() => undefined),
-  ])
+  const [screens] = await Promise.all([import('../screens/sections'), loadMedia()])
     .catch(async (error: unknown) => {
       await reloadIfReplaced();
       throw error;
