@@ -9,5 +9,5 @@ export const Picture = memo(function Picture({ image, size }: { image: string; s
   // The web build's assets are objects, not the phones' numbers.
   const source = imageAsset(image) as ImageURISource | undefined;
   // The key keeps a browser from showing the last picture beside a new word while the next one loads.
-  return <img key={image} src={source?.uri} width={size} height={size} alt="" decoding="async" style={INERT} />;
+  return <img key={image} src={source?.uri} width={size} height={size} alt="" style={INERT} />;
 });

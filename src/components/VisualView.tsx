@@ -20,27 +20,36 @@ export function VisualView({ visual, width, height = width, textSize }: VisualVi
   const digits = useDigits();
   const { image, count, lit, number, label = '' } = visual;
   const { beside, picture, text } = layOutVisual(visual, { width, height }, textSize);
+  const drawn =
+    image &&
+    picture &&
+    (count === undefined ? (
+      <Picture image={image} size={Math.min(picture.width, picture.height)} />
+    ) : (
+      <Counters image={image} count={count} {...picture} />
+    ));
+  const written = text && (
+    <View style={[styles.box, { width: text.width, height: text.height }]}>
+      <TaughtText
+        text={number === undefined ? label : digits(number)}
+        lit={lit}
+        size={text.size}
+        fitWidth={text.width}
+        style={{ top: -text.lift }}
+      />
+    </View>
+  );
+  // Text alone already fills the box.
+  if (written && !drawn) return written;
   return (
-    <View style={[styles.box, { width, height, flexDirection: beside ? 'row' : 'column' }]}>
-      {image && picture && count !== undefined && <Counters image={image} count={count} {...picture} />}
-      {image && picture && count === undefined && (
-        <Picture image={image} size={Math.min(picture.width, picture.height)} />
-      )}
-      {text && (
-        <View style={[styles.box, { width: text.width, height: text.height }]}>
-          <TaughtText
-            text={number === undefined ? label : digits(number)}
-            lit={lit}
-            size={text.size}
-            fitWidth={text.width}
-            style={{ top: -text.lift }}
-          />
-        </View>
-      )}
+    <View style={[styles.box, { width, height }, beside && styles.beside]}>
+      {drawn}
+      {written}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   box: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  beside: { flexDirection: 'row' },
 });

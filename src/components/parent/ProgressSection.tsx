@@ -1,6 +1,6 @@
 import type { JSX } from 'react';
 import { labels, pictures } from '../../content/labels';
-import { REPORTS, practiceRows, type ReportPart } from '../../content/report';
+import { REPORTS, type ReportPart } from '../../content/report';
 import type { Visual } from '../../contracts/visual';
 import { LETTERS } from '../../contracts/letter';
 import { useDigits } from '../../hooks/useDigits';
@@ -12,6 +12,7 @@ import { Later } from '../Later';
 import { Fortnight } from './Fortnight';
 import { Line } from './Line';
 import { Section } from './Section';
+import { ToPractise } from './ToPractise';
 import { Totals } from './Totals';
 
 interface ProgressSectionProps {
@@ -36,7 +37,6 @@ export function ProgressSection({ childId, onOpen }: ProgressSectionProps): JSX.
   const digits = useDigits();
   const progress = useSaved((state) => progressOf(state, childId));
   const today = getToday();
-  const toPractise = practiceRows(progress, today);
   const opener = (part: ReportPart): JSX.Element => (
     <Line
       key={part}
@@ -57,13 +57,7 @@ export function ProgressSection({ childId, onOpen }: ProgressSectionProps): JSX.
       </Section>
       <Section>{LEARNT.map(opener)}</Section>
       <Later>
-        {toPractise.length > 0 && (
-          <Section title={labels.parent.toPractise}>
-            {toPractise.map(({ id, titleAr, visual }) => (
-              <Line key={id} testID={`practise-${id}`} label={titleAr} visual={visual} icon="speaker" />
-            ))}
-          </Section>
-        )}
+        <ToPractise progress={progress} today={today} />
         <Fortnight days={progress.days} today={today} />
         <Section>{STARRED.map(opener)}</Section>
       </Later>

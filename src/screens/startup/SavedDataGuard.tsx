@@ -10,6 +10,9 @@ import { StoppedScreen } from './StoppedScreen';
 
 const Recovery = lazy(async () => ({ default: (await import('../sections')).Recovery }));
 
+/** Checking the other children's progress must not hold up the first screen or its first tap. */
+const REST_AFTER_MS = 500;
+
 /** Shows its children once the saved data is open and safe to use. It sits inside the navigation container. */
 export function SavedDataGuard({ children }: { children: ReactNode }): JSX.Element {
   const status = useLoadStatus();
@@ -23,7 +26,9 @@ export function SavedDataGuard({ children }: { children: ReactNode }): JSX.Eleme
     if (hasChildren) askToKeepStorage();
   }, [hasChildren]);
   useEffect(() => {
-    if (status === 'ready') void loadTheRest();
+    if (status !== 'ready') return;
+    const timer = setTimeout(() => void loadTheRest(), REST_AFTER_MS);
+    return () => clearTimeout(timer);
   }, [status]);
 
   function screen(): ReactNode {
