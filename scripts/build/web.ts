@@ -4,10 +4,9 @@ import { expo } from '../../app.json';
 import type { Content } from '../content/load';
 import { compose } from '../pictures/compose';
 import { raster } from '../pictures/raster';
-import { filesUnder, namesUnder } from './files';
+import { filesUnder } from './files';
 import { firstNeeded } from './firstNeeded';
 import { RENAMED_FOLDERS } from './hosts';
-import { preloadLinks } from './preloads';
 import { privacyPage } from './privacyPage';
 import { releaseOf, writeServiceWorker } from './serviceWorker';
 
@@ -66,9 +65,6 @@ async function makeInstallable(folder: string): Promise<void> {
 export async function finishWeb(folder: string, content: Content): Promise<void> {
   makePortable(folder);
   hintEagerCompile(folder);
-  // After the script, which must be first in the queue of a slow network.
-  const links = preloadLinks(namesUnder(folder), content.pictures);
-  rewrite(path.join(folder, 'index.html'), (html) => html.replace('</body>', `${links}</body>`));
   await makeInstallable(folder);
   fs.writeFileSync(path.join(folder, 'privacy.html'), privacyPage());
   await writeServiceWorker(folder, releaseOf(folder, firstNeeded(content)));
