@@ -14,11 +14,13 @@ async function keep(
 ): Promise<Outcome> {
   try {
     const response = await fetch(address, options);
+    // Chromium keeps a script's compiled code only with the response that the host sent.
+    const script = address.endsWith('.js') ? response.clone() : undefined;
     const body = await response.blob();
     if (response.status >= 500) return 'unreachable';
     if (!response.ok || !(await isRight(body))) return 'gone';
-    // Made anew, since a browser will not open a page from a response that was redirected.
-    await cache.put(address, new Response(body));
+    // The rest is made anew, since a browser will not open a page from a response that was redirected.
+    await cache.put(address, script ?? new Response(body));
     return 'kept';
   } catch (error) {
     return (error as Error).name === 'QuotaExceededError' ? 'full' : 'unreachable';
