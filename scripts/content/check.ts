@@ -1,5 +1,6 @@
 // Checks all content, with no model: npm run check -- [--no-speech] [FILTER...]
 import { parseArgs } from 'node:util';
+import { fontProblems } from './fonts';
 import { currentIds, idProblems, readRecordedIds } from './ids';
 import { loadContent } from './load';
 import { composePictures } from './pictures';
@@ -26,6 +27,7 @@ async function main(): Promise<void> {
     ...unusedArt([...pictures.values()]),
     ...recordingProblems(content),
     ...idProblems(currentIds(content), recorded),
+    ...(await fontProblems(content)),
     ...(values['no-speech'] ? [] : await speechProblems(spokenTexts(content))),
   );
 

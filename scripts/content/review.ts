@@ -9,7 +9,7 @@ import { loadContent } from './load';
 import { clipFiles, soundFiles } from './media';
 
 const PAGE = 'dist/review.html';
-const FONT = 'node_modules/@expo-google-fonts/scheherazade-new/500Medium/ScheherazadeNew_500Medium.ttf';
+const FONT = 'assets/fonts/hurufi_naskh_medium.ttf';
 const STYLE = `
 @font-face { font-family: taught; src: url(../${FONT}) }
 body { font: 15px sans-serif; background: #fafafa; margin: 24px }

@@ -8,6 +8,7 @@ import { buffer } from 'node:stream/consumers';
 import { buildSync } from 'esbuild';
 
 import { soundProblem } from '../content/speech';
+import { FONT_FILES } from '../fonts/files';
 import { compose } from '../pictures/compose';
 import { decodeSound, encodeWav } from '../sounds/codec';
 import { findSpeech } from '../voice/findSpeech';
@@ -28,7 +29,6 @@ type Reply = [status: number, type: string, body: string | Uint8Array];
 
 const TEXT = 'text/plain; charset=utf-8';
 const NOT_FOUND: Reply = [404, TEXT, 'not found'];
-const FONT = '@expo-google-fonts/scheherazade-new/500Medium/ScheherazadeNew_500Medium.ttf';
 const LARGEST_UPLOAD = 10_000_000;
 
 function pageFiles(): Map<string, Reply> {
@@ -36,7 +36,7 @@ function pageFiles(): Map<string, Reply> {
   return new Map([
     ['/', [200, 'text/html', fs.readFileSync(path.join(__dirname, 'page/index.html'))]],
     ['/index.js', [200, 'text/javascript', script.outputFiles[0].contents]],
-    ['/font.ttf', [200, 'font/ttf', fs.readFileSync(require.resolve(FONT))]],
+    ['/font.ttf', [200, 'font/ttf', fs.readFileSync(FONT_FILES.taught.made)]],
   ]);
 }
 
