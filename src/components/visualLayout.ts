@@ -1,3 +1,4 @@
+import { inkOf } from '../arabic/height';
 import { roomInEms } from '../arabic/width';
 import type { Room } from '../contracts/activity';
 import type { Visual } from '../contracts/visual';
@@ -13,29 +14,20 @@ export interface VisualLayout {
 /** The smallest that taught text may be drawn. */
 export const LEAST_TAUGHT_SIZE = 24;
 
-/**
- * The height that ink needs, how far below the line's centre it hangs, and the largest size worth drawing.
- * A line's box is taller, and overhangs unseen.
- */
-const INK = {
-  digits: { ems: 0.85, sag: 0, largest: 170 },
-  loneDigits: { ems: 1.2, sag: 0, largest: 170 },
-  bare: { ems: 1.65, sag: 0.1, largest: 220 },
-  marked: { ems: 1.9, sag: 0, largest: 180 },
-};
-/** Vowel marks, and an alif that carries a sign. */
-const REACHES_HIGH = /[\u064B-\u0652\u0670\u0622\u0623]/;
+/** The height of digits in ems, under a picture and alone. */
+const DIGIT_EMS = { pictured: 0.85, lone: 1.2 };
+/** The largest sizes worth drawing. */
+const LARGEST = { digits: 170, inkHeight: 360 };
 const TEXT_SHARE = 0.42;
-const LEAST_TEXT_HEIGHT = Math.ceil(LEAST_TAUGHT_SIZE * INK.marked.ems);
 /** A box this many times as wide as it is tall has its picture beside its text. */
 const WIDE = 2.4;
 
 function fitText({ image, number, label = '' }: Visual, box: Room, largest: number): VisualLayout['text'] {
-  const digits = image ? INK.digits : INK.loneDigits;
-  const ink = number !== undefined ? digits : REACHES_HIGH.test(label) ? INK.marked : INK.bare;
-  const fitting = Math.min(box.height / ink.ems, box.width / roomInEms(String(number ?? label)));
-  const size = Math.floor(Math.min(largest, ink.largest, fitting));
-  return { width: box.width, height: box.height, size, lift: ink.sag * size };
+  const isNumber = number !== undefined;
+  const { ems, sag } = isNumber ? { ems: DIGIT_EMS[image ? 'pictured' : 'lone'], sag: 0 } : inkOf(label);
+  const fitting = Math.min(box.height / ems, box.width / roomInEms(String(number ?? label)));
+  const size = Math.floor(Math.min(largest, isNumber ? LARGEST.digits : LARGEST.inkHeight / ems, fitting));
+  return { width: box.width, height: box.height, size, lift: sag * size };
 }
 
 /** Shares a box between a visual's picture and its text, so that both sizes are known before they are drawn. */
@@ -47,7 +39,8 @@ export function layOutVisual(visual: Visual, { width, height }: Room, largestTex
     const text = fitText(visual, { width: width - height, height }, largestText);
     return { beside: true, picture: { width: height, height }, text };
   }
-  const textHeight = Math.max(height * TEXT_SHARE, Math.min(LEAST_TEXT_HEIGHT, height / 2));
+  const leastHeight = Math.ceil(LEAST_TAUGHT_SIZE * inkOf(visual.label ?? '').ems);
+  const textHeight = Math.max(height * TEXT_SHARE, Math.min(leastHeight, height / 2));
   const text = fitText(visual, { width, height: textHeight }, largestText);
   return { beside: false, picture: { width, height: height - textHeight }, text };
 }

@@ -19,17 +19,16 @@ interface ExamplesProps {
 
 export function Examples({ examples, layout, sounding, onSay }: ExamplesProps): JSX.Element {
   const { columns, width, height, textSize, unpicturedSize, picture, beside } = layout;
-  const text = (label: string, lit: Visual['lit'], image?: string): JSX.Element => {
-    const [size, room] = [
-      image ? textSize : unpicturedSize,
-      width - 2 * EXAMPLE_BORDER - (image && beside ? picture : 0),
-    ];
-    return (
-      <View style={{ width: room, height: size * EXAMPLE_EMS, justifyContent: 'center' }}>
-        <TaughtText text={label} lit={lit} size={size} fitWidth={room} />
+  const inside = { width: width - 2 * EXAMPLE_BORDER, height: height - 2 * EXAMPLE_BORDER };
+  const caption = { width: inside.width - (beside ? picture : 0), height: textSize * EXAMPLE_EMS };
+  const text = (label: string, lit: Visual['lit'], image?: string): JSX.Element =>
+    image ? (
+      <View style={{ ...caption, justifyContent: 'center' }}>
+        <TaughtText text={label} lit={lit} size={textSize} fitWidth={caption.width} />
       </View>
+    ) : (
+      <VisualView visual={{ label, lit }} {...inside} textSize={unpicturedSize} />
     );
-  };
   return (
     <Grid style={{ width: columns * (width + EXAMPLE_GAP) - EXAMPLE_GAP, gap: EXAMPLE_GAP }}>
       {examples.map(({ label, lit, sayAr = '', ...pictured }, index) => (

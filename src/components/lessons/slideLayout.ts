@@ -1,3 +1,4 @@
+import { inkOf } from '../../arabic/height';
 import type { Room } from '../../contracts/activity';
 import type { Visual } from '../../contracts/visual';
 import type { Slide } from '../../contracts/lesson';
@@ -30,7 +31,7 @@ export const EXAMPLE_GAP = space.sm;
 export const EXAMPLE_BORDER = 3;
 /** A cell's height for a word, in ems. It leaves room for a kasra under a deep letter. */
 export const EXAMPLE_EMS = 2.2;
-const LARGEST = { cell: 340, text: 150 };
+const LARGEST = { cell: 340, text: 200 };
 const LEAST_EXAMPLE_PICTURE = 40;
 /** Past this text size, fewer rows and larger pictures matter more than larger letters. */
 const LARGE_ENOUGH = { alone: 72, pictured: 44 };
@@ -45,7 +46,8 @@ function cellsOf(examples: readonly Visual[], stage: Room, columns: number, besi
   const sizeIn = (room: number, tall: number, shown = examples): number =>
     Math.min(LARGEST.text, Math.floor(tall), ...shown.map(({ label = '' }) => fittingSize(label, room)));
   const unpictured = examples.filter(({ image }) => !image);
-  const cell = { columns, width, height, beside, unpicturedSize: sizeIn(across, down / EXAMPLE_EMS, unpictured) };
+  const tallest = Math.max(0, ...unpictured.map(({ label = '' }) => inkOf(label).ems));
+  const cell = { columns, width, height, beside, unpicturedSize: sizeIn(across, down / tallest, unpictured) };
   if (unpictured.length === examples.length) return { ...cell, picture: 0, textSize: cell.unpicturedSize };
   if (beside) {
     const picture = Math.floor(Math.min(down - space.xs, across * 0.38));
@@ -58,8 +60,11 @@ function cellsOf(examples: readonly Visual[], stage: Room, columns: number, besi
 /** The grid in which the examples are drawn largest, if any lets them be read and tapped. */
 function layOutExamples(examples: readonly Visual[], stage: Room): ExampleLayout | undefined {
   const pictured = examples.some(({ image }) => image);
-  const merit = ({ textSize, picture, columns }: ExampleLayout): number =>
+  // A letter beside a pictured word is what the slide teaches, so it must not be the smallest thing on it.
+  const isMixed = pictured && examples.some(({ image }) => !image);
+  const merit = ({ textSize, unpicturedSize, picture, columns }: ExampleLayout): number =>
     (pictured ? Math.min(textSize, LARGE_ENOUGH.pictured) * picture ** 0.5 : Math.min(textSize, LARGE_ENOUGH.alone)) *
+    (isMixed ? unpicturedSize : 1) *
     (examples.length % columns ? RAGGED : 1);
   return examples
     .flatMap((_, index) => [false, true].map((beside) => cellsOf(examples, stage, index + 1, beside)))

@@ -1,3 +1,4 @@
+import { centredEms } from '../../arabic/height';
 import { withoutJoins } from '../../arabic/joining';
 import { widthInEms } from '../../arabic/width';
 import type { Room } from '../../contracts/activity';
@@ -17,7 +18,6 @@ export interface BlendLayout extends Room {
   places: { apart: number; joined: number }[];
 }
 
-const INK_EMS = 1.9;
 const MARGIN_EMS = 0.5;
 
 export function layOutBlend({ pieces, wholeAr }: Blend, { width, height }: Room): BlendLayout {
@@ -25,7 +25,7 @@ export function layOutBlend({ pieces, wholeAr }: Blend, { width, height }: Room)
   const gap = Math.min(Math.floor((width - count * TOUCH) / (count - 1)), count > 2 ? width / 28 : space.xl);
   const tile = { width: Math.floor(Math.min((width - gap * (count - 1)) / count, height * 1.1)), height };
   const fitted = (text: string, room: number): number =>
-    Math.floor(Math.min(height / INK_EMS, room / (widthInEms(text) + MARGIN_EMS)));
+    Math.floor(Math.min(height / centredEms(text), room / (widthInEms(text) + MARGIN_EMS)));
   const wordSize = fitted(wholeAr, width);
   const shares = pieces.map(({ joined }) => widthInEms(joined) - widthInEms(joined.replace(withoutJoins(joined), '')));
   const sum = (from: number, to: number): number => shares.slice(from, to).reduce((total, each) => total + each, 0);
