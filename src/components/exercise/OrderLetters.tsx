@@ -21,6 +21,7 @@ export function OrderLetters(props: RendererProps<ArrangeQuestion>): JSX.Element
   const [heldId, setHeldId] = useState<string>();
   const { zone, dropAt } = useDropZones();
   const ids = order.map(({ id }) => id);
+  const untouched = order === question.options;
   const misplaced = ids.filter((id, place) => !fitsPlace(question, id, place));
   const refused = String(tries.misses.at(-1)) === String(ids);
   const hintedId = hintedOption(question, tries, ids);
@@ -47,7 +48,8 @@ export function OrderLetters(props: RendererProps<ArrangeQuestion>): JSX.Element
 
   return (
     <>
-      <SpellingCard {...props} ids={ids} />
+      {/* Written out before she has moved anything, the dealt order would look like the model to copy. */}
+      <SpellingCard {...props} ids={untouched ? [] : ids} />
       <View style={{ width, alignItems: 'center', gap: PART_GAP }}>
         <View style={{ zIndex: 1 }}>
           <Tiles options={order} layout={tiles}>
@@ -76,7 +78,7 @@ export function OrderLetters(props: RendererProps<ArrangeQuestion>): JSX.Element
           testID="order-check"
           icon="check"
           label={labels.runner.check}
-          disabled={tries.solved || order === question.options}
+          disabled={tries.solved || untouched}
           onPress={() => answer(ids)}
           style={{ width: Math.min(width, 480) }}
         />

@@ -14,8 +14,7 @@ export function SpellingCard({
   const { question, layout } = props;
   const spelt = useDigits()(spell(question, ids));
   const label = question.subject?.label ?? spelt;
-  // A space keeps the word's room, so that the picture stays put when the first tile lands.
-  const visual = { ...question.subject, label: label || ' ' };
+  const visual = { ...question.subject, label };
   return (
     <QuestionCard {...props}>
       {Boolean(visual.image ?? label) && (

@@ -24,7 +24,7 @@ export function Subject({
   return (
     <Touchable
       testID="subject"
-      label={visual.label?.trim() || (visual.sayAr ?? labels.app.listen)}
+      label={visual.label || (visual.sayAr ?? labels.app.listen)}
       speaks="never"
       onPress={onPress}
     >

@@ -104,6 +104,15 @@ test('bins are read out, each lit in its turn', async () => {
   expect(steps).toEqual(['find plain plain', 'fig lit plain', 'pear plain lit', 'x plain plain']);
 });
 
+test('tiles to be ordered are written out only once the child has moved one', async () => {
+  const letters = [...'يد'];
+  const tiles = letters.map((id) => ({ id, label: id }));
+  await play({ type: 'order-letters', promptAr: 'order', subject: { image: 'hand' }, options: tiles, answer: letters });
+  expect(screen.queryByText('دي')).toBeNull();
+  letters.forEach(tapOption);
+  expect(screen.getByTestId('subject')).toHaveTextContent('يد');
+});
+
 const withNamedOptions = new Map(
   EXERCISES.flatMap(({ questions }) => questions)
     .filter((question) => question.options.every(({ sayAr }) => sayAr))
