@@ -24,7 +24,8 @@ export function Dialog({ label, onClose, testID, children }: DialogProps): JSX.E
   });
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
-      <TouchSurface style={{ flex: 1 }}>
+      {/* It takes a browser's first focus, which would otherwise ring the message like a field. */}
+      <TouchSurface tabIndex={-1} style={{ flex: 1, outlineStyle: 'solid', outlineWidth: 0 }}>
         <Veil behavior="padding" style={{ paddingTop: top }}>
           <ScrollView {...SCROLLS} contentContainerStyle={CENTRED} keyboardShouldPersistTaps="handled">
             <Panel dir="rtl" testID={testID}>
