@@ -12,6 +12,27 @@ function isFilled(list: Element | null): boolean {
   });
 }
 
+/** Whether a view is there, and under the shield. If it is not there, the list is scrolled on. It runs in the page. */
+function lookFor(testId: string): 'clear' | 'shielded' | false {
+  const [target, list] = [testId, 'list'].map((id) =>
+    [...document.querySelectorAll(`[data-testid="${id}"]`)].find((view) => view.checkVisibility()),
+  );
+  if (target) {
+    const { x, y, width, height } = target.getBoundingClientRect();
+    const onTop = document.elementFromPoint(x + width / 2, y + height / 2);
+    return onTop?.matches('[data-testid=tap-shield]') ? 'shielded' : 'clear';
+  }
+  if (!list) return false;
+  const atEnd = list.scrollTop + list.clientHeight >= list.scrollHeight - 1;
+  list.scrollTop = atEnd ? 0 : list.scrollTop + list.clientHeight;
+  return false;
+}
+
+/** It runs in the page. */
+export function isUnshielded(): boolean {
+  return [...document.querySelectorAll<HTMLElement>('[data-testid=tap-shield]')].every((view) => !view.offsetHeight);
+}
+
 /** The app as a finger meets it. */
 export class Driver {
   constructor(readonly page: Page) {}
@@ -25,19 +46,12 @@ export class Driver {
     for (const testId of testIds) await (await this.reach(testId)).tap();
   }
 
-  /** Finds a test id, scrolling the screen's list for as long as its row is not mounted. */
+  /** Waits until a test id can be touched, scrolling the screen's list for as long as its row is not mounted. */
   async reach(testId: string): Promise<Locator> {
-    const isMounted = (wanted: string): boolean => {
-      const [target, list] = [wanted, 'list'].map((id) =>
-        [...document.querySelectorAll(`[data-testid="${id}"]`)].find((view) => view.checkVisibility()),
-      );
-      if (target || !list) return true;
-      const atEnd = list.scrollTop + list.clientHeight >= list.scrollHeight - 1;
-      list.scrollTop = atEnd ? 0 : list.scrollTop + list.clientHeight;
-      return false;
-    };
-    await this.id(testId).or(this.id('list')).first().waitFor();
-    await this.page.waitForFunction(isMounted, testId, { polling: 100 });
+    const standing = await this.page.waitForFunction(lookFor, testId, { polling: 100 }).catch((cause: unknown) => {
+      throw new Error(`"${testId}" did not appear`, { cause });
+    });
+    if ((await standing.jsonValue()) === 'shielded') await this.unshielded();
     return this.id(testId);
   }
 
@@ -61,7 +75,7 @@ export class Driver {
 
   /** Waits until a touch anywhere counts. A locator's `tap` waits by itself; a touch at a point does not. */
   async unshielded(): Promise<void> {
-    await this.id('tap-shield').first().waitFor({ state: 'hidden' });
+    await this.page.waitForFunction(isUnshielded, null, { polling: 20 });
   }
 
   async fillProfile(name: string, avatar: number): Promise<void> {

@@ -56,6 +56,8 @@ export const TOUR: Stop[] = [
     ['parent', PARENT, 'parent-area'],
     ['report', [...PARENT, 'parent-topics'], 'report-'],
     ['known-words', [...PARENT, 'parent-known'], 'report'],
+    ['known-letters', [...PARENT, 'parent-knownLetters'], 'report-'],
+    ['restore', [...PARENT, 'backup-restore'], 'backup-pick'],
     ['edit-profile', [...PARENT, 'profile-edit'], 'profile-name'],
     ['confirm', [...PARENT, 'profile-delete'], 'confirm-code'],
     ['about', [...PARENT, 'parent-about'], 'licence'],

@@ -121,7 +121,7 @@ test('a letter is finished after the phone is turned, with the board and its but
 });
 
 test('a double tap on Done leaves the stars in view', async ({ app, page }) => {
-  await page.clock.install();
+  await app.fakeClock();
   await openBaa(app);
   for (const stroke of await strokesOf(app, 'ب', 'isolated')) await app.touch(briskly(stroke));
   const { x, y } = await app.centre(app.id('board-done'));

@@ -1,19 +1,16 @@
-import AxeBuilder from '@axe-core/playwright';
 import { widthInEms } from '../../src/arabic/width';
-import { TOUR, approach, stops, type Stop } from '../../scripts/browser/tour';
+import type { Step, Task } from '../../src/contracts/today';
+import { dayOf } from '../../src/rules/days';
+import { TOUR, approach, returnHome, stops, type Stop } from '../../scripts/browser/tour';
+import { writeBackup } from '../../src/storage/backup/backupText';
+import { emptyProgress } from '../../src/storage/recordKinds';
+import { sami } from '../support/format1';
+import { format2 } from '../support/format2';
 import { content, expect, test, type App } from './support/app';
-import { spilledTexts } from './support/ink';
-import { sizeFaults } from './support/sizes';
-import { launchWith } from './support/storage';
-
-const SIZES = [
-  { width: 320, height: 568 },
-  { width: 844, height: 390 },
-  { width: 820, height: 1180 },
-  { width: 390, height: 844 },
-];
-
-const NO_HINT = '[data-testid=speaker-hint] { display: none }';
+import { expectAccessible, inspect } from './support/inspect';
+import { answerGate, confirm, openParentArea } from './support/parent';
+import { launchWith, seed } from './support/storage';
+import { SOON, playToday } from './support/today';
 
 const longest = (entries, textOf) =>
   entries.reduce((a, b) => (widthInEms(textOf(b) ?? '') > widthInEms(textOf(a) ?? '') ? b : a));
@@ -53,112 +50,125 @@ const TIGHTEST = [
     ['longest-titles', ['home-foundation', 'level-3'], 'lesson-spelling-'],
   ]),
 ];
-/** Where the pieces of one word are laid out, and their test id. */
-const ONE_ROW = { 'build-word': 'slot', 'letter-order': 'option' };
-
-/** Turns the screen that shows through every size, and checks it. Outside CI it leaves screenshots in test-results. */
-async function inspect(app: App, name: string, kind: Stop['kind']) {
-  const { page } = app;
-  await app.unshielded();
-  for (const size of SIZES) {
-    const where = `${name}-${size.width}x${size.height}`;
-    await page.setViewportSize(size);
-    await page.evaluate(async () => {
-      for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
-      await Promise.allSettled([
-        document.fonts.ready,
-        ...[...document.images].map((image) => image.complete || image.decode()),
-      ]);
-    });
-    if (!process.env.CI) await page.screenshot({ path: test.info().outputPath(`${where}.jpg`), style: NO_HINT });
-    expect.soft([...(await sizeFaults(page, kind)), ...(await spilledTexts(page))], where).toEqual([]);
-    if (!ONE_ROW[name]) continue;
-    const tops = await app
-      .id(ONE_ROW[name])
-      .evaluateAll((all) => all.map((piece) => piece.getBoundingClientRect().top));
-    expect.soft(new Set(tops).size, `rows on ${where}`).toBe(1);
-  }
-}
-
-async function expectAccessible({ page }: App) {
-  const axe = new AxeBuilder({ page })
-    .setLegacyMode()
-    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa']);
-  const { violations } = await axe.analyze();
-  expect.soft(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`)).toEqual([]);
-}
 
 // Nothing is then on its way to its place.
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
+test.beforeEach(({ app }) => app.fakeClock());
+
+/** Waits for a screen that the tour can't reach by taps alone, and checks it as the tour's are. */
+async function check(app: App, name: string, shows: string, kind: Stop['kind'] = 'adult') {
+  await app.id(shows).first().waitFor();
+  await inspect(app, name, kind);
+  await expectAccessible(app, name);
+}
 
 test('screens of the first launch fit every size, and are accessible', async ({ app, page }) => {
   await page.goto('./');
-  for (const [name, kind, shows, goOn] of [
-    ['welcome', 'activity', 'welcome-start', () => app.tap('welcome-start')],
-    ['new-profile', 'adult', 'profile-name', () => app.fillProfile('سَامِي', 3)],
-    ['picker', 'menu', 'profile-tile', () => app.tap('profile-tile')],
-    ['home', 'menu', 'home-topics', () => undefined],
-  ] as const) {
-    await app.id(shows).waitFor();
-    await inspect(app, name, kind);
-    await expectAccessible(app);
-    await goOn();
+  await check(app, 'welcome', 'welcome-start', 'activity');
+  await app.tap('welcome-start');
+  await check(app, 'new-profile', 'profile-name');
+  await app.fillProfile('سَامِي', 3);
+  await check(app, 'picker', 'profile-tile', 'menu');
+  await app.tap('profile-tile');
+  await check(app, 'home', 'home-topics', 'menu');
+});
+
+test('so do the screens that mend damaged data', async ({ app, page }) => {
+  const damaged = ['profiles', 'profilesCopy', `seen:${sami.id}`].map((key) => [`hurufi:${key}`, '['] as const);
+  await seed(page, new Map([...format2, ...damaged]));
+  await check(app, 'recovery', 'recovery-repair');
+  await app.tap('recovery-repair');
+  await answerGate(app, 'rightly');
+  await check(app, 'recovery-confirm', 'confirm-code');
+  await confirm(app);
+  await check(app, 'lost-names', 'child-name');
+});
+
+test('so do the screens that stop the app', async ({ app, page }) => {
+  await launchWith(page);
+  await app.id('home-topics').waitFor();
+  await page.evaluate(() => {
+    localStorage.setItem('hurufi:settings', '{"format":2,"data":{}}');
+    new BroadcastChannel('hurufi-wa-kalimati').postMessage('claimed');
+  });
+  await check(app, 'stopped-elsewhere', 'continue-here');
+  await app.tap('continue-here');
+  await check(app, 'stopped-newer', 'stopped-newer');
+});
+
+test('so do the dialogs that say what a parent has done', async ({ app, page }) => {
+  await launchWith(page, [{ name: 'سَامِي' }]);
+  await openParentArea(app);
+  await app.tap('backup-restore');
+  await app.id('backup-paste').fill(writeBackup([{ id: 'lina', avatar: 5, progress: emptyProgress }]));
+  await check(app, 'restore-names', 'child-name');
+  await app.id('child-name').fill('لِينَا');
+  await app.tap('naming-save');
+  await check(app, 'restored', 'done-ok');
+  for (const action of ['reset', 'delete']) {
+    await app.tap('done-ok', `profile-${action}`);
+    await confirm(app);
+    await check(app, `${action}-done`, 'done-ok');
+    // A ring round the message would make it look like a field.
+    await expect(app.id('done').locator(':focus')).toHaveCount(0);
   }
 });
 
-for (const stop of [...TOUR, ...TIGHTEST]) {
-  test(`screen ${stop.name} fits every size`, async ({ app }) => {
+const EVERY_TASK: Record<Step['part'], Task[]> = {
+  remember: [{ type: 'read', itemId: 'fish' }],
+  newWords: [
+    { type: 'card', itemId: 'apple' },
+    { type: 'hear', itemId: 'apple' },
+  ],
+  letters: [
+    { type: 'slides', lessonId: 'letter-meem', brief: true },
+    { type: 'compare', letterId: 'baa', otherId: 'noon' },
+    { type: 'name', letterId: 'meem' },
+    { type: 'consonant', letterId: 'meem', vowel: 'i' },
+    { type: 'vowel', letterId: 'jeem', vowel: 'ii' },
+    { type: 'first-sound', letterId: 'meem' },
+    { type: 'find', letterId: 'meem' },
+    { type: 'gap', letterId: 'meem' },
+    { type: 'stretch', letterId: 'laam', vowel: 'aa' },
+    { type: 'blend', itemId: 'fish' },
+    { type: 'build', itemId: 'fish' },
+    { type: 'trace', letterId: 'meem', form: 'isolated' },
+  ],
+};
+
+test("so does each kind of step in today's lesson", async ({ app, page }) => {
+  test.slow();
+  const steps = Object.entries(EVERY_TASK).flatMap(([part, tasks]) => tasks.map((task) => ({ part, task })));
+  await launchWith(page, [{ today: { day: dayOf(new Date()), steps, at: 0 } }]);
+  await app.tap('home-today');
+  const onStep = async ({ task: { type } }: Step) => {
+    await inspect(app, `today-${type}`, 'activity');
+    if (['read', 'card', 'blend'].includes(type)) await expectAccessible(app, type);
+    if (type !== 'blend' && type !== 'stretch') return;
+    await expect.poll(() => page.clock.fastForward(5000).then(() => app.id('today-next').count()), SOON).toBe(1);
+    await inspect(app, `today-${type}-joined`, 'activity');
+  };
+  await playToday(app, { onStep });
+  await check(app, 'today-goodbye', 'today-done', 'activity');
+});
+
+// A launch costs more than a stop, so each test walks several.
+const STOPS = [...TOUR, ...TIGHTEST];
+const STOPS_A_WALK = 13;
+for (let first = 0; first < STOPS.length; first += STOPS_A_WALK) {
+  const walk = STOPS.slice(first, first + STOPS_A_WALK);
+  test(`the screens from ${walk[0].name} to ${walk.at(-1)!.name} fit every size`, async ({ app }) => {
+    test.slow();
     await launchWith(app.page, [{ name: 'سَامِي' }]);
-    await (await approach(app, stop)).tap();
-    await app
-      .id(new RegExp(`^${stop.shows}`))
-      .first()
-      .waitFor();
-    await inspect(app, stop.name, stop.kind);
-    if (TOUR.includes(stop) || stop.name === 'summary') await expectAccessible(app);
+    for (const stop of walk) {
+      await (await approach(app, stop)).tap();
+      await app
+        .id(new RegExp(`^${stop.shows}`))
+        .first()
+        .waitFor();
+      await inspect(app, stop.name, stop.kind);
+      if (TOUR.includes(stop) || stop.name === 'summary') await expectAccessible(app, stop.name);
+      await returnHome(app);
+    }
   });
 }
-
-test('every letter lies whole on its card, at every size and in a wide window', async ({ app, page }) => {
-  await launchWith(app.page);
-  await app.tap('home-topics', 'topic-alphabet');
-  for (const viewport of [...SIZES, { width: 1180, height: 820 }]) {
-    await page.setViewportSize(viewport);
-    await app.tap('card-overview', 'overview-alif');
-    const spilled = new Set();
-    for (const { wordAr } of content('topics/alphabet')) {
-      await expect(app.id('card-word')).toHaveText(wordAr);
-      for (const text of await spilledTexts(page)) spilled.add(text);
-      await page.keyboard.press('ArrowLeft');
-    }
-    expect.soft([...spilled], `${viewport.width} wide`).toEqual([]);
-  }
-});
-
-test('every word fits the one line that is reckoned for it, with room for its marks', async ({ app }) => {
-  const words = content('topics').flatMap(({ id }) =>
-    content(`topics/${id}`).flatMap(({ wordAr, alsoAr }) => [wordAr, alsoAr ?? []].flat()),
-  );
-  await launchWith(app.page);
-  await app.tap('home-topics', 'topic-fruits');
-  const inks = await app.id('card-word').evaluate(async (shown, texts: string[]) => {
-    const { fontFamily, fontSize, lineHeight } = getComputedStyle(shown);
-    const pen = document.createElement('canvas').getContext('2d')!;
-    pen.font = `100px ${fontFamily}`;
-    await document.fonts.load(pen.font);
-    return texts.map((text) => {
-      const ink = pen.measureText(text);
-      const leading =
-        ((100 * parseFloat(lineHeight)) / parseFloat(fontSize) -
-          ink.fontBoundingBoxAscent -
-          ink.fontBoundingBoxDescent) /
-        2;
-      const spare = Math.min(
-        ink.fontBoundingBoxAscent - ink.actualBoundingBoxAscent,
-        ink.fontBoundingBoxDescent - ink.actualBoundingBoxDescent,
-      );
-      return { text, ems: ink.width / 100, clips: spare + leading < 0 };
-    });
-  }, words);
-  expect(inks.filter(({ text, ems, clips }) => clips || ems > widthInEms(text))).toEqual([]);
-});

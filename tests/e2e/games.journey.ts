@@ -3,14 +3,8 @@ import { between } from '../../src/rules/tracingGeometry';
 import { content, expect, test, type App, type Point } from './support/app';
 import { choicesAt, poke, runOutOfTime, touchesOn } from './support/games';
 import { openParentArea } from './support/parent';
+import { SIZES } from './support/sizes';
 import { launchWith } from './support/storage';
-
-const SIZES = [
-  { width: 320, height: 568 },
-  { width: 844, height: 390 },
-  { width: 820, height: 1180 },
-  { width: 390, height: 844 },
-];
 
 /** Answers with the game's own gesture. */
 async function answer(app: App, gameId: string, choice: Locator, thumb?: Point) {
@@ -22,7 +16,7 @@ async function answer(app: App, gameId: string, choice: Locator, thumb?: Point) 
 }
 
 async function open(app: App, gameId: string, numerals: 'arabic' | 'western' = 'arabic') {
-  await app.page.clock.install();
+  await app.fakeClock();
   await launchWith(app.page, [{}], { soundOn: false, numerals });
   await app.tap('home-games', `game-${gameId}`);
 }

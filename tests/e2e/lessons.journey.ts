@@ -24,7 +24,7 @@ test('check 4: the lesson on ain shows its four forms from right to left, and is
 });
 
 test('checks 6 and 7: seven of ten earn two stars, and a worse replay changes nothing', async ({ app }) => {
-  await app.page.clock.install();
+  await app.fakeClock();
   await launchWith(app.page);
   for (const [rightFirstTries, stars] of [
     [7, '2'],
@@ -69,7 +69,7 @@ test('ablution turns by an arrow or a swipe, and resumes at its step after a res
 });
 
 test('a lesson, its exercise and their minutes show in its list and in the Parent Area', async ({ app }) => {
-  await app.page.clock.install();
+  await app.fakeClock();
   await launchWith(app.page);
   await app.tap('home-foundation', 'level-2', 'lesson-long-a');
   await expect(app.id('slide')).toBeVisible();

@@ -3,7 +3,7 @@ import type { Step } from '../../src/contracts/today';
 import { optionNamed } from './support/answers';
 import { expect, test, type App } from './support/app';
 import { launchWith, saved } from './support/storage';
-import { playToday } from './support/today';
+import { SOON, keepParts, playToday } from './support/today';
 
 const dayAt = (day: number) => new Date(2027, 0, 10 + day, 16);
 
@@ -11,30 +11,23 @@ const dayAt = (day: number) => new Date(2027, 0, 10 + day, 16);
 async function openLetters(app: App, day: number) {
   const { page } = app;
   await page.clock.setSystemTime(dayAt(day));
-  await page.reload();
+  if (day > 0) await app.tap('today-done');
   await app.tap('home-today');
   await app.id('today-progress').waitFor();
-  await expect.poll(async () => (await saved(page, 'today'))?.at).toBe(0);
-  await page.evaluate(() => {
-    const key = Object.keys(localStorage).find((each) => each.includes('today:'))!;
-    const stored = JSON.parse(localStorage[key]);
-    stored.data.at = stored.data.steps.findIndex(({ part }) => part === 'letters');
-    localStorage[key] = JSON.stringify(stored);
-  });
-  await page.reload();
+  await keepParts(app, ['letters']);
   await app.tap('home-today');
 }
 
 test('a new child learns four letters, blends them, and reads a word that was not said', async ({ app, page }) => {
   test.slow();
-  await page.clock.install({ time: dayAt(0) });
+  await app.fakeClock(dayAt(0));
   await launchWith(page, [{ name: 'Sami' }]);
   const isReading = ({ task }: Step) => task.type === 'read';
   const touchSyllables = async ({ task }: Step) => {
     if (task.type !== 'blend' && task.type !== 'stretch') return;
     await app.id('syllable').first().waitFor();
     for (const tile of await app.id('syllable').all()) await tile.tap();
-    await expect(app.id('blended')).toBeVisible();
+    await expect.poll(() => app.id('blended').count(), SOON).toBe(1);
   };
   let reading: Step | undefined;
   for (let day = 0; !reading; day++) {

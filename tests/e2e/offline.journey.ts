@@ -1,6 +1,7 @@
 import { clipAt, content, expect, type App } from './support/app';
 import { choicesAt, chooseSettings, poke, runOutOfTime } from './support/games';
 import { test, type Host } from './support/host';
+import { screenshot } from './support/inspect';
 import { openParentArea } from './support/parent';
 
 test.use({ serviceWorkers: 'allow' });
@@ -70,7 +71,7 @@ test('check 11: on a slow network the app keeps itself, and then works with no s
     await app.tap('home-foundation', 'level-1', 'lesson-letter-baa', ...slides.map(() => 'slide-next'));
     await expect(app.id('lesson-summary')).toBeVisible();
     await page.goto('about:blank');
-    await page.clock.install();
+    await app.fakeClock();
     await page.goto(host.url);
     await chooseSettings(app, 'sound-false');
     await app.tap('home-games', 'game-cannon');
@@ -94,7 +95,7 @@ test('a cut is shown, the app opens during it, and keeping resumes where it stop
   host.cut = /clip1\d\d/;
   await app.startAs('Sami', 3, host.url);
   await expect(app.id('offline-waiting')).toBeVisible();
-  await page.screenshot({ path: test.info().outputPath('waiting.png') });
+  await screenshot(app, 'waiting');
   host.cut = ALL;
   await page.reload();
   await openParentArea(app);
@@ -112,7 +113,7 @@ test('a full disk is told, and keeping goes on once there is room', async ({ app
   await app.startAs('Sami', 3, host.url);
   await openParentArea(app);
   await app.id('offline-full').scrollIntoViewIfNeeded();
-  await page.screenshot({ path: test.info().outputPath('full.png') });
+  await screenshot(app, 'full');
   await session.send('Storage.overrideQuotaForOrigin', { origin });
   await expect(app.id('offline-ready')).toBeVisible({ timeout: 40_000 });
 });

@@ -17,7 +17,7 @@ async function expectOneAction(app: App, testId: string, shows: string) {
 }
 
 test.beforeEach(async ({ app, page }) => {
-  await page.clock.install();
+  await app.fakeClock();
   await page.addInitScript(`
     window.touched = [];
     addEventListener('touchstart', ({ target }) => touched.push((target.closest('button') ?? target).dataset.testid));

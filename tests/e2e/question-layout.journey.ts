@@ -1,8 +1,10 @@
+import { returnHome } from '../../scripts/browser/tour';
 import { layOutQuestion } from '../../src/components/exercise/questionLayout';
 import { skipConfirmation, solve } from './support/answers';
 import { content, expect, test, type App } from './support/app';
 import { launchWithLessonsDone, openExercise, solveUpTo } from './support/exercises';
 import { spilledTexts } from './support/ink';
+import { screenshot } from './support/inspect';
 
 const exercises = content('exercises');
 const isBlank = ({ type, solvedAr }) => type === 'missing-letter' && solvedAr;
@@ -30,10 +32,9 @@ test('every blank takes its answer in its own place, and the whole phrase is the
   expect(withBlanks.map(({ id }) => id)).toEqual(
     expect.arrayContaining(['spelling-punctuation-question', 'gender-build']),
   );
-  await page.clock.install();
+  await app.fakeClock();
   await launchWithLessonsDone(app);
   for (const exercise of withBlanks) {
-    await page.goto('./');
     await openExercise(app, exercise);
     await watchGaps(app);
     for (const [turn, question] of exercise.questions
@@ -50,6 +51,7 @@ test('every blank takes its answer in its own place, and the whole phrase is the
       }
       await skipConfirmation(app, turn);
     }
+    await returnHome(app);
   }
 });
 
@@ -85,13 +87,12 @@ test('the tightest question of each type fits a small phone, and can be answered
       })),
     )
     .sort((a, b) => b.scale - a.scale);
-  await page.clock.install();
+  await app.fakeClock();
   await launchWithLessonsDone(app);
   for (const [type, { exercise, question, turn }] of new Map(
     loosestFirst.map((entry) => [entry.question.type, entry]),
   )) {
     await page.setViewportSize({ width: 390, height: 844 });
-    await page.goto('./');
     await openExercise(app, exercise);
     await solveUpTo(app, exercise, turn);
     for (const [width, height] of [
@@ -102,9 +103,10 @@ test('the tightest question of each type fits a small phone, and can be answered
       await expect.poll(async () => (await app.id('question').boundingBox())!.height).toBeLessThan(height);
       expect(await misfits(app), `${type} at ${width}`).toEqual([]);
       expect(await spilledTexts(page), `${type} at ${width}`).toEqual([]);
-      await page.screenshot({ path: test.info().outputPath(`${width}-${type}.png`) });
+      await screenshot(app, `${width}-${type}`);
     }
     await solve(app, question);
     await skipConfirmation(app, turn);
+    await returnHome(app);
   }
 });

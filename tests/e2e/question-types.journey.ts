@@ -16,7 +16,7 @@ const listed = content('exercises').filter(({ level }) => level === null);
 for (const type of TYPES) {
   test(`${type} questions are answered with real touches`, async ({ app }) => {
     const exercise = listed.find(({ questions }) => questions.some((question) => question.type === type));
-    await app.page.clock.install();
+    await app.fakeClock();
     await launchWith(app.page, [{ name: 'Sami' }]);
     await app.tap('home-exercises', `exercise-${exercise.id}`);
     await playExercise(app, exercise, undefined, { hurry: true });

@@ -10,7 +10,7 @@ const TOUCH_GAP_MS = 500;
 
 test(`${TOUCHES} random taps and swipes reach no crash or dead end, and delete no child`, async ({ app, page }) => {
   test.setTimeout(60_000 + TOUCHES * 500);
-  await page.clock.install();
+  await app.fakeClock();
   await launchWith(app.page);
   const children = async () => (await saved(page, 'profiles')).map(({ id }) => id);
   const [child] = await children();

@@ -14,7 +14,7 @@ async function repair(app: App) {
 async function seeFirstCard(app: App, topicId: string) {
   await app.tap('home-topics', `topic-${topicId}`);
   await expect(app.id('card-word')).toBeVisible();
-  await app.page.waitForTimeout(2000);
+  await expect(app.id('card-progress')).toHaveAttribute('aria-valuenow', '1');
   await app.tap('back');
   await expect(app.id(`ring-${topicId}`)).not.toHaveAttribute('aria-valuenow', '0');
 }

@@ -3,7 +3,7 @@ import { itemById, topicOfItem } from '../../src/content/topics';
 import { dayOf } from '../../src/rules/days';
 import { content, expect, test, type App } from './support/app';
 import { launchWith, saved } from './support/storage';
-import { playToday, savedLesson } from './support/today';
+import { keepParts, playToday, savedLesson } from './support/today';
 
 const [hard, ...easy]: string[] = content('wordOrder')[0];
 const dayAt = (day: number, hour = 16, minute = 0) => new Date(Date.UTC(2027, 0, 9 + day, hour, minute));
@@ -18,7 +18,7 @@ test('over nine days a missed word returns, a lesson resumes, known words are sh
   page,
 }) => {
   test.slow();
-  await page.clock.install({ time: dayAt(1) });
+  await app.fakeClock(dayAt(1));
   await app.shortenClips();
   await launchWith(page, [{ name: 'Sami' }, { name: 'Lina' }]);
 
@@ -28,6 +28,13 @@ test('over nine days a missed word returns, a lesson resumes, known words are sh
     await app.id('profile-tile').first().tap();
     await expect(app.id('home-today')).toHaveAttribute('aria-label', labels.today.title);
     await expect.poll(() => app.heard()).toContain(announcement);
+    await app.tap('home-today');
+  };
+  /** The letters of later days have their own journey. */
+  const launchWords = async (day: number) => {
+    await launch(day);
+    await keepParts(app, ['remember', 'newWords']);
+    await app.id('profile-tile').first().tap();
     await app.tap('home-today');
   };
   const finish = async (misses: string[] = []) => {
@@ -43,17 +50,17 @@ test('over nine days a missed word returns, a lesson resumes, known words are sh
   const first = await finish([itemById(hard).wordAr]);
   expect(asked(first, 'newWords').filter((id) => id === hard)).toHaveLength(2);
 
-  await launch(2);
+  await launchWords(2);
   expect(asked(await finish([itemById(hard).wordAr]), 'remember')).toEqual(expect.arrayContaining([hard, ...easy]));
 
-  await launch(4);
+  await launchWords(4);
   await playToday(app, { until: (_, at) => at === 3 });
   const [left, percent] = [await savedLesson(app), await percentOf(app)];
   await launch(4, labels.today.carryOn);
   expect([await percentOf(app), await savedLesson(app)]).toEqual([percent, left]);
   await finish();
 
-  await launch(9);
+  await launchWords(9);
   const proved = asked(await finish(), 'remember').filter((id) => easy.includes(id));
   expect(proved).not.toEqual([]);
   await app.tap('home-stars');
@@ -82,7 +89,7 @@ test('with sound off, a lesson that names a retired word is played through midni
   app,
   page,
 }) => {
-  await page.clock.install({ time: dayAt(1, 23, 50) });
+  await app.fakeClock(dayAt(1, 23, 50));
   const tasks = [
     ['card', 'retired'],
     ['card', 'cat'],

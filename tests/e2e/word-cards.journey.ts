@@ -11,7 +11,7 @@ const animals = content('topics/animals');
 const swipeBack = (app: App) => app.slide({ x: 350, y: 380 }, { x: 50, y: 380 });
 
 async function open(app: App, topicId: string) {
-  await app.page.clock.install();
+  await app.fakeClock();
   await launchWith(app.page);
   await app.tap('home-topics', `topic-${topicId}`);
 }

@@ -47,8 +47,7 @@ export async function skipConfirmation(app: App, turn: number) {
   await app.id(`question-${turn}`).getByTestId('asking-card').waitFor({ state: 'detached' });
   await app.page.clock.fastForward(6000);
   await app.id(`question-${turn}`).waitFor({ state: 'detached' });
-  // Past the shield against double taps.
-  await app.page.clock.fastForward(800);
+  await app.unshielded();
 }
 
 /**

@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { test as base, expect } from '@playwright/test';
-import { Driver, type Point } from '../../../scripts/browser/driver';
+import { Driver, isUnshielded, type Point } from '../../../scripts/browser/driver';
 import { LISTENER } from './listener';
 
 const readJson = (file: string) => JSON.parse(fs.readFileSync(path.resolve(__dirname, '../../..', file), 'utf8'));
@@ -21,7 +21,23 @@ export function clipAt(url: string): string {
 
 export type { Point };
 
+/** The shorter of the two times for which the app ignores a second tap. */
+const SHIELD_MS = 500;
+
 export class App extends Driver {
+  private isClockFaked = false;
+
+  /** The page's clock still runs, but can be moved on, and is moved past each shield that would be waited for. */
+  async fakeClock(time?: Date): Promise<void> {
+    await this.page.clock.install({ time });
+    this.isClockFaked = true;
+  }
+
+  override async unshielded(): Promise<void> {
+    if (!this.isClockFaked) return super.unshielded();
+    while (!(await this.page.evaluate(isUnshielded))) await this.page.clock.fastForward(SHIELD_MS);
+  }
+
   /** What has been played since the page loaded: a clip's text, or a sound's file name. */
   async heard(moment: 'played' | 'ended' = 'played'): Promise<string[]> {
     const urls: string[] = await this.page.evaluate(`window.${moment}`);

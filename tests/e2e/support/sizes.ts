@@ -1,6 +1,13 @@
 import type { Page } from '@playwright/test';
 import type { Stop } from '../../../scripts/browser/tour';
 
+export const SIZES = [
+  { width: 320, height: 568 },
+  { width: 844, height: 390 },
+  { width: 820, height: 1180 },
+  { width: 390, height: 844 },
+];
+
 /** Each way in which the screen that shows breaks the rules of size. */
 export function sizeFaults(page: Page, kind: Stop['kind']): Promise<string[]> {
   return page.evaluate((screen) => {

@@ -7,11 +7,24 @@ import { optionNamed } from './answers';
 import { expect, type App } from './app';
 import { saved } from './storage';
 
-const SOON = { intervals: [20, 50, 100] };
+export const SOON = { intervals: [20, 50, 100] };
 const GLYPHS = new Map(Object.values(PATH.letters).map(({ nameAr, glyph }) => [nameAr, glyph]));
-const SHIELD_MS = 800;
+/** Past a right answer's pause, a part's greeting or a shield. */
+const PAUSE_MS = 1200;
 
 export const savedLesson = (app: App) => saved(app.page, 'today');
+
+/** Cuts the lesson that has just been opened down to some of its parts, and launches again. */
+export async function keepParts({ page }: App, parts: Step['part'][]) {
+  await expect.poll(async () => (await saved(page, 'today')).at, SOON).toBe(0);
+  await page.evaluate((kept) => {
+    const key = Object.keys(localStorage).find((each) => each.includes('today:'))!;
+    const stored = JSON.parse(localStorage[key]);
+    stored.data.steps = stored.data.steps.filter(({ part }) => kept.includes(part));
+    localStorage[key] = JSON.stringify(stored);
+  }, parts);
+  await page.reload();
+}
 
 async function nameHeard(app: App, names: string[]): Promise<string> {
   let name = '';
@@ -66,10 +79,12 @@ async function playStep(app: App, { task }: Step, at: number, misses: string[]) 
   const right = names.length ? await rightNames(app, task, names) : [];
   const wrong = misses.includes(right[0]) ? [names.find((name) => name !== right[0])!] : [];
   for (const name of [...wrong, ...right]) await optionNamed(app, name).tap();
+  const hasEnded = async () => (await savedLesson(app)).at > at;
   const moveOn = async () => {
-    if ((await savedLesson(app)).at > at) return true;
-    if (!names.length && (await app.id('today-next').count())) await app.tap('today-next');
-    else await app.page.clock.fastForward(SHIELD_MS);
+    if (names.length) return app.page.clock.fastForward(PAUSE_MS).then(hasEnded);
+    if (await hasEnded()) return true;
+    if (await app.id('today-next').count()) await app.tap('today-next');
+    else await app.page.clock.fastForward(PAUSE_MS);
     return false;
   };
   await expect.poll(moveOn, { ...SOON, timeout: 60_000 }).toBe(true);
@@ -81,7 +96,7 @@ export async function playToday(app: App, { misses = [], until, onStep }: Playin
   await app.id('today-progress').waitFor();
   for (;;) {
     await expect
-      .poll(() => app.page.clock.fastForward(SHIELD_MS).then(() => app.id('today-intro').count()), SOON)
+      .poll(() => app.page.clock.fastForward(PAUSE_MS).then(() => app.id('today-intro').count()), SOON)
       .toBe(0);
     const { steps, at } = await savedLesson(app);
     if (at === steps.length || until?.(steps[at], at)) return steps;
