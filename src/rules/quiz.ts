@@ -10,7 +10,8 @@ import { shuffled, type Random } from './random';
 
 const FEWEST_QUESTIONS = 5;
 const MOST_QUESTIONS = 10;
-const OPTIONS = 4;
+/** How many choices a question made by rule offers. */
+export const OPTIONS = 4;
 
 export interface QuizSource {
   items: readonly Item[];

@@ -9,3 +9,12 @@ export function shuffled<T>(list: readonly T[], random: Random): T[] {
   }
   return result;
 }
+
+export function oneOf<T>(list: readonly T[], random: Random): T {
+  return list[Math.floor(random() * list.length)];
+}
+
+/** Shuffles the first few, so that the best come up most and no two lessons are the same. */
+export function withHeadShuffled<T>(list: readonly T[], head: number, random: Random): T[] {
+  return [...shuffled(list.slice(0, head), random), ...list.slice(head)];
+}

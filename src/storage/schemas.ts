@@ -1,8 +1,9 @@
 import * as v from 'valibot';
+import { countSchema } from '../contracts/fields';
 import { AVATAR_COUNT } from '../rules/names';
 
 export const text = v.string();
-export const count = v.pipe(v.number(), v.integer(), v.minValue(0));
+export const count = countSchema;
 export const formatNumber = v.pipe(count, v.minValue(1));
 export const avatar = v.pipe(count, v.maxValue(AVATAR_COUNT - 1));
 export const stars = v.picklist([0, 1, 2, 3]);

@@ -4,9 +4,9 @@ import { LETTERS, isLetterId, type LetterId } from '../../contracts/letter';
 import { SHORT_VOWELS, VOWELS, type LetterTask } from '../../contracts/letterPath';
 import type { Day } from '../../contracts/memory';
 import { dueAmong, recordOf, wasAsked } from '../memory';
-import { shuffled } from '../random';
+import { oneOf, shuffled } from '../random';
 import { traceId } from '../stars';
-import { oneOf, type PathContext } from './source';
+import type { PathContext } from './source';
 import { mistakenFor, skillsOf, taughtSoFar, type LetterTested } from './standing';
 
 export function taughtSkills(context: PathContext): LetterTested[] {

@@ -6,9 +6,10 @@ import type { GapQuestion, Option, PickQuestion } from '../../contracts/exercise
 import { LETTERS, type LetterId } from '../../contracts/letter';
 import type { PrimerWord } from '../../contracts/primer';
 import { visualOf } from '../cards';
+import { oneOf } from '../random';
+import { choicesByEar, rivalsOf } from './choices';
 import { isLongVowel } from './decoding';
-import { choicesFor, lettersSoundAlike, oneOf, type PathContext } from './source';
-import { rivalsOf } from './standing';
+import type { PathContext } from './source';
 
 const FAMILIAR_WORDS = 12;
 const LONGEST_WORD = 5;
@@ -102,14 +103,13 @@ export function gapQuestion(context: PathContext, letterId: LetterId): GapQuesti
       !source.words.some(({ text }) => text === filled)
     );
   };
-  const clash = (a: LetterId, b: LetterId): boolean => lettersSoundAlike(source, a, b);
   return {
     type: 'missing-letter',
     promptAr: source.prompts.gap,
     subject: visualOf(source.itemOf(word.id)),
     before,
     after,
-    options: choicesFor(letterId, rivalsOf(context, letterId).filter(fits), clash).map((id) => ({
+    options: choicesByEar(context, letterId, rivalsOf(context, letterId).filter(fits)).map((id) => ({
       id,
       itemId: id,
       label: formInGap(before, LETTERS[id] + marks, after),

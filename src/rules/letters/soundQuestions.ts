@@ -2,9 +2,11 @@ import type { Option, PickQuestion } from '../../contracts/exercise';
 import type { LetterId } from '../../contracts/letter';
 import { LONG_VOWELS, SHORT_VOWELS, VOWELS, type Vowel } from '../../contracts/letterPath';
 import { visualOf } from '../cards';
+import { oneOf, withHeadShuffled } from '../random';
+import { choicesByEar, rivalsOf } from './choices';
 import { firstLetterOf } from './decoding';
-import { choicesFor, lettersSoundAlike, oneOf, withHeadShuffled, type PathContext } from './source';
-import { rivalsOf, taughtSoFar } from './standing';
+import type { PathContext } from './source';
+import { taughtSoFar } from './standing';
 
 const FAMILIAR_WORDS = 4;
 /** Each picture is named aloud, and a small child holds no more names than this. */
@@ -12,8 +14,7 @@ const NAMED_PICTURES = 3;
 
 /** Hear one of these texts and pick it from those of other letters. */
 function amongLetters(context: PathContext, letterId: LetterId, textsOf: (id: LetterId) => [string, string]): Option[] {
-  const clash = (a: LetterId, b: LetterId): boolean => lettersSoundAlike(context.source, a, b);
-  return choicesFor(letterId, rivalsOf(context, letterId), clash).map((id) => {
+  return choicesByEar(context, letterId, rivalsOf(context, letterId)).map((id) => {
     const [label, sayAr] = textsOf(id);
     return { id, itemId: id, label, sayAr };
   });
@@ -68,8 +69,7 @@ export function firstSoundQuestion(context: PathContext, letterId: LetterId): Pi
     );
     return { id, itemId: id, ...visualOf(source.itemOf((word ?? first).id)) };
   };
-  const clash = (a: LetterId, b: LetterId): boolean => lettersSoundAlike(source, a, b);
-  const options = choicesFor(letterId, rivalsOf(context, letterId), clash, NAMED_PICTURES).map(pictureFor);
+  const options = choicesByEar(context, letterId, rivalsOf(context, letterId), NAMED_PICTURES).map(pictureFor);
   return {
     type: 'choose-one',
     promptAr: source.prompts.firstSound,

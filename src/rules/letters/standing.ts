@@ -1,10 +1,9 @@
 import { LETTER_SKILLS, type LetterSkill } from '../../contracts/answer';
-import { LETTER_IDS, isLetterId, type LetterId } from '../../contracts/letter';
+import { isLetterId, type LetterId } from '../../contracts/letter';
 import type { Day, Memory } from '../../contracts/memory';
 import type { Sign, Stop } from '../../contracts/primer';
 import type { ById } from '../../contracts/records';
 import { RUN_TO_KNOW, isKnown, recordOf } from '../memory';
-import { shuffled } from '../random';
 import type { PathContext } from './source';
 
 export interface LetterTested {
@@ -45,24 +44,4 @@ export function letterPercent(memory: Memory, letterId: LetterId, today: Day): n
     return isKnown(record, today) ? full : record ? Math.min(record.run + 1, RUN_TO_KNOW) : 0;
   });
   return Math.floor((100 * points.reduce((sum, each) => sum + each)) / (full * points.length));
-}
-
-/**
- * The other letters, best wrong choice first: those that the child takes this one for, its look-alikes once it has
- * been got right on a later day, the rest of what is taught, and only then strangers.
- */
-export function rivalsOf(context: PathContext, letterId: LetterId): LetterId[] {
-  const { source, learner, random } = context;
-  const { lookAlikes } = source.letters[letterId];
-  const taught = taughtSoFar(context);
-  const mistaken = mistakenFor(learner.memory, letterId);
-  const isSettled = skillsOf(letterId).some((tested) => recordOf(learner.memory, tested)?.step);
-  const rank = (other: LetterId): number => {
-    const stranger = taught.includes(other) ? 0 : 1;
-    if (mistaken.includes(other)) return 0;
-    return stranger + (lookAlikes.includes(other) ? (isSettled ? 1 : 5) : 3);
-  };
-  return shuffled(LETTER_IDS, random)
-    .filter((other) => other !== letterId)
-    .sort((a, b) => rank(a) - rank(b));
 }

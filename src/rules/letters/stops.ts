@@ -3,9 +3,9 @@ import { isLetterId, type LetterId } from '../../contracts/letter';
 import { LONG_VOWELS, VOWELS, type LetterTask } from '../../contracts/letterPath';
 import type { PrimerWord } from '../../contracts/primer';
 import { byEar, recordOf } from '../memory';
-import { shuffled } from '../random';
+import { shuffled, withHeadShuffled } from '../random';
 import { letterTasks } from './practice';
-import { withHeadShuffled, type PathContext } from './source';
+import type { PathContext } from './source';
 import { taughtBy } from './standing';
 
 const QUESTIONS = { full: 6, brief: 3 };

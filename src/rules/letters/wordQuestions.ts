@@ -6,11 +6,11 @@ import type { Item } from '../../contracts/topic';
 import { visualOf } from '../cards';
 import { soundAlike } from '../confusedSounds';
 import { byEar, recordOf } from '../memory';
-import { areAlike } from '../quiz';
-import { shuffled } from '../random';
+import { OPTIONS, areAlike } from '../quiz';
+import { oneOf, shuffled, withHeadShuffled } from '../random';
 import { rudeTextIn } from '../rudeQuestion';
 import { firstLetterOf } from './decoding';
-import { OPTIONS, oneOf, withHeadShuffled, type PathContext } from './source';
+import type { PathContext } from './source';
 
 const FAMILIAR_WORDS = 8;
 

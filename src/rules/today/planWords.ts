@@ -1,28 +1,17 @@
 import type { Day, Memory } from '../../contracts/memory';
 import type { Progress } from '../../contracts/records';
 import type { Part, Step } from '../../contracts/today';
-import { nearestDays } from '../days';
 import { isKnown, recordOf, wasMissed } from '../memory';
 import { shuffled, type Random } from '../random';
 import { MOST_IN_PRINT, dueWords, wordsToRead } from '../review';
 import { WORD_QUESTIONS } from './lesson';
 import { NEW_WORDS, newWordSets, type WordOrder } from './newWords';
+import { isQuick } from './pace';
 
 const FEWEST_WHEN_QUICK = 2;
-const QUICK = { days: 3, tries: 30, share: 0.9 };
 
 interface Vocabulary extends WordOrder {
   canRead: (itemId: string) => boolean;
-}
-
-/** Nearly always right over the last few days of answering. */
-export function isQuick({ days }: Pick<Progress, 'days'>, today: Day): boolean {
-  const recent = nearestDays(days, today)
-    .map(([, day]) => day)
-    .filter(({ tries }) => tries > 0)
-    .slice(0, QUICK.days);
-  const total = (count: 'tries' | 'right'): number => recent.reduce((sum, day) => sum + day[count], 0);
-  return total('tries') >= QUICK.tries && total('right') >= QUICK.share * total('tries');
 }
 
 function stepsOf(part: Part, type: 'card' | 'hear' | 'read', itemIds: readonly string[]): Step[] {
