@@ -20,8 +20,9 @@ export async function inspect(app: App, name: string, kind: Stop['kind']) {
   for (const size of SIZES) {
     const where = `${name}-${size.width}x${size.height}`;
     await page.setViewportSize(size);
+    // This counts the browser's own frames, which bring the resize. A faked clock's do not.
+    await page.waitForFunction((count) => ++count.frames > 3, { frames: 0 }, { polling: 'raf' });
     await page.evaluate(async () => {
-      for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
       await Promise.allSettled([
         document.fonts.ready,
         ...[...document.images].map((image) => image.complete || image.decode()),
