@@ -135,6 +135,6 @@ export class Driver {
   }
 
   async drag(from: Locator, to: Locator): Promise<void> {
-    await this.slide(await this.centre(from), await this.centre(to), 20);
+    await this.slide(await this.centre(from), await this.centre(to), 5);
   }
 }
