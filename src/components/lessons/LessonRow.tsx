@@ -17,11 +17,10 @@ const MARKS = {
   done: { icon: 'check', ink: colours.surface, ground: colours.right },
 } as const;
 
-/** One dot for each exercise: filled once it has been played. */
-const DOT = { width: 10, height: 10, borderRadius: radii.round, borderWidth: 2 };
-const DOTS = {
-  played: { ...DOT, borderColor: colours.right, backgroundColor: colours.right },
-  unplayed: { ...DOT, borderColor: colours.inkSoft },
+/** One bar for each exercise, which rises once it has been played. A ring or a dot would read as ٥ or ٠. */
+const BARS = {
+  played: { width: 10, height: 16, borderRadius: 2, backgroundColor: colours.right },
+  unplayed: { width: 10, height: 3, borderRadius: 2, backgroundColor: colours.inkSoft },
 };
 
 export const LessonRow = memo(function LessonRow({
@@ -46,14 +45,14 @@ export const LessonRow = memo(function LessonRow({
         <Row style={{ gap: 2 }}>
           <Tally testID="exercise-count" label={labels.home.exercises} count={exerciseIds.length} />
           {exerciseIds.map((exerciseId) => {
-            const dot = results[exerciseId] ? 'played' : 'unplayed';
+            const bar = results[exerciseId] ? 'played' : 'unplayed';
             return (
               <View
                 key={exerciseId}
-                testID={`${dot}-${exerciseId}`}
+                testID={`${bar}-${exerciseId}`}
                 role="img"
-                aria-label={labels.lessons[dot]}
-                style={DOTS[dot]}
+                aria-label={labels.lessons[bar]}
+                style={BARS[bar]}
               />
             );
           })}
