@@ -1,4 +1,4 @@
-// The posable figure. docs/figure.md lists its attributes.
+// The posable figure. docs/drawing.md lists its attributes.
 import type { Attributes } from '../attributes';
 import { drawArm, drawHand } from '../figure/arms';
 import { lookOf } from '../figure/cast';
