@@ -120,6 +120,13 @@ function thaa(patch: Patch): void {
   );
 }
 
+/** With too little hiss, it is taken for t. */
+function hissingThaa(patch: Patch): void {
+  const { wave, from, to } = patch;
+  thaa(patch);
+  mixIn(patch, colouredNoise(wave.length, COLOURS.teeth), 0.05, (time) => gate(time, from + ms(8), to, ms(30), ms(15)));
+}
+
 /** The model taps once between vowels. Anywhere else, and when doubled, we beat the tongue for it. */
 function raa(patch: Patch): void {
   const { from, to, before, after } = patch;
@@ -150,8 +157,8 @@ function addBurst({ wave, level, friction }: Patch, burst: Wave, peak: number): 
   burst.forEach((sample, time) => (wave[time] += sample * gain));
 }
 
-/** Before a dark vowel, a d with no burst of the tongue's tip is taken for b. */
-function daad(patch: Patch): void {
+/** Before a dark vowel, a stop with no burst of the tongue's tip is taken for b. */
+function tongueBurst(patch: Patch): void {
   if (!isVowel(patch.after)) return;
   const release = releaseOf(patch) - ms(4);
   const hiss = colouredNoise(patch.wave.length, COLOURS.emphaticBurst);
@@ -201,11 +208,18 @@ export const SHAPERS: Record<Sound, Shaper | undefined> = {
   س: sibilant,
   ش: sibilant,
   ص: saad,
-  ض: daad,
+  ض: tongueBurst,
   ط: releasedWith(COLOURS.emphaticBurst),
   ظ: dhaa,
   ع: ain,
   ق: qaaf,
   ك: releasedWith(COLOURS.kaafBurst),
   ه: closingHaa,
+};
+
+export const CAREFUL_SHAPERS: typeof SHAPERS = {
+  ...SHAPERS,
+  ث: hissingThaa,
+  ح: (patch) => replace(patch, whisper(patch, COLOURS.narrowPharynx), 0.35),
+  ط: (patch) => (isVowel(patch.after) ? tongueBurst : releasedWith(COLOURS.emphaticBurst))(patch),
 };

@@ -6,6 +6,7 @@ import type { LogSpectrum } from './spectrum';
 // prettier-ignore
 export const COLOURS = {
   pharynx: equaliser([[0, -35], [500, -22], [900, -4], [2000, 8], [4000, 10], [6000, 0], [12000, -10]]),
+  narrowPharynx: equaliser([[0, -35], [500, -20], [1000, 0], [1800, 12], [2600, 12], [3600, 0], [6000, -8], [9000, -18]]),
   breath: equaliser([[0, -25], [400, -12], [1000, 0], [4000, 3], [8000, -6]]),
   teeth: equaliser([[600, -30], [1500, -8], [4000, -4], [7000, 0], [11000, -4]]),
   taaBurst: equaliser([[500, -25], [1800, -8], [4000, 0], [7000, -4], [11000, -15]]),

@@ -37,9 +37,11 @@ interface Place {
   isDoubled: boolean;
   inSentence: boolean;
   isFeminine: boolean;
+  inLastSyllable: boolean;
 }
 
-function vowelFrames({ sound, after, isStressed, isFeminine, inSentence }: Place, take: Take): number {
+function vowelFrames({ sound, after, isStressed, isFeminine, inSentence, inLastSyllable }: Place, take: Take): number {
+  if (isLong(sound) && !inLastSyllable) return take.innerLongVowel;
   if (isLong(sound)) return take.longVowel + (after || inSentence ? 0 : FADE);
   if (!after) return take.lastVowel;
   if (isFeminine) return take.feminineA;
@@ -55,7 +57,8 @@ function vowel(place: Place, take: Take): Part {
 }
 
 function consonant({ sound, after, isDoubled, inSentence }: Place, take: Take): Part {
-  const [token, frames] = CONSONANTS[sound];
+  const [usualToken, frames] = CONSONANTS[sound];
+  const token = take.tokens?.[sound] ?? usualToken;
   if (isDoubled) return [token + token, 2 * (frames + take.onset) + (inSentence ? 1 : 2)];
   if (after) return [token, frames + (isVowel(after) ? take.onset : 0)];
   // After a long silence, a last stop's release is not heard as part of the word.
@@ -71,6 +74,8 @@ function segmentsOf(words: Phoneme[][], take: Take): Segment[] {
   const phonemes = words.flatMap((word) =>
     word.map((phoneme, index) => ({ ...phoneme, word, opensWord: index === 0 })),
   );
+  const lastVowel = phonemes.findLastIndex(({ sound }) => isVowel(sound));
+  const inSentence = words.length > 2;
   const segments: Segment[] = [];
   phonemes.forEach(({ sound, role, word, opensWord }, index) => {
     const before = phonemes[index - 1]?.sound;
@@ -79,7 +84,8 @@ function segmentsOf(words: Phoneme[][], take: Take): Segment[] {
     const [isStressed, isDoubled] = [role === 'stressed', sound === phonemes[index + 1]?.sound];
     const after = phonemes[index + (isDoubled ? 2 : 1)]?.sound;
     const isFeminine = sound === 'a' && after === 'ه' && index === phonemes.length - 2;
-    const place = { isFeminine, sound, before, after, word, isStressed, isDoubled, inSentence: words.length > 2 };
+    const inLastSyllable = index >= lastVowel;
+    const place = { sound, before, after, word, isStressed, isDoubled, isFeminine, inLastSyllable, inSentence };
     const [tokens, frames] = isVowel(sound) ? vowel(place, take) : consonant(place, take);
     const space = opensWord && index > 0 && sound !== 'ء' ? ' ' : '';
     const from = segments.at(-1)?.to ?? 0;
@@ -93,7 +99,7 @@ export function planOf(text: string, retake?: Partial<Take>): PhrasePlan[] {
   return soundsOf(text).map(({ words, close }) => {
     const take = takeOf(text, words.length > 2 ? 'sentence' : words.flat().length > 2 ? 'word' : 'syllable', retake);
     const segments = segmentsOf(words, take);
-    const { darkness, friction } = take;
-    return { segments, close, tail: tailAfter(segments[segments.length - 1], take), darkness, friction };
+    const { darkness, friction, isCareful } = take;
+    return { segments, close, tail: tailAfter(segments[segments.length - 1], take), darkness, friction, isCareful };
   });
 }

@@ -22,6 +22,7 @@ export interface PhrasePlan {
   tail: string;
   darkness: number;
   friction: number;
+  isCareful: boolean;
 }
 
 export function isAmong(letters: string, ...sounds: (Sound | undefined)[]): boolean {

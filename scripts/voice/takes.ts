@@ -1,3 +1,4 @@
+import type { Sound } from '../../src/arabic/phonemes';
 import choices from './chosen-takes.json';
 
 /** One way to say a text. Every take has the same speaker and pitch. Lengths are in the model's frames. */
@@ -5,8 +6,12 @@ export interface Take {
   /** The tokens for a short a, and for one beside an emphatic or a uvular. */
   frontA: string;
   backA: string;
+  /** Replaces the usual token of these consonants. */
+  tokens?: Record<Sound, string>;
   stressedVowel: number;
+  /** A long vowel in the phrase's last syllable, and one before it. */
   longVowel: number;
+  innerLongVowel: number;
   /** A short vowel that ends the phrase. */
   lastVowel: number;
   /** The a of a last ة. */
@@ -20,6 +25,8 @@ export interface Take {
   darkness: number;
   /** Multiplies the noises and bursts that we add. */
   friction: number;
+  /** Adds further cues to the consonants, and the fitted equalisers. */
+  isCareful: boolean;
 }
 
 const USUAL_TAKE: Take = {
@@ -27,34 +34,37 @@ const USUAL_TAKE: Take = {
   backA: 'ʌ',
   stressedVowel: 4,
   longVowel: 11,
+  innerLongVowel: 11,
   lastVowel: 3,
   feminineA: 4,
   onset: 0,
   ending: 0,
   darkness: 0.7,
   friction: 1,
+  isCareful: false,
 };
 /** A lone syllable teaches its vowel, so the vowel is at its most open and its darkest. */
 const SYLLABLE_TAKE: Take = { ...USUAL_TAKE, frontA: 'a', backA: 'ɑ', darkness: 1 };
-const SENTENCE_TAKE: Take = { ...USUAL_TAKE, stressedVowel: 3, longVowel: 8 };
+const SENTENCE_TAKE: Take = { ...USUAL_TAKE, stressedVowel: 3, longVowel: 8, innerLongVowel: 8 };
+
+/** In a text of one or two words, no context helps the listener. */
+const CAREFUL_WORD: Partial<Take> = { isCareful: true, innerLongVowel: 9 };
+const CAREFUL_SYLLABLE: Partial<Take> = { isCareful: true, lastVowel: 4, longVowel: 12 };
 
 /** What to try, in this order, when a recogniser mishears the usual take. */
 export const RETAKES = {
-  open: {
-    frontA: 'a',
-    backA: 'ɑ',
+  brisk: {
+    tokens: { ق: 'q', ج: 'ɟ' },
     stressedVowel: 3,
+    innerLongVowel: 8,
+    longVowel: 10,
     feminineA: 3,
-    lastVowel: 2,
-    darkness: 1,
-    friction: 1.4,
-    ending: 1,
+    darkness: 0.5,
   },
-  slow: { onset: 1, longVowel: 12, lastVowel: 4, friction: 0.7, darkness: 0.85, tail: '.' },
-  brisk: { backA: 'ɑ', stressedVowel: 3, longVowel: 9, darkness: 0.5, friction: 0.6, tail: ' tˈa.' },
-  firm: { frontA: 'a', backA: 'ʌ', onset: 1, ending: 1, feminineA: 3, darkness: 1, friction: 1.6, tail: ', kˈa.' },
-  front: { frontA: 'æ', backA: 'ʌ', longVowel: 10, lastVowel: 4, darkness: 0.7, friction: 1.2, tail: 'ə.' },
-  soft: { frontA: 'ɐ', onset: 2, lastVowel: 4, longVowel: 13, darkness: 1, friction: 0.45 },
+  slow: { onset: 1, innerLongVowel: 10, longVowel: 13, darkness: 0.85, friction: 0.8, tail: '.' },
+  open: { tokens: { ر: 'ɾ' }, frontA: 'a', backA: 'ɑ', stressedVowel: 3, ending: 1, darkness: 1, friction: 1.4 },
+  front: { frontA: 'æ', backA: 'ʌ', feminineA: 5, darkness: 0.6, friction: 1.2, tail: 'ə.' },
+  soft: { frontA: 'ɐ', onset: 2, innerLongVowel: 11, longVowel: 13, darkness: 1, friction: 0.5 },
 } satisfies Record<string, Partial<Take>>;
 
 const CHOSEN = new Map(
@@ -69,5 +79,6 @@ export function takeOf(
   kind: 'syllable' | 'word' | 'sentence',
   retake: Partial<Take> | undefined = CHOSEN.get(text),
 ): Take {
-  return { ...{ syllable: SYLLABLE_TAKE, word: USUAL_TAKE, sentence: SENTENCE_TAKE }[kind], ...retake };
+  const care = text.split(' ').length > 2 ? {} : kind === 'syllable' ? CAREFUL_SYLLABLE : CAREFUL_WORD;
+  return { ...{ syllable: SYLLABLE_TAKE, word: USUAL_TAKE, sentence: SENTENCE_TAKE }[kind], ...care, ...retake };
 }
