@@ -24,10 +24,14 @@ export function usePaging({ list, pages, first, width, onSettle }: Pages): Pagin
   );
   // The list would wait for its layout, and show a blank frame meanwhile.
   useLayoutEffect(() => list.current?.scrollToOffset({ offset: at.current * width, animated: false }), [list, width]);
+  // A covered screen has no size, and may report offset 0. Only a real move tells the list its place again.
+  const regainPlace = (): void => {
+    scroll(1);
+    scroll(0);
+  };
   return {
     jumpTo: (page) => turnTo(page, false),
-    // A covered screen has no size, and is laid out again on return.
-    listProps: { scrollEnabled: false, onLayout: () => scroll(0) },
+    listProps: { scrollEnabled: false, onLayout: regainPlace },
     frameProps: swipe,
   };
 }
