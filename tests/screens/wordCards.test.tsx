@@ -45,10 +45,13 @@ test('a card speaks when shown, and is seen after one unbroken second', async ()
   expect(seen()).toEqual([fruits[0].id]);
 });
 
-test("the next card's clip is readied, but not played, while this one speaks", async () => {
+test('the clips of the cards on each side are readied, but not played, while this one speaks', async () => {
   await open('fruits');
   await wait(500);
-  expect([speaker.cued, speaker.played]).toEqual([fruits[1].wordAr, [fruits[0].wordAr]]);
+  expect([speaker.cued, speaker.played]).toEqual([[fruits[1].wordAr], [fruits[0].wordAr]]);
+  press('card-next');
+  await wait(500);
+  expect(speaker.cued.slice(1)).toEqual([fruits[0].wordAr, fruits[2].wordAr]);
 });
 
 test('a late report of the card that was left does not undo an arrow', async () => {

@@ -5,10 +5,10 @@ export const speaker = {
   effects: [] as string[],
   playing: undefined as string | undefined,
   onEnd: undefined as ((ending: string) => void) | undefined,
-  cued: undefined as string | undefined,
+  cued: [] as string[],
   prepare() {},
   cue(clip) {
-    this.cued = clip;
+    this.cued.push(clip);
   },
   play(clip, rate, onEnd) {
     this.played.push(clip);
@@ -28,6 +28,6 @@ export const speaker = {
   },
   reset() {
     this.stop();
-    Object.assign(this, { played: [], rates: [], effects: [], cued: undefined });
+    Object.assign(this, { played: [], rates: [], effects: [], cued: [] });
   },
 };

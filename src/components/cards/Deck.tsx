@@ -43,7 +43,7 @@ export function Deck({ items, tint, seen, firstId, onTurn, onSeen, ...deck }: De
   const [settled, setSettled] = useState(true);
   const index = items.findIndex(({ id }) => id === currentId);
   const [item, next] = [items[index], items.at(index + 1)];
-  const voice = useCardVoice(item, next);
+  const voice = useCardVoice(item, items[index - 1], next);
   // It waits for no title, since a card that is ticked must have been heard.
   useAutoSay(currentId, clipsOf(item), undefined, { wait: false, resumes: false });
   useSeenTimer(settled ? currentId : null, onSeen);

@@ -20,17 +20,16 @@ export interface CardVoice {
 /** Long enough for this card to have been drawn and begun to speak. */
 const CUE_AFTER_MS = 300;
 
-/** What a card says on request, which stops when the card is left. It also readies the `next` card's clip. */
-export function useCardVoice(item: Item, next?: Item): CardVoice {
+/** What a card says on request, which stops when the card is left. It also readies its neighbours' clips. */
+export function useCardVoice(item: Item, previous?: Item, next?: Item): CardVoice {
   const [lit, setLit] = useState<Span>();
   const [{ itemId, replays }, setReplayed] = useState({ itemId: item.id, replays: 0 });
   if (itemId !== item.id) setReplayed({ itemId: item.id, replays: 0 });
   const say = usePageSay(item.id);
   useEffect(() => {
-    if (!next) return;
-    const timer = setTimeout(() => cue(clipsOf(next)[0]), CUE_AFTER_MS);
+    const timer = setTimeout(() => [previous, next].forEach((card) => card && cue(clipsOf(card)[0])), CUE_AFTER_MS);
     return () => clearTimeout(timer);
-  }, [next, replays]);
+  }, [previous, next, replays]);
 
   const replay = (): void => {
     say(clipsOf(item));
