@@ -96,6 +96,28 @@ test('so do the screens that stop the app', async ({ app, page }) => {
   await check(app, 'stopped-newer', 'stopped-newer');
 });
 
+test('so does the screen that follows a crash, which leads back to the first', async ({ app, page, faults }) => {
+  await page.addInitScript(`{
+    const create = document.createElement.bind(document);
+    document.createElement = (tag) => create(tag === 'input' ? 'no such tag' : tag);
+  }`);
+  await page.goto('./');
+  await app.tap('welcome-start');
+  await check(app, 'crashed', 'crash-home');
+  await app.tap('crash-home');
+  await expect(app.id('welcome-start')).toBeVisible();
+  expect(faults.splice(0)).toEqual([expect.stringContaining('no such tag')]);
+});
+
+test('the question before deleting a child shows its buttons on a phone held sideways', async ({ app, page }) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await launchWith(page);
+  await openParentArea(app);
+  await app.tap('profile-delete');
+  for (const id of ['confirm-code', 'confirm-yes', 'confirm-cancel'])
+    await expect(app.id(id)).toBeInViewport({ ratio: 0.8 });
+});
+
 test('so do the dialogs that say what a parent has done', async ({ app, page }) => {
   await launchWith(page, [{ name: 'سَامِي' }]);
   await openParentArea(app);

@@ -1,4 +1,6 @@
 import { useState, type JSX } from 'react';
+import { View } from 'react-native';
+import styled from 'styled-components/native';
 import { numberInWords, readNumber } from '../../arabic/numberWords';
 import { labels } from '../../content/labels';
 import type { ChildProfile } from '../../contracts/records';
@@ -7,6 +9,7 @@ import { colours } from '../../theme';
 import { Button } from '../Button';
 import { Dialog } from '../Dialog';
 import { Label } from '../Label';
+import { Row } from '../layout';
 import { ChildHeading } from './ChildHeading';
 import { TextField } from './TextField';
 import { Spoken } from './Spoken';
@@ -34,21 +37,41 @@ export function ConfirmDialog({ action, effect, child, onConfirm, onClose }: Con
       {child && <ChildHeading child={child} />}
       <Spoken text={effect} />
       <Spoken text={labels.parent.typeNumber} size="caption" colour={colours.inkSoft} />
-      <Label testID="confirm-words" size="heading" colour={colours.primaryDeep}>
-        {numberInWords(code)}
-      </Label>
-      <TextField
-        testID="confirm-code"
-        label={labels.parent.typeNumber}
-        beside={null}
-        inputMode="numeric"
-        value={typed}
-        onChangeText={setTyped}
-        error={typed.length >= 3 && !matches ? labels.parent.wrongNumber : undefined}
-        errorTestID="confirm-error"
-      />
-      <Button testID="confirm-yes" variant="danger" label={action} disabled={!matches} onPress={confirm} />
-      <Button testID="confirm-cancel" variant="quiet" label={labels.parent.cancel} onPress={onClose} />
+      <Pair>
+        <Label testID="confirm-words" size="heading" colour={colours.primaryDeep} style={HALF}>
+          {numberInWords(code)}
+        </Label>
+        <View style={HALF}>
+          <TextField
+            testID="confirm-code"
+            label={labels.parent.typeNumber}
+            beside={null}
+            inputMode="numeric"
+            value={typed}
+            onChangeText={setTyped}
+            error={typed.length >= 3 && !matches ? labels.parent.wrongNumber : undefined}
+            errorTestID="confirm-error"
+          />
+        </View>
+      </Pair>
+      <Pair>
+        <Button
+          testID="confirm-yes"
+          style={HALF}
+          variant="danger"
+          label={action}
+          disabled={!matches}
+          onPress={confirm}
+        />
+        <Button testID="confirm-cancel" style={HALF} variant="quiet" label={labels.parent.cancel} onPress={onClose} />
+      </Pair>
     </Dialog>
   );
 }
+
+/** Two halves share a line only in the widest dialog, which then fits a phone held sideways. */
+const HALF = { flexGrow: 1, flexBasis: 196 };
+
+const Pair = styled(Row)`
+  flex-wrap: wrap;
+`;
