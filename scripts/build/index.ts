@@ -2,7 +2,7 @@
 import fs from 'node:fs';
 import { loadContent, type Content } from '../content/load';
 import { clipFiles, soundFiles } from '../content/media';
-import { composePictures } from '../content/pictures';
+import { pictureNames } from '../content/pictures';
 import { report } from '../content/report';
 import { inProject } from '../paths';
 import { pictureFile } from '../pictures/files';
@@ -41,7 +41,7 @@ async function main(): Promise<void> {
     return report([`No such platform: ${unknown.join(', ')}. Choose from ${PLATFORMS.join(', ')}.`], '');
 
   const content = loadContent([]);
-  const pictures = [...composePictures(content, []).keys()].map((image) => inProject(pictureFile(image)));
+  const pictures = pictureNames(content).map((image) => inProject(pictureFile(image)));
   const sounds = [...clipFiles(), ...soundFiles()].map(([, file]) => inProject(file));
   console.log(`Pictures: ${megabytes(pictures).toFixed(1)} MB. Speech and sounds: ${megabytes(sounds).toFixed(1)} MB.`);
   const problems = megabytes(pictures) > PICTURES_MB ? [`The pictures are over ${PICTURES_MB} MB`] : [];

@@ -3,7 +3,7 @@ import path from 'node:path';
 import type { TopicSummary } from '../../src/contracts/topic';
 import { inProject } from '../paths';
 import type { Content } from './load';
-import { mediaSource, mediaTables, pictureRows, type Row } from './mediaTables';
+import { mediaSources, mediaTables, pictureRows, type Row } from './mediaTables';
 import { contentFiles } from './read';
 
 const OUT = 'src/content/generated';
@@ -42,7 +42,7 @@ export function emit({ labels, pictures, topics, ...rest }: Content, images: str
       `export const pictures = ${JSON.stringify(pictures, null, 1)};\n` +
       lazyTable('interfaceImages', 'number', pictureRows(images.filter((image) => inInterface.has(image)))),
   );
-  write('media.ts', mediaSource(mediaTables(images.filter((image) => !inInterface.has(image)))));
+  for (const source of mediaSources(mediaTables(images.filter((image) => !inInterface.has(image))))) write(...source);
   write(
     'items.ts',
     lazyTable(

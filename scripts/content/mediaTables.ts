@@ -5,6 +5,7 @@ import { inSmallFolder } from './smallFolders';
 
 export type Row = [key: string, file: string];
 export type MediaTables = Record<'images' | 'clips', Row[]>;
+type Source = [name: string, text: string];
 
 const ROWS_TO_A_SHELF = 32;
 
@@ -17,15 +18,20 @@ export function mediaTables(images: string[]): MediaTables {
   return { images: pictureRows(images), clips };
 }
 
-/** Many small functions, so that loading the table builds nothing, and a look-up compiles one shelf of it. */
-function shelved(name: string, rows: Row[]): string {
+/** Many small modules, so that loading the table compiles nothing, and a look-up compiles one shelf of it. */
+function shelvesOf(table: string, rows: Row[]): Source[] {
   const shelves = Array.from({ length: Math.floor(rows.length / ROWS_TO_A_SHELF) + 1 }, () => '');
   for (const [key, file] of rows)
-    shelves[shelfOf(key, shelves.length)] += `case ${JSON.stringify(key)}:return require('../../../${file}');\n`;
-  const functions = shelves.map((cases) => `(key)=>{switch(key){\n${cases}}},\n`).join('');
-  return `export const ${name}: ((key: string) => number | undefined)[] = [\n${functions}];\n`;
+    shelves[shelfOf(key, shelves.length)] += `case ${JSON.stringify(key)}:return require('../../../../${file}');\n`;
+  return shelves.map((cases, at) => [`shelves/${table}${at}.js`, `module.exports=(key)=>{switch(key){\n${cases}}};\n`]);
 }
 
-export function mediaSource({ images, clips }: MediaTables): string {
-  return shelved('images', images) + shelved('clips', clips);
+/** The shelves, and media.ts, which lists them. */
+export function mediaSources(tables: MediaTables): Source[] {
+  const shelved = Object.entries(tables).map(([table, rows]) => ({ table, shelves: shelvesOf(table, rows) }));
+  const lists = shelved.map(({ table, shelves }) => {
+    const loaders = shelves.map(([name]) => `(key)=>require('./${name}')(key),\n`).join('');
+    return `export const ${table}: ((key: string) => number | undefined)[] = [\n${loaders}];\n`;
+  });
+  return [...shelved.flatMap(({ shelves }) => shelves), ['media.ts', lists.join('')]];
 }

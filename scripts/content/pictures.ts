@@ -2,6 +2,10 @@ import { compose, type Composition } from '../pictures/compose';
 import { isPicture } from './fields';
 import { contentFields, type Content } from './load';
 
+export function pictureNames(content: Content): string[] {
+  return [...new Set(contentFields(content).flatMap((field) => (isPicture(field) ? field.value : [])))];
+}
+
 /** Every picture that the content names, by name. One that can't be drawn is added to `problems`. */
 export function composePictures(content: Content, problems: string[]): Map<string, Composition> {
   const pictures = new Map<string, Composition>();

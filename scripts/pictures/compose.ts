@@ -66,7 +66,7 @@ function expand(image: string, uses: Set<string>, parents: string[]): string {
     if (tag !== 'part' && !CUSTOM_TAGS.has(tag)) return [...element.children].forEach(visit);
     const attributes = Object.fromEntries([...element.attributes].map(({ name, value }) => [name, value]));
     const drawn = parse(`<g xmlns="http://www.w3.org/2000/svg">${markupOf(tag, attributes)}</g>`);
-    const group = document.importNode(drawn.documentElement as Element, true);
+    const group = drawn.documentElement as Element;
     element.parentNode?.replaceChild(group, element);
     if (tag !== 'part') visit(group);
   };
