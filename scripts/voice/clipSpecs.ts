@@ -9,6 +9,7 @@ import { synthesisCode } from './fingerprint';
 import type { Clip } from './manifest';
 import { planOf } from './plan';
 import { matchRecordings } from './recordings';
+import { hasContext } from './takes';
 
 const SYNTHESIS = digest(synthesisCode());
 
@@ -34,7 +35,7 @@ export function clipId(text: string): string {
 
 /** The shorter a text, the less its context helps a listener, and the more bits it gets. */
 export function bitrateOf(text: string): Bitrate {
-  if (text.split(' ').length > 2) return 24;
+  if (hasContext(text)) return 24;
   return planOf(text).flatMap(({ segments }) => segments).length > 2 ? 32 : 48;
 }
 

@@ -48,6 +48,10 @@ const SYLLABLE_TAKE: Take = { ...USUAL_TAKE, frontA: 'a', backA: 'ɑ', darkness:
 const SENTENCE_TAKE: Take = { ...USUAL_TAKE, stressedVowel: 3, longVowel: 8, innerLongVowel: 8 };
 
 /** In a text of one or two words, no context helps the listener. */
+export function hasContext(text: string): boolean {
+  return text.split(' ').length > 2;
+}
+
 const CAREFUL_WORD: Partial<Take> = { isCareful: true, innerLongVowel: 9 };
 const CAREFUL_SYLLABLE: Partial<Take> = { isCareful: true, lastVowel: 4, longVowel: 12 };
 
@@ -79,6 +83,6 @@ export function takeOf(
   kind: 'syllable' | 'word' | 'sentence',
   retake: Partial<Take> | undefined = CHOSEN.get(text),
 ): Take {
-  const care = text.split(' ').length > 2 ? {} : kind === 'syllable' ? CAREFUL_SYLLABLE : CAREFUL_WORD;
+  const care = hasContext(text) ? {} : kind === 'syllable' ? CAREFUL_SYLLABLE : CAREFUL_WORD;
   return { ...{ syllable: SYLLABLE_TAKE, word: USUAL_TAKE, sentence: SENTENCE_TAKE }[kind], ...care, ...retake };
 }
