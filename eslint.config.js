@@ -54,5 +54,12 @@ module.exports = [
   // The voice's packages are installed only by those who make clips.
   { files: ['scripts/voice/kokoro.ts'], rules: { 'import/no-unresolved': 'off' } },
   { files: ['tests/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
-  { rules: { 'import/no-named-as-default': 'off', 'import/no-named-as-default-member': 'off' } },
+  // These parse every imported package, to find what tsc finds.
+  {
+    rules: {
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
 ];

@@ -1,5 +1,6 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
-import { CHROMIUM } from './scripts/browser/chromium';
+import { LIGHT_CHROMIUM } from './scripts/browser/chromium';
 
 const port = Number(process.env.E2E_PORT ?? 4173);
 
@@ -11,7 +12,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  workers: availableParallelism(),
   retries: 0,
   reporter: 'list',
   use: {
@@ -23,7 +24,7 @@ export default defineConfig({
     actionTimeout: 20_000,
     // Only the offline journey wants thousands of files cached.
     serviceWorkers: 'block',
-    launchOptions: CHROMIUM,
+    launchOptions: LIGHT_CHROMIUM,
   },
   webServer: {
     command: `npx sirv "${process.env.E2E_DIR ?? 'dist/web'}" --host 127.0.0.1 --port ${port} --etag --quiet`,

@@ -32,3 +32,8 @@ export const CHROMIUM: LaunchOptions = {
     `--disable-features=${[...ADDRESS_BAR, ...PLAYWRIGHTS].join()}`,
   ],
 };
+
+/** Chromium's headless shell, if HEADLESS_SHELL names it. It opens a page with less work, but can't install an app. */
+export const LIGHT_CHROMIUM: LaunchOptions = process.env.HEADLESS_SHELL
+  ? { ...CHROMIUM, executablePath: which.sync(process.env.HEADLESS_SHELL) }
+  : CHROMIUM;

@@ -1,10 +1,11 @@
+import { CHROMIUM } from '../../scripts/browser/chromium';
 import { clipAt, content, expect, type App } from './support/app';
 import { choicesAt, chooseSettings, poke, runOutOfTime } from './support/games';
 import { test, type Host } from './support/host';
 import { screenshot } from './support/inspect';
 import { openParentArea } from './support/parent';
 
-test.use({ serviceWorkers: 'allow' });
+test.use({ serviceWorkers: 'allow', launchOptions: CHROMIUM });
 
 const ALL = /./;
 const clips = (count: number) => Array.from({ length: count }, (_, index) => `clip${index}`);
