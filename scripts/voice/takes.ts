@@ -69,6 +69,12 @@ export const RETAKES = {
   open: { tokens: { ر: 'ɾ' }, frontA: 'a', backA: 'ɑ', stressedVowel: 3, ending: 1, darkness: 1, friction: 1.4 },
   front: { frontA: 'æ', backA: 'ʌ', feminineA: 5, darkness: 0.6, friction: 1.2, tail: 'ə.' },
   soft: { frontA: 'ɐ', onset: 2, innerLongVowel: 11, longVowel: 13, darkness: 1, friction: 0.5 },
+  sharp: { onset: 2, darkness: 0.7, friction: 3 },
+  // The rest are for a letter's name or a lone syllable.
+  held: { onset: 3, friction: 0.6 },
+  firm: { onset: 3, darkness: 0.75, friction: 1.7 },
+  light: { onset: -1 },
+  dental: { tokens: { ظ: 'ðz' }, onset: 1, darkness: 0.75, friction: 0.6 },
 } satisfies Record<string, Partial<Take>>;
 
 const CHOSEN = new Map(
