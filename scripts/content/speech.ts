@@ -35,9 +35,10 @@ export function soundProblem(wave: Wave, { text, source }: Pick<ClipSpec, 'text'
     : undefined;
 }
 
+/** In the usual take, since only one of the two may have a chosen one. */
 function soundsAlike(one: string, other: string): boolean {
   const [first, second] = [one, other].map((text) =>
-    planOf(text).flatMap(({ segments }) => segments.map(({ sound, to }) => sound + to)),
+    planOf(text, {}).flatMap(({ segments }) => segments.map(({ sound, to }) => sound + to)),
   );
   return first.join() === second.join();
 }
