@@ -3,9 +3,9 @@ import { clipAsset, imageAsset, loadMedia } from '../../src/content/media';
 import { TOPICS, itemsOf } from '../../src/content/topics';
 import { piecesOf } from '../../src/arabic/rude';
 import { clipsOf, slowWordOf } from '../../src/rules/cards';
-import { isPicture } from '../../scripts/content/fields';
-import { contentFields, loadContent } from '../../scripts/content/load';
+import { loadContent } from '../../scripts/content/load';
 import { clipFiles, soundFiles } from '../../scripts/content/media';
+import { pictureNames } from '../../scripts/content/pictures';
 import { wordKey } from '../../scripts/content/vocabulary';
 import { pictureFile } from '../../scripts/pictures/files';
 
@@ -55,12 +55,8 @@ test('every card finds its picture, and an unknown name finds nothing', () => {
 });
 
 test('asset names stay distinct once Android flattens them', () => {
-  const images = new Set(
-    contentFields(loadContent([]))
-      .filter(isPicture)
-      .map(({ value }) => value),
-  );
-  const files = [...[...images].map(pictureFile), ...[...clipFiles(), ...soundFiles()].map(([, file]) => file)];
+  const images = pictureNames(loadContent([]));
+  const files = [...images.map(pictureFile), ...[...clipFiles(), ...soundFiles()].map(([, file]) => file)];
   const flattened = files.map((file) =>
     file
       .replace(/\.\w+$/, '')
