@@ -1,5 +1,5 @@
 // Tests of pure code skip React Native's preset, which costs seconds a file.
-const PURE = '{arabic,rules,scripts,simulation}';
+const PURE = '{arabic,rules,scripts,simulation,state,storage}';
 
 const shared = {
   roots: ['<rootDir>/tests', '<rootDir>/src'],

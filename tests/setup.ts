@@ -1,6 +1,3 @@
-jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('../src/audio/deviceSpeaker', () => ({ deviceSpeaker: require('./support/speaker').speaker }));
 jest.mock('../src/audio/audioSession', () => ({ claimAudioSession: jest.fn() }));

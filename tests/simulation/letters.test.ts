@@ -9,8 +9,6 @@ import { seeded } from '../support/random';
 import { NATURES, forgetfulChild, type Child } from './learners';
 import { goToDay, newChild, playLesson } from './play';
 
-jest.mock('@react-native-async-storage/async-storage', () => ({}));
-
 const SEEDS = Array.from({ length: Number(process.env.SEEDS ?? 1) }, (_, seed) => seed + 1);
 const DAYS = 90;
 

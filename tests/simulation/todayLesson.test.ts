@@ -10,8 +10,6 @@ import { beginLesson, endStep, missStep, recordStepTry } from '../../src/state/t
 import { seeded } from '../support/random';
 import { goToDay, newChild, playLesson } from './play';
 
-jest.mock('@react-native-async-storage/async-storage', () => ({}));
-
 const WORDS = wordOrder.flat();
 const random = seeded(1);
 const childWho = (answers) => ({ meet: () => undefined, answers });

@@ -5,8 +5,6 @@ import { seeded } from '../support/random';
 import { NATURES, forgetfulChild } from './learners';
 import { goToDay, newChild, playLesson } from './play';
 
-jest.mock('@react-native-async-storage/async-storage', () => ({}));
-
 const SEEDS = Number(process.env.SEEDS ?? 3);
 const DAYS = 90;
 const WORDS = TOPICS.filter(({ id }) => id !== 'alphabet').flatMap(({ itemIds }) => itemIds);
