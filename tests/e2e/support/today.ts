@@ -83,7 +83,8 @@ async function playStep(app: App, { task }: Step, at: number, misses: string[]) 
   const moveOn = async () => {
     if (names.length) return app.page.clock.fastForward(PAUSE_MS).then(hasEnded);
     if (await hasEnded()) return true;
-    if (await app.id('today-next').count()) await app.tap('today-next');
+    // The arrow beckons, and a tap that is not forced would wait for it to stop.
+    if (await app.id('today-next').count()) await (await app.reach('today-next')).tap({ force: true });
     else await app.page.clock.fastForward(PAUSE_MS);
     return false;
   };
