@@ -33,7 +33,10 @@ export const CHROMIUM: LaunchOptions = {
   ],
 };
 
+/** A journey's page lives for seconds, too few to repay compiling every script ahead or optimising any. */
+const LESS_COMPILING = '--js-flags=--max-lazy --no-turbofan --no-maglev --min-semi-space-size=32';
+
 /** Chromium's headless shell, if HEADLESS_SHELL names it. It opens a page with less work, but can't install an app. */
 export const LIGHT_CHROMIUM: LaunchOptions = process.env.HEADLESS_SHELL
-  ? { ...CHROMIUM, executablePath: which.sync(process.env.HEADLESS_SHELL) }
+  ? { executablePath: which.sync(process.env.HEADLESS_SHELL), args: [...CHROMIUM.args!, LESS_COMPILING] }
   : CHROMIUM;
